@@ -1,0 +1,16 @@
+import type { KeyValueStore } from './keyValueStore';
+import type { SecretStore } from './secretStore';
+import type { SqlClient } from './sqlClient';
+import type { Watched } from './watched';
+
+/** All that the core needs from the outside. The phone's entry, the dev entry and the tests each build one. */
+export interface Ports {
+  createSqlClient(): SqlClient;
+  secrets: SecretStore;
+  storage: KeyValueStore;
+  /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
+  networkId: Watched<string | null>;
+  inForeground: Watched<boolean>;
+  newId(): string;
+  now(): Date;
+}

@@ -1,0 +1,3 @@
+const { suite } = require('../support/nodeProject');
+
+module.exports = suite('corpus', 60_000);
