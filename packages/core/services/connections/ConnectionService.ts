@@ -1,0 +1,154 @@
+import { TaskQueue } from '@core/async/TaskQueue';
+import { StagedError } from '@core/ports/errors';
+import type { Ports } from '@core/ports/ports';
+import type { SecretAccess } from '@core/ports/secretStore';
+import type { Watched } from '@core/ports/watched';
+import { nameForCopy } from '../storage/nameForCopy';
+import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { ConnectionKeychain, type UnlockedConnection } from './ConnectionKeychain';
+import {
+  type Connection,
+  type ConnectionSettings,
+  checkSettings,
+  haveSameDestination,
+  storedConnectionSchema,
+} from './connection';
+import { mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
+
+/** A connection as the editor holds it. */
+export interface ConnectionDraft {
+  /** The saved connection that this changes, if any. */
+  id?: string;
+  settings: ConnectionSettings;
+  /** One that is absent or empty stays as it is saved. */
+  passwords: Passwords;
+}
+
+/** Saved connections: their records in storage, and their passwords in the keychain alone. */
+export class ConnectionService {
+  readonly revision: Watched<number>;
+  readonly canSync: boolean;
+  private readonly store: RecordStore<Connection>;
+  private readonly keychain: ConnectionKeychain;
+  /** Keeps a record and its passwords in step, for readers too. */
+  private readonly turns = new TaskQueue();
+  private readonly outdatedListeners: ((id: string) => void)[] = [];
+
+  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'>) {
+    this.store = new RecordStore(ports.storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
+    this.keychain = new ConnectionKeychain(ports.secrets);
+    this.revision = this.store.revision;
+    this.canSync = ports.secrets.canSync;
+  }
+
+  /** Sorted by name. */
+  async list(): Promise<RecordList<Connection>> {
+    const { records, unreadable } = await this.store.list();
+    return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
+  }
+
+  get(id: string): Promise<Connection> {
+    return this.store.get(id);
+  }
+
+  /** A connection with its passwords, for the connect path. */
+  unlock(id: string): Promise<UnlockedConnection> {
+    return this.turns.run(() => this.read(id));
+  }
+
+  /** Which passwords the keychain holds. No screen is given the passwords themselves. */
+  async savedPasswordKinds(id: string): Promise<PasswordKind[]> {
+    const { passwords } = await this.unlock(id);
+    return PASSWORD_KINDS.filter((kind) => kind in passwords);
+  }
+
+  save(draft: ConnectionDraft): Promise<Connection> {
+    return this.turns.run(async () => {
+      const settings = checkSettings(draft.settings);
+      if (settings.keychainScope === 'synced' && !this.canSync) {
+        throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
+      }
+      if (draft.id === undefined) return this.add(settings, mergePasswords(settings, draft.passwords));
+
+      const before = await this.read(draft.id);
+      const { id, secretAccess, createdAt } = before.connection;
+      const passwords = mergePasswords(settings, draft.passwords, before.passwords);
+      return this.replace(before, { connection: { ...settings, id, secretAccess, createdAt }, passwords });
+    });
+  }
+
+  duplicate(id: string): Promise<Connection> {
+    return this.turns.run(async () => {
+      const { connection, passwords } = await this.read(id);
+      const takenNames = (await this.store.list()).records.map(({ name }) => name);
+      return this.add({ ...connection, name: nameForCopy(connection.name, takenNames) }, passwords);
+    });
+  }
+
+  /** Changes when the keychain hands this connection's passwords out. */
+  setSecretAccess(id: string, secretAccess: SecretAccess): Promise<Connection> {
+    return this.turns.run(async () => {
+      const before = await this.read(id);
+      return this.replace(before, { ...before, connection: { ...before.connection, secretAccess } });
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.turns.run(async () => {
+      const before = await this.read(id);
+      await this.restoringOnFailure(before, async () => {
+        await this.keychain.keepOnly({ ...before, passwords: {} });
+        await this.store.remove(id);
+      });
+      this.announceOutdated(id);
+    });
+  }
+
+  /** Tells when a connection is deleted, or changed so that its open sessions no longer match it. */
+  onOutdated(listener: (id: string) => void): void {
+    this.outdatedListeners.push(listener);
+  }
+
+  private async read(id: string): Promise<UnlockedConnection> {
+    return this.keychain.read(await this.store.get(id));
+  }
+
+  private async add(settings: ConnectionSettings, passwords: Passwords): Promise<Connection> {
+    const createdAt = this.ports.now().toISOString();
+    const connection: Connection = { ...settings, id: this.ports.newId(), secretAccess: 'whenUnlocked', createdAt };
+    await this.restoringOnFailure({ connection, passwords: {} }, () => this.write({ connection, passwords }));
+    return connection;
+  }
+
+  /** The old items go last, so the record never points at passwords that are gone. */
+  private async replace(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
+    await this.restoringOnFailure(before, () => this.write(after));
+    if (!signInAlike(before, after)) this.announceOutdated(after.connection.id);
+    await this.keychain.keepOnly(after);
+    return after.connection;
+  }
+
+  private async write(unlocked: UnlockedConnection): Promise<void> {
+    await this.keychain.write(unlocked);
+    await this.store.put(unlocked.connection);
+  }
+
+  private async restoringOnFailure(before: UnlockedConnection, change: () => Promise<void>): Promise<void> {
+    try {
+      await change();
+    } catch (error) {
+      // A keychain that refused the change may refuse this too, and the first failure is the one to report.
+      await Promise.allSettled([this.keychain.write(before), this.keychain.keepOnly(before)]);
+      throw error;
+    }
+  }
+
+  private announceOutdated(id: string): void {
+    for (const listener of this.outdatedListeners) listener(id);
+  }
+}
+
+function signInAlike(first: UnlockedConnection, second: UnlockedConnection): boolean {
+  const havePasswordsAlike = PASSWORD_KINDS.every((kind) => first.passwords[kind] === second.passwords[kind]);
+  return havePasswordsAlike && haveSameDestination(first.connection, second.connection);
+}

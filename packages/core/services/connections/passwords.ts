@@ -1,0 +1,39 @@
+import { StagedError } from '@core/ports/errors';
+import type { ConnectionSettings } from './connection';
+
+export const PASSWORD_KINDS = ['dbPassword', 'sshPassword', 'jumpPassword'] as const;
+
+export type PasswordKind = (typeof PASSWORD_KINDS)[number];
+export type Passwords = Partial<Record<PasswordKind, string>>;
+
+const NAMES: Record<PasswordKind, string> = {
+  dbPassword: 'The password',
+  sshPassword: 'The SSH password',
+  jumpPassword: 'The jump host’s password',
+};
+
+export function passwordKindsOf({ ssh }: ConnectionSettings): PasswordKind[] {
+  const kinds: PasswordKind[] = ['dbPassword'];
+  if (ssh?.method === 'password') kinds.push('sshPassword');
+  if (ssh?.jump?.method === 'password') kinds.push('jumpPassword');
+  return kinds;
+}
+
+/** The passwords that these settings use: the typed one where there is one, else the saved one. */
+export function mergePasswords(settings: ConnectionSettings, typed: Passwords, saved: Passwords = {}): Passwords {
+  const merged: Passwords = {};
+  for (const kind of passwordKindsOf(settings)) {
+    const password = typed[kind] || saved[kind];
+    if (password) merged[kind] = password;
+  }
+  return merged;
+}
+
+/** Signing in with an empty password would only count towards locking the account, so a missing one is asked for. */
+export function requirePassword(passwords: Passwords, kind: PasswordKind): string {
+  const password = passwords[kind];
+  if (password) return password;
+  throw new StagedError('validate', 'needsUser', `${NAMES[kind]} is missing.`, {
+    hint: 'Edit the connection and enter it.',
+  });
+}

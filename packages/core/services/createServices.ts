@@ -1,0 +1,14 @@
+import type { Ports } from '@core/ports/ports';
+import { ConnectionService } from './connections/ConnectionService';
+import { LinkService } from './links/LinkService';
+import { SettingsService } from './settings/SettingsService';
+
+/** Builds every service. Each takes the ports and the other services that its constructor names. */
+export function createServices(ports: Ports) {
+  const settings = new SettingsService(ports);
+  const connections = new ConnectionService(ports);
+  const links = new LinkService({ ...ports, connections });
+  return { networkId: ports.networkId, settings, connections, links };
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,41 @@
+import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from './useServices';
+import { useStored } from './useStored';
+
+export function useConnections() {
+  const { connections } = useServices();
+  return useStored(connections.revision, ['connections'], () => connections.list());
+}
+
+export function useConnection(id: string) {
+  const { connections } = useServices();
+  return useStored(connections.revision, ['connections', id], () => connections.get(id));
+}
+
+/** Which of a connection's passwords the keychain holds. A connection that is not saved yet has none. */
+export function useSavedPasswordKinds(id: string | undefined) {
+  const { connections } = useServices();
+  return useStored(connections.revision, ['connections', id, 'passwordKinds'], async () =>
+    id === undefined ? [] : connections.savedPasswordKinds(id),
+  );
+}
+
+export function useCanSyncKeychain(): boolean {
+  return useServices().connections.canSync;
+}
+
+export function useSaveConnection() {
+  const { connections } = useServices();
+  return useMutation({ mutationFn: (draft: ConnectionDraft) => connections.save(draft) });
+}
+
+export function useDuplicateConnection() {
+  const { connections } = useServices();
+  return useMutation({ mutationFn: (id: string) => connections.duplicate(id) });
+}
+
+export function useDeleteConnection() {
+  const { connections } = useServices();
+  return useMutation({ mutationFn: (id: string) => connections.remove(id) });
+}
