@@ -27,6 +27,11 @@ export function reachFailed(code: string | undefined, { host, port }: Address, c
         hint: 'Check the port, and that the server is running and accepts network connections.',
         cause,
       });
+    case 'permissionDenied':
+      return new CulvertError(code, `Culvert is not allowed to reach ${host} on the local network.`, {
+        hint: 'Turn on Local Network for Culvert in the phone’s Settings, then try again.',
+        cause,
+      });
     case 'timeout':
       return new CulvertError(code, `${host} did not answer on port ${port}.`, {
         hint: 'Check that the server is running and that no firewall blocks the port.',
@@ -34,7 +39,7 @@ export function reachFailed(code: string | undefined, { host, port }: Address, c
       });
     default:
       return new CulvertError('unreachable', `${host} could not be reached on port ${port}.`, {
-        hint: 'Check the Wi-Fi, VPN and firewall, and that Culvert is allowed to use the local network.',
+        hint: 'Check that the phone is on the right Wi-Fi or VPN, and that no firewall blocks the port.',
         cause,
       });
   }
