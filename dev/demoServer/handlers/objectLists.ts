@@ -1,0 +1,34 @@
+import { DATABASES, SHOP } from '../product';
+import type { SystemView } from './handler';
+
+/** The views that a newcomer reads to see what the server holds. */
+export const objectListViews: SystemView[] = [
+  {
+    schema: 'sys',
+    name: 'databases',
+    columns: 'name sysname, database_id int',
+    rows: () => DATABASES.map(({ name, id }) => [name, id]),
+  },
+  {
+    schema: 'sys',
+    name: 'schemas',
+    columns: 'name sysname, schema_id int',
+    rows: ({ server: { catalog } }) => catalog.schemas.map((name, index) => [name, index + 1]),
+  },
+  {
+    schema: 'sys',
+    name: 'tables',
+    columns: 'name sysname, object_id int, schema_id int',
+    rows: ({ server: { catalog } }) =>
+      catalog.tables.map(({ name, id, schema }) => [name, id, catalog.schemas.indexOf(schema) + 1]),
+  },
+  {
+    schema: 'INFORMATION_SCHEMA',
+    name: 'TABLES',
+    columns: 'TABLE_CATALOG sysname, TABLE_SCHEMA sysname, TABLE_NAME sysname, TABLE_TYPE varchar(10)',
+    rows: ({ server: { catalog } }) => [
+      ...catalog.tables.map(({ schema, name }) => [SHOP, schema, name, 'BASE TABLE']),
+      ...catalog.views.map(({ schema, name }) => [SHOP, schema, name, 'VIEW']),
+    ],
+  },
+];
