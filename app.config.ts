@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+/** The two install side by side. */
+const VARIANTS: Record<string, { name: string; id: string } | undefined> = {
+  dev: { name: 'Culvert Dev', id: 'app.culvert.dev' },
+  prod: { name: 'Culvert', id: 'app.culvert' },
+};
+
+/** Expo's template and the installed libraries would ask for these. */
+const UNUSED_PERMISSIONS = [
+  'NFC',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const appEnv = process.env.APP_ENV ?? 'dev';
+const variant = VARIANTS[appEnv];
+if (!variant) throw new Error(`APP_ENV must be dev or prod, not ${appEnv}.`);
+
+const config: ExpoConfig = {
+  name: variant.name,
+  slug: 'culvert',
+  version,
+  scheme: 'culvert',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: variant.id,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Culvert connects to the SQL Server and SSH hosts that you add on this network.',
+    },
+  },
+  android: {
+    package: variant.id,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0B6B6B',
+    },
+    // A backup would carry hosts, user names and SQL off the phone, and restore connections without their secrets.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }], // as device-net needs
+    ['expo-dev-client', { addGeneratedScheme: appEnv === 'dev' }],
+    // Prebuild applies the next two even when they are not listed, and then with every permission.
+    ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+    ['expo-media-library', { photosPermission: false, savePhotosPermission: false, granularPermissions: [] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 120,
+        backgroundColor: '#F7F9F9',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#111718' },
+      },
+    ],
+    'react-native-quick-crypto',
+    './plugins/withUserCertificates',
+  ],
+};
+
+export default config;
