@@ -6,7 +6,7 @@ import { answerRequest } from './commands/answer';
 import { SqlError } from './errors';
 import { DATABASES, SHOP } from './product';
 import { type ServerState, Session } from './session';
-import { Channel, PACKET } from './wire/channel';
+import { Channel, PACKET, WITHDRAWN } from './wire/channel';
 import { type Login, preloginReply, readLogin, requestedEncryption } from './wire/login';
 import { Reply } from './wire/reply';
 
@@ -29,6 +29,7 @@ export function serveConnection(socket: Socket, server: ServerState, secureConte
     if (session) {
       const reply = new Reply(channel);
       if (type === PACKET.attention) reply.acknowledgeAttention();
+      else if (type === WITHDRAWN) reply.acknowledgeWithdrawal();
       else await answerRequest({ sql: '', variables: [], session, reply, signal }, type, payload);
       reply.end();
     } else if (type === PACKET.prelogin) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { type AddressInfo, createServer, type Socket } from 'node:net';
+import { createServer, type Socket } from 'node:net';
 import { createSecureContext } from 'node:tls';
+import { LOOPBACK, listenOnLoopback } from '@dev/network/listenOnLoopback';
 import { generate } from 'selfsigned';
 import initSqlJs from 'sql.js';
 import { Catalog } from './catalog';
@@ -9,8 +9,6 @@ import { serveConnection } from './connection';
 import type { ServerState } from './session';
 import { createShop } from './shop/createShop';
 import { Sqlite } from './storage/sqlite';
-
-const LOOPBACK = '127.0.0.1';
 
 export interface DemoServer {
   port: number;
@@ -40,10 +38,9 @@ export async function startDemoServer({ port = 0 } = {}): Promise<DemoServer> {
     const served = serveConnection(socket, state, secureContext).then(() => connections.delete(socket));
     connections.set(socket, served);
   });
-  await once(listener.listen(port, LOOPBACK), 'listening');
 
   return {
-    port: (listener.address() as AddressInfo).port,
+    port: await listenOnLoopback(listener, port),
     certificate: cert,
     async close() {
       const stopped = new Promise((resolve) => listener.close(resolve));

@@ -11,12 +11,8 @@ import { newObject } from './definitions';
 export async function select(request: Request, scope: Scope): Promise<void> {
   const query = readQuery(scope);
   scope.cursor.expectEnd();
-  const [{ name }] = query.columns;
-  const setsVariables = scope.cursor.tokens.some(
-    (token, index, tokens) => token.kind === 'variable' && token.value === name && tokens[index + 1]?.key === '=',
-  );
   if (query.into) selectInto(request, query, query.into);
-  else if (setsVariables) selectIntoVariables(request, query);
+  else if (query.setsVariables) selectIntoVariables(request, query);
   else await streamRows(request, query.columns, request.session.sqlite.rows(query.sql));
 }
 

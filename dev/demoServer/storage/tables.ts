@@ -13,10 +13,10 @@ export const storedColumns = (table: Table) => table.columns.filter((column) => 
 const nameList = (names: string[]) => `(${names.map(quoted).join(', ')})`;
 
 /** Decimals and dates are kept as their text, which is the only way for SQLite to keep them exact. */
-function storageClass(type: SqlType): string {
+export function storageClass(type: SqlType): string {
   if (isWhole(type)) return 'INTEGER';
   if (isBytes(type)) return 'BLOB';
-  return familyOf(type) === 'float' ? 'REAL' : 'TEXT COLLATE NOCASE';
+  return familyOf(type) === 'float' ? 'REAL' : 'TEXT';
 }
 
 function foreignKeyClause({ columns, referencedTable, referencedColumns, cascadesDelete }: ForeignKey): string {
@@ -28,7 +28,8 @@ function foreignKeyClause({ columns, referencedTable, referencedColumns, cascade
 export function createTable(session: Session, table: Table): void {
   const clauses = [
     ...storedColumns(table).map(
-      ({ name, type, nullable }) => `${quoted(name)} ${storageClass(type)} ${nullable ? '' : 'NOT NULL'}`,
+      ({ name, type, nullable }) =>
+        `${quoted(name)} ${storageClass(type)} COLLATE NOCASE ${nullable ? '' : 'NOT NULL'}`,
     ),
     ...table.keys.map((key) => `UNIQUE ${nameList(key.columns)}`),
     ...table.foreignKeys.map(foreignKeyClause),

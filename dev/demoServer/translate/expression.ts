@@ -1,15 +1,17 @@
 import type { SqlValue } from '@core/ports/sqlClient';
 import { findNamed } from '../catalog';
+import { SqlError } from '../errors';
 import { variableOf } from '../request';
 import { joined, sql } from '../storage/sqlite';
 import { Exact } from '../values/numbers';
+import { INT } from '../values/types';
 import { readCall } from './calls';
 import { systemValue } from './functions/system';
 import { literalOf } from './literals';
 import { arithmetic, choose, compare, condition, like } from './operators';
 import { readQuery } from './query';
 import { resolveColumn, type Scope } from './scope';
-import { bound, comparable, computed, NULL, type Typed } from './typed';
+import { bound, calledBack, comparable, computed, NULL, type Typed } from './typed';
 
 /** Translates the T-SQL expression or condition at the cursor. */
 export function readExpression(scope: Scope): Typed {
@@ -114,7 +116,19 @@ function readVariable(scope: Scope): Typed {
 
 function readSubquery(scope: Scope): Typed {
   const query = readQuery(scope);
-  return { sql: sql`(${query.sql})`, type: query.columns[0].type };
+  const [{ type }] = query.columns;
+  const only = calledBack(
+    type,
+    [
+      { sql: 'c0', type },
+      { sql: 'count(*)', type: INT },
+    ],
+    ([value, count]) => {
+      if (Number(count) > 1) throw new SqlError(512, 'Subquery returned more than 1 value.');
+      return value;
+    },
+  );
+  return { sql: sql`(SELECT ${only.sql} FROM (${query.sql}))`, type };
 }
 
 function readCase(scope: Scope): Typed {

@@ -8,11 +8,16 @@ import { readSelect, type Select } from './select';
 import { newAlias, queryColumns, readColumnNames, renamed } from './sources';
 import { commonTypeOf, converted, sortKey, type Typed } from './typed';
 
+interface WholeQuery extends Query {
+  into?: string[];
+  setsVariables: boolean;
+}
+
 /**
  * Translates a whole query: its common tables, its SELECTs, its order and its paging.
  * `onAnchor` hears the first SELECT's columns, which the rest of a recursive common table needs.
  */
-export function readQuery(outer: Scope, onAnchor?: (columns: SqlColumn[]) => void): Query & Pick<Select, 'into'> {
+export function readQuery(outer: Scope, onAnchor?: (columns: SqlColumn[]) => void): WholeQuery {
   const scope = innerScope(outer);
   const { cursor } = scope;
   if (cursor.at('(')) return cursor.bracketed(() => readQuery(outer, onAnchor));
@@ -21,7 +26,8 @@ export function readQuery(outer: Scope, onAnchor?: (columns: SqlColumn[]) => voi
   onAnchor?.(first.items);
   const query = cursor.at('UNION', 'EXCEPT', 'INTERSECT') ? readCompound(scope, first) : readOrdered(first);
   if (cursor.accept('OPTION')) cursor.skip();
-  return { sql: [commonTables, query.sql], columns: query.columns, into: first.into };
+  const setsVariables = first.items.some((item) => item.setsVariable);
+  return { sql: [commonTables, query.sql], columns: query.columns, into: first.into, setsVariables };
 }
 
 /** Translates a WITH clause, if there is one, and adds its tables to the scope. */

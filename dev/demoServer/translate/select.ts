@@ -6,13 +6,17 @@ import { innerScope, type Named, type Scope, type SourceColumn } from './scope';
 import { readSources } from './sources';
 import { sortKey } from './typed';
 
+interface Item extends Named {
+  /** Its name is then the variable's. */
+  setsVariable?: boolean;
+}
+
 /** One SELECT, without its ORDER BY. */
 export interface Select {
   scope: Scope;
   distinct: boolean;
   top?: Sql;
-  /** An item that sets a variable has the variable's name. */
-  items: Named[];
+  items: Item[];
   into?: string[];
   /** From FROM to HAVING. */
   clauses: Sql;
@@ -55,16 +59,16 @@ export function readWhere(scope: Scope): Sql {
   return scope.cursor.accept('WHERE') ? sql`WHERE ${readExpression(scope).sql}` : '';
 }
 
-function readItems(scope: Scope): Named[] {
+function readItems(scope: Scope): Item[] {
   const { cursor } = scope;
   const starred = readStar(scope);
   if (starred) return starred;
 
   const atAlias = () => cursor.atName || cursor.peek().kind === 'string';
   if (cursor.peek(1).key === '=' && (atAlias() || cursor.peek().kind === 'variable')) {
-    const name = cursor.next().value;
+    const { value: name, kind } = cursor.next();
     cursor.next();
-    return [{ ...readExpression(scope), name }];
+    return [{ ...readExpression(scope), name, setsVariable: kind === 'variable' }];
   }
   const value = readExpression(scope);
   if (cursor.accept('AS') && !atAlias()) throw cursor.error();

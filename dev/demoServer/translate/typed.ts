@@ -1,6 +1,7 @@
 import type { SqlValue } from '@core/ports/sqlClient';
 import { familyOf, formatSqlType, type SqlType } from '@core/ports/sqlType';
 import { joined, type Sql, sql } from '../storage/sqlite';
+import { storageClass } from '../storage/tables';
 import { type Cell, convertValue, fromCell } from '../values/convert';
 import { formatMoment, parseMoment, toUtc } from '../values/moment';
 import { fromUnits, toUnits } from '../values/numbers';
@@ -17,14 +18,13 @@ export const NULL: Typed = { sql: 'NULL', type: INT };
 /** Added to a decimal's units, it gives 39 digits whatever the sign, and those sort as text. */
 const SORT_BIAS = BigInt('2'.padEnd(39, '0'));
 
-const toStored = (value: SqlValue, type: SqlType) =>
-  value !== null && familyOf(type) === 'float' ? Number(value) : value;
+/** Text goes into SQLite as bytes, because sql.js would copy a string onto its small stack. */
+function toStored(value: SqlValue, type: SqlType) {
+  if (typeof value !== 'string') return value;
+  return familyOf(type) === 'float' ? Number(value) : Buffer.from(value);
+}
 
-/** Integers cross into and out of SQLite as text, because sql.js would round them to doubles. */
-const typed = (source: Sql, type: SqlType): Typed => ({
-  sql: isWhole(type) ? sql`CAST(${source} AS INTEGER)` : source,
-  type,
-});
+const typed = (stored: Sql, type: SqlType): Typed => ({ sql: sql`CAST(${stored} AS ${storageClass(type)})`, type });
 
 export const bound = (value: SqlValue, type: SqlType) => typed({ bound: toStored(value, type) }, type);
 export const constant = (cell: Cell, type: SqlType) => bound(fromCell(cell, type), type);
@@ -32,6 +32,7 @@ export const constant = (cell: Cell, type: SqlType) => bound(fromCell(cell, type
 /** A value that TypeScript works out for each row, in the exact text form of `type`. */
 export function calledBack(type: SqlType, inputs: Typed[], work: (values: SqlValue[]) => SqlValue): Typed {
   const callback = (values: SqlValue[]) => toStored(work(values), type);
+  // sql.js would round a bigint to a double.
   const passed = inputs.map((input) => (input.type.name === 'bigint' ? sql`CAST(${input.sql} AS TEXT)` : input.sql));
   return typed(sql`call_back(${joined([{ callback }, ...passed])})`, type);
 }

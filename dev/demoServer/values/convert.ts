@@ -56,6 +56,7 @@ export function convertValue(value: SqlValue, from: SqlType, to: SqlType): SqlVa
 function toText(value: Present, from: SqlType, to: SqlType): string {
   let text = typeof value === 'string' ? value : textOf(value, to);
   if (isMoney(from)) text = new Exact(text).toFixed(2);
+  if (from.name === 'real') text = new Exact(text).toSignificantDigits(6).toString();
   if (!isUnicode(to)) text = textOf(bytesOf(text, to), to);
   text = text.slice(0, lengthOf(to));
   return to.name === 'char' || to.name === 'nchar' ? text.padEnd(lengthOf(to)) : text;

@@ -8,11 +8,15 @@ import { join, u8 } from './bytes';
 /** [MS-TDS] 2.2.3.1.1 */
 export const PACKET = { batch: 1, rpc: 3, reply: 4, attention: 6, transaction: 14, login: 16, prelogin: 18 };
 
+/** Stands for the type of a message that the client gave up on before it had sent it all. */
+export const WITHDRAWN = -1;
+
 export type Encryption = 'none' | 'login' | 'all';
 
 const HEADER_SIZE = 8;
 const TLS_HEADER_SIZE = 5;
 const END_OF_MESSAGE = 1;
+const IGNORE = 2;
 
 /** No TDS packet type is also a TLS record type, so the first byte tells them apart. */
 const isTlsRecord = (bytes: Buffer) => bytes[0] >= 0x14 && bytes[0] <= 0x17;
@@ -122,6 +126,7 @@ export class Channel {
       return;
     }
     this.payloads.push(packet.subarray(HEADER_SIZE));
-    if (status & END_OF_MESSAGE) this.onMessage(type, Buffer.concat(this.payloads.splice(0)));
+    if (status & END_OF_MESSAGE)
+      this.onMessage(status & IGNORE ? WITHDRAWN : type, Buffer.concat(this.payloads.splice(0)));
   }
 }

@@ -115,6 +115,10 @@ export class Reply {
     this.heldDone = { token: TOKEN.done, status: DONE.attention };
   }
 
+  acknowledgeWithdrawal(): void {
+    this.heldDone = { token: TOKEN.done, status: DONE.error };
+  }
+
   drain(signal: AbortSignal): Promise<void> {
     return this.channel.drain(signal);
   }
