@@ -1,5 +1,6 @@
 import type { Ports } from '@core/ports/ports';
 import { ConnectionService } from './connections/ConnectionService';
+import { EditorService } from './editor/EditorService';
 import { LinkService } from './links/LinkService';
 import { SettingsService } from './settings/SettingsService';
 
@@ -8,7 +9,8 @@ export function createServices(ports: Ports) {
   const settings = new SettingsService(ports);
   const connections = new ConnectionService(ports);
   const links = new LinkService({ ...ports, connections });
-  return { networkId: ports.networkId, settings, connections, links };
+  const editor = new EditorService({ ...ports, connections, links, settings });
+  return { networkId: ports.networkId, settings, connections, links, editor };
 }
 
 export type Services = ReturnType<typeof createServices>;

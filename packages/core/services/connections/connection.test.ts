@@ -1,0 +1,59 @@
+import { bastion, draftConnection } from '@test/support/saveConnection';
+import { checkSettings } from './connection';
+
+const check = (settings) => checkSettings(draftConnection(settings).settings);
+
+const DYNAMIC_PORT = 'Dynamic port not supported over tunnel; enter a fixed port';
+
+it.each([
+  [{ host: '  ' }, 'Enter the host.'],
+  [{ host: 'Server=db01;Password=tulip' }, 'Enter only the host’s name or IP address.'],
+  [{ host: 'mssql://db01' }, 'Enter only the host’s name or IP address.'],
+  [{ host: 'db01,many' }, 'Enter only the host’s name or IP address.'],
+  [{ host: 'db01,70000' }, 'Enter a port from 1 to 65535.'],
+  [{ port: 0 }, 'Enter a port from 1 to 65535.'],
+  [{ port: 65_536 }, 'Enter a port from 1 to 65535.'],
+  [{ port: Number.NaN }, 'Enter a port from 1 to 65535.'],
+  [{ port: 1433, instance: 'LEDGER' }, 'Enter a port or an instance name, not both.'],
+  [{ user: '' }, 'Enter the user.'],
+  [{ database: 'd'.repeat(129) }, 'Use at most 128 characters.'],
+  [{ timeoutSec: 4 }, 'Enter a timeout from 5 to 120 seconds.'],
+  [{ timeoutSec: 121 }, 'Enter a timeout from 5 to 120 seconds.'],
+  [{ instance: 'LEDGER', ssh: bastion }, DYNAMIC_PORT],
+  [{ host: 'db01\\LEDGER', port: 1433, ssh: bastion }, DYNAMIC_PORT],
+  [{ ssh: { ...bastion, host: '' } }, 'Enter the host.'],
+  [{ ssh: { ...bastion, jump: { ...bastion, port: 0 } } }, 'Enter a port from 1 to 65535.'],
+])('refuses %j', (settings, message) => {
+  expect(() => check(settings)).toThrow(expect.objectContaining({ stage: 'validate', message }));
+});
+
+it.each([{ port: 1 }, { port: 65_535 }, { timeoutSec: 5 }, { timeoutSec: 120 }, { instance: 'LEDGER' }])(
+  'accepts %j',
+  (settings) => {
+    expect(check(settings)).toMatchObject(settings);
+  },
+);
+
+it.each([
+  ['db01\\LEDGER', 'db01', undefined, 'LEDGER'],
+  ['tcp:db01,14330', 'db01', 14_330, undefined],
+  ['db01\\LEDGER,14330', 'db01', 14_330, undefined],
+  [' TCP:sales.example.test, 1444; ', 'sales.example.test', 1444, undefined],
+  ['db01:14330', 'db01', 14_330, undefined],
+  ['[fd00::7]:14330', 'fd00::7', 14_330, undefined],
+  ['fd00::7,14330', 'fd00::7', 14_330, undefined],
+  ['fd00::7', 'fd00::7', 1433, undefined],
+  ['tcp:db01', 'db01', 1433, undefined],
+])('takes the server name %s apart', (text, ...expected) => {
+  const { host, port, instance } = check({ host: text, port: 1433 });
+
+  expect([host, port, instance]).toEqual(expected);
+});
+
+it.each(['tcp:db01,14330', 'db01\\LEDGER,14330'])('allows %s with a tunnel', (host) => {
+  expect(check({ host, ssh: bastion })).toMatchObject({ host: 'db01', port: 14_330, ssh: bastion });
+});
+
+it('names a connection after its host when it has no name', () => {
+  expect(check({ name: ' ', host: 'tcp:db01,14330' }).name).toBe('db01');
+});
