@@ -1,0 +1,36 @@
+import { setUpFakeLink } from '@test/support/fakeLink';
+import { renderApp } from '@test/support/renderApp';
+import { press } from '@test/support/user';
+import { screen, waitFor } from '@testing-library/react-native';
+
+async function openDatabaseScreen() {
+  const { ports, server } = await setUpFakeLink();
+  await renderApp({ ports });
+  await press(/^Shop/);
+  await screen.findByRole('button', { name: 'Back' });
+  return { ports, server };
+}
+
+it('says that it is reconnecting, until the network goes too', async () => {
+  const { ports, server } = await openDatabaseScreen();
+  server.state = 'stalling';
+  server.clients[0].loseLink();
+  await screen.findByText('Reconnecting…');
+
+  ports.networkId.set(null);
+
+  expect(await screen.findByText('No network')).toBeOnTheScreen();
+});
+
+it('lets the user reconnect a link that could not be rebuilt', async () => {
+  const { server } = await openDatabaseScreen();
+  server.state = 'unreachable';
+  server.clients[0].loseLink();
+  await screen.findByText('db.example.test could not be reached.');
+  server.state = 'accepting';
+
+  await press('Reconnect');
+
+  await waitFor(() => expect(server.openClients).toHaveLength(1));
+  expect(screen.queryByText('Not connected')).toBeNull();
+});

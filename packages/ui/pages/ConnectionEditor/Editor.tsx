@@ -1,0 +1,64 @@
+import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
+import { type Connection, type ConnectionSettings, DEFAULT_CONNECTION } from '@core/services/connections/connection';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@ui/components/Button';
+import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
+import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
+import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
+import { useSaveConnection, useSavedPasswordKinds } from '@ui/service/connections';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formRules, toFields } from './connectionForm';
+import { LabelSection } from './LabelSection';
+import { LoginSection } from './LoginSection';
+import { SecuritySection } from './SecuritySection';
+import { ServerSection } from './ServerSection';
+import { SshSection } from './ssh/SshSection';
+import { TestSheet } from './TestSheet';
+
+export function Editor({ saved }: { saved?: Connection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const saving = useSaveConnection();
+  const savedKinds = useSavedPasswordKinds(saved?.id).data ?? [];
+  const form = useForm({ defaultValues: toFields(saved ?? DEFAULT_CONNECTION), resolver: zodResolver(formRules) });
+  const { control } = form;
+  const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
+
+  function toDraft(settings: ConnectionSettings): ConnectionDraft {
+    return { id: saved?.id, settings, passwords: form.getValues('passwords') };
+  }
+
+  function test(settings: ConnectionSettings) {
+    openSheet((close) => <TestSheet draft={toDraft(settings)} onClose={close} />);
+  }
+
+  function save(settings: ConnectionSettings) {
+    saving.mutate(toDraft(settings), {
+      onSuccess() {
+        allowLeaving();
+        navigation.goBack();
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      <Button grow icon={PlugZap} label={t('connections.test.action')} onPress={form.handleSubmit(test)} />
+      <Button grow kind="primary" label={t('common.save')} busy={saving.isPending} onPress={form.handleSubmit(save)} />
+    </>
+  );
+
+  return (
+    <ScrollScreen title={t(saved ? 'connections.edit' : 'connections.new')} footer={footer}>
+      <LabelSection control={control} />
+      <ServerSection form={form} />
+      <LoginSection control={control} savedKinds={savedKinds} />
+      <SshSection control={control} savedKinds={savedKinds} />
+      <SecuritySection control={control} />
+    </ScrollScreen>
+  );
+}
