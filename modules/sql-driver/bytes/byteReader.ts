@@ -1,0 +1,99 @@
+import { malformed } from '../errors';
+import { decodeUtf16 } from '../text/utf16';
+
+/** Reads the basic types of [MS-TDS] 2.2.5.1. Numbers are little-endian unless the name says otherwise. */
+export class ByteReader {
+  position = 0;
+  protected view: DataView;
+  protected end: number;
+
+  constructor(protected data: Uint8Array) {
+    this.view = new DataView(data.buffer, data.byteOffset, data.length);
+    this.end = data.length;
+  }
+
+  get remaining(): number {
+    return this.end - this.position;
+  }
+
+  /** Moves past `length` bytes and gives the position of the first. */
+  skip(length: number): number {
+    const start = this.position;
+    if (start + length > this.end) this.runOut();
+    this.position = start + length;
+    return start;
+  }
+
+  uint8(): number {
+    if (this.position >= this.end) this.runOut();
+    return this.data[this.position++];
+  }
+
+  uint16(): number {
+    const at = this.skip(2);
+    return this.data[at] | (this.data[at + 1] << 8);
+  }
+
+  uint16BigEndian(): number {
+    return this.view.getUint16(this.skip(2));
+  }
+
+  uint32(): number {
+    return this.view.getUint32(this.skip(4), true);
+  }
+
+  /** An unsigned number of up to six bytes. */
+  uint(length: number): number {
+    const start = this.skip(length);
+    let value = 0;
+    for (let at = start + length - 1; at >= start; at--) value = value * 256 + this.data[at];
+    return value;
+  }
+
+  uint64(): bigint {
+    return this.view.getBigUint64(this.skip(8), true);
+  }
+
+  int16(): number {
+    return this.view.getInt16(this.skip(2), true);
+  }
+
+  int32(): number {
+    return this.view.getInt32(this.skip(4), true);
+  }
+
+  int64(): bigint {
+    return this.view.getBigInt64(this.skip(8), true);
+  }
+
+  float32(): number {
+    return this.view.getFloat32(this.skip(4), true);
+  }
+
+  float64(): number {
+    return this.view.getFloat64(this.skip(8), true);
+  }
+
+  /** A view, not a copy. */
+  bytes(length: number): Uint8Array {
+    const start = this.skip(length);
+    return this.data.subarray(start, start + length);
+  }
+
+  bVarchar(): string {
+    return decodeUtf16(this.bytes(2 * this.uint8()));
+  }
+
+  usVarchar(): string {
+    return decodeUtf16(this.bytes(2 * this.uint16()));
+  }
+
+  /** A reader for a part that starts with its own length in two bytes. */
+  section(): ByteReader {
+    return new ByteReader(this.bytes(this.uint16()));
+  }
+
+  protected runOut(): never {
+    throw malformed('a field runs past the end of its part');
+  }
+}

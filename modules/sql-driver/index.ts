@@ -1,0 +1,1 @@
+export { TdsClient } from './tdsClient';

@@ -1,0 +1,22 @@
+const BUSY_LIMIT_MS = 16;
+
+/** Lets touches and timers run while a fast server keeps the reader from ever having to wait. */
+export class Pacer {
+  private nextTurn?: Promise<void>;
+  private busySince = 0;
+
+  /** Waits only if the event loop has not come round by itself for about a frame. */
+  async pause(): Promise<void> {
+    if (this.nextTurn) {
+      if (Date.now() - this.busySince >= BUSY_LIMIT_MS) await this.nextTurn;
+      return;
+    }
+    this.busySince = Date.now();
+    this.nextTurn = new Promise((resolve) => {
+      setTimeout(() => {
+        this.nextTurn = undefined;
+        resolve();
+      });
+    });
+  }
+}

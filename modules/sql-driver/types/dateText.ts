@@ -1,0 +1,27 @@
+import { calendarDate, LAST_DAY, SECONDS_IN_DAY } from '@core/ports/values/calendar';
+import { MAX_OFFSET_MINUTES } from '@core/ports/values/dates';
+import { malformed } from '../errors';
+
+const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
+
+/** `days` counts from 0001-01-01. */
+export function dateText(days: number): string {
+  if (days < 0 || days > LAST_DAY) throw malformed('a date is outside the years 0001 to 9999');
+  const { year, month, day } = calendarDate(days);
+  return `${TWO_DIGITS[(year / 100) | 0]}${TWO_DIGITS[year % 100]}-${TWO_DIGITS[month]}-${TWO_DIGITS[day]}`;
+}
+
+function hoursAndMinutes(minutes: number): string {
+  return `${TWO_DIGITS[(minutes / 60) | 0]}:${TWO_DIGITS[minutes % 60]}`;
+}
+
+export function timeText(seconds: number, fraction: number, scale: number): string {
+  if (seconds >= SECONDS_IN_DAY) throw malformed('a time is past the end of the day');
+  const clock = `${hoursAndMinutes((seconds / 60) | 0)}:${TWO_DIGITS[seconds % 60]}`;
+  return scale === 0 ? clock : `${clock}.${`${fraction}`.padStart(scale, '0')}`;
+}
+
+export function offsetText(minutes: number): string {
+  if (Math.abs(minutes) > MAX_OFFSET_MINUTES) throw malformed('an offset is more than 14 hours');
+  return minutes < 0 ? `-${hoursAndMinutes(-minutes)}` : `+${hoursAndMinutes(minutes)}`;
+}

@@ -1,0 +1,46 @@
+import { DAY_1900 } from '@core/ports/values/calendar';
+import {
+  MILLISECOND_DIGITS,
+  parseDateTime,
+  parseSmallDateTime,
+  TICKS_IN_SECOND,
+  tickMilliseconds,
+} from '@core/ports/values/dates';
+import { DataType, type Scalar, type ValueWriter } from './dataType';
+import { dateText, timeText } from './dateText';
+import { writeNullable } from './lengths/byteLength';
+
+// [MS-TDS] 2.2.5.5.1.8: days since 1900-01-01, then minutes or ticks since midnight.
+
+export const SMALLDATETIME: Scalar = {
+  type: { name: 'smalldatetime' },
+  size: 4,
+  read: (input) => `${dateText(DAY_1900 + input.uint16())} ${timeText(input.uint16() * 60, 0, 0)}`,
+};
+
+export const DATETIME: Scalar = {
+  type: { name: 'datetime' },
+  size: 8,
+  read(input) {
+    const date = dateText(DAY_1900 + input.int32());
+    const ticks = input.uint32();
+    const seconds = Math.floor(ticks / TICKS_IN_SECOND);
+    return `${date} ${timeText(seconds, tickMilliseconds(ticks % TICKS_IN_SECOND), MILLISECOND_DIGITS)}`;
+  },
+};
+
+export const writeSmallDateTime: ValueWriter = (out, _type, value) => {
+  out.uint8(DataType.DATETIMN).uint8(SMALLDATETIME.size);
+  writeNullable(out, value, SMALLDATETIME.size, (text) => {
+    const { daysSince1900, minutes } = parseSmallDateTime(text);
+    out.uint16(daysSince1900).uint16(minutes);
+  });
+};
+
+export const writeDateTime: ValueWriter = (out, _type, value) => {
+  out.uint8(DataType.DATETIMN).uint8(DATETIME.size);
+  writeNullable(out, value, DATETIME.size, (text) => {
+    const { daysSince1900, ticks } = parseDateTime(text);
+    out.uint32(daysSince1900).uint32(ticks);
+  });
+};

@@ -1,0 +1,40 @@
+import { SECONDS_IN_DAY } from '@core/ports/values/calendar';
+import { parseDateTimeOffset } from '@core/ports/values/dates';
+import { scaleOf } from '@core/ports/values/typeSizes';
+import { DataType, type Scalar, type ValueWriter } from './dataType';
+import { DATE } from './date';
+import { dateText, offsetText, timeText } from './dateText';
+import { writeNullable } from './lengths/byteLength';
+import { timeSize, writeTimeOfDay } from './time';
+
+// [MS-TDS] 2.2.5.5.1.8: a time and a date in UTC, then the offset in minutes. The text shows the local time.
+
+const OFFSET_SIZE = 2;
+
+const sizeAt = (scale: number) => timeSize(scale) + DATE.size + OFFSET_SIZE;
+
+export function dateTimeOffset(scale: number): Scalar {
+  const stepsSize = timeSize(scale);
+  const stepsInSecond = 10 ** scale;
+  return {
+    type: { name: 'datetimeoffset', scale },
+    size: sizeAt(scale),
+    read(input) {
+      const steps = input.uint(stepsSize);
+      const days = input.uint(DATE.size);
+      const offset = input.int16();
+      const local = days * SECONDS_IN_DAY + Math.floor(steps / stepsInSecond) + offset * 60;
+      const date = dateText(Math.floor(local / SECONDS_IN_DAY));
+      return `${date} ${timeText(local % SECONDS_IN_DAY, steps % stepsInSecond, scale)} ${offsetText(offset)}`;
+    },
+  };
+}
+
+export const writeDateTimeOffset: ValueWriter = (out, type, value) => {
+  const scale = scaleOf(type);
+  out.uint8(DataType.DATETIMEOFFSETN).uint8(scale);
+  writeNullable(out, value, sizeAt(scale), (text) => {
+    const utc = parseDateTimeOffset(type, text);
+    writeTimeOfDay(out, utc, scale).integer(utc.days, DATE.size).integer(utc.offset, OFFSET_SIZE);
+  });
+};

@@ -1,0 +1,69 @@
+import { parseExactNumber } from '@core/ports/values/numbers';
+import { MAX_PRECISION, precisionOf, scaleOf } from '@core/ports/values/typeSizes';
+import type { ByteReader } from '../bytes/byteReader';
+import { malformed } from '../errors';
+import { DataType, type TypeInfo, type ValueWriter } from './dataType';
+import { writeNullable } from './lengths/byteLength';
+
+// [MS-TDS] 2.2.5.5.1.6: a sign byte, then the digits as one unsigned number of 4, 8, 12 or 16 bytes.
+
+const NEGATIVE = 0;
+const POSITIVE = 1;
+
+/** Places the point in a count of smallest steps: 150 at scale 2 is 1.50. */
+export function scaledText(steps: bigint, scale: number): string {
+  if (steps < 0n) return `-${scaledText(-steps, scale)}`;
+  const digits = steps.toString();
+  if (scale === 0) return digits;
+  const point = digits.length - scale;
+  return point > 0 ? `${digits.slice(0, point)}.${digits.slice(point)}` : `0.${digits.padStart(scale, '0')}`;
+}
+
+function readMagnitude(input: ByteReader, length: number): bigint {
+  if (length === 4) return BigInt(input.uint32());
+  if (length === 8) return input.uint64();
+  if (length === 12 || length === 16) return input.uint64() | (readMagnitude(input, length - 8) << 64n);
+  throw malformed(`a decimal has ${length} bytes of digits`);
+}
+
+export function readDecimal(input: ByteReader, length: number, scale: number): string {
+  const sign = input.uint8();
+  const magnitude = readMagnitude(input, length - 1);
+  return scaledText(sign === NEGATIVE ? -magnitude : magnitude, scale);
+}
+
+export function readDecimalDigits(input: ByteReader): { precision: number; scale: number } {
+  const precision = input.uint8();
+  const scale = input.uint8();
+  if (precision > MAX_PRECISION || scale > MAX_PRECISION) throw malformed(`a type is decimal(${precision},${scale})`);
+  return { precision, scale };
+}
+
+export function readDecimalInfo(input: ByteReader, name: 'decimal' | 'numeric'): TypeInfo {
+  input.skip(1); // the greatest length, which each value repeats or undercuts
+  const { precision, scale } = readDecimalDigits(input);
+  return {
+    type: { name, precision, scale },
+    read(row) {
+      const length = row.uint8();
+      return length === 0 ? null : readDecimal(row, length, scale);
+    },
+  };
+}
+
+function magnitudeLength(precision: number): number {
+  if (precision <= 9) return 4;
+  if (precision <= 19) return 8;
+  return precision <= 28 ? 12 : 16;
+}
+
+export const writeDecimal: ValueWriter = (out, type, value) => {
+  const size = 1 + magnitudeLength(precisionOf(type));
+  out.uint8(type.name === 'numeric' ? DataType.NUMERICN : DataType.DECIMALN);
+  out.uint8(size).uint8(precisionOf(type)).uint8(scaleOf(type));
+  writeNullable(out, value, size, (text) => {
+    const steps = parseExactNumber(type, text);
+    if (steps < 0n) out.uint8(NEGATIVE).integer(-steps, size - 1);
+    else out.uint8(POSITIVE).integer(steps, size - 1);
+  });
+};

@@ -1,0 +1,32 @@
+import { parseExactNumber } from '@core/ports/values/numbers';
+import { MONEY_SCALE } from '@core/ports/values/typeSizes';
+import { DataType, type Scalar, type ValueWriter } from './dataType';
+import { scaledText } from './decimal';
+import { writeNullable } from './lengths/byteLength';
+
+// [MS-TDS] 2.2.5.5.1.4: ten-thousandths. money sends the more significant half first.
+
+export const SMALLMONEY: Scalar = {
+  type: { name: 'smallmoney' },
+  size: 4,
+  read: (input) => scaledText(BigInt(input.int32()), MONEY_SCALE),
+};
+
+export const MONEY: Scalar = {
+  type: { name: 'money' },
+  size: 8,
+  read: (input) => scaledText((BigInt(input.int32()) << 32n) + BigInt(input.uint32()), MONEY_SCALE),
+};
+
+export const writeSmallMoney: ValueWriter = (out, type, value) => {
+  out.uint8(DataType.MONEYN).uint8(SMALLMONEY.size);
+  writeNullable(out, value, SMALLMONEY.size, (text) => out.integer(parseExactNumber(type, text), 4));
+};
+
+export const writeMoney: ValueWriter = (out, type, value) => {
+  out.uint8(DataType.MONEYN).uint8(MONEY.size);
+  writeNullable(out, value, MONEY.size, (text) => {
+    const steps = parseExactNumber(type, text);
+    out.integer(steps >> 32n, 4).integer(steps, 4);
+  });
+};
