@@ -67,6 +67,10 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+export function hintOf(error: unknown): string | undefined {
+  return error instanceof CulvertError ? error.hint : undefined;
+}
+
 /** Gives an error the stage at which it happened, unless it already names one. */
 export function atStage(stage: Stage, error: unknown): StagedError {
   if (error instanceof StagedError) return error;

@@ -41,7 +41,7 @@ export interface TlsEngine {
 
 /** The thin transport under the TDS driver and the SSH client. Every failure is a `CulvertError`. */
 export interface Network {
-  /** Opens TCP with no send delay. Fails with `hostNotFound`, `portClosed`, `unreachable` or `cancelled`. */
+  /** TCP with no send delay. Fails with `hostNotFound`, `portClosed`, `unreachable`, `permissionDenied` or `cancelled`. */
   connect(address: Address, signal?: AbortSignal): Promise<Socket>;
   listenOnce(): Promise<LoopbackListener>;
   /** Sends one UDP datagram and gives the first reply. Fails with `timeout` when none comes. */

@@ -1,0 +1,28 @@
+import type { StagedError } from '@core/ports/errors';
+import type { SqlMessage } from '@core/ports/sqlClient';
+import type { ResultSet } from './resultSet';
+
+export interface RunSet extends ResultSet {
+  /** A cancel, an error or a lost link came before the server said that the set was over. */
+  incomplete: boolean;
+  /** How many rows the server had, when it was read to its end. */
+  totalRows?: number;
+}
+
+export type RunMessage = SqlMessage | { kind: 'rowCount'; count: number };
+
+/** What came of running the user's own SQL. */
+export interface Run {
+  resultSets: RunSet[];
+  messages: RunMessage[];
+  /** What came after the phone's share of memory was spent. */
+  leftOut: { resultSets: number; messages: number };
+  durationMs: number;
+  /** Why it stopped early: `cancelled`, or a lost or damaged reply. An error from the server is a message. */
+  failure?: StagedError;
+}
+
+export interface RunProgress {
+  rowsRead: number;
+  latestMessage?: string;
+}

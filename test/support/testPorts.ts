@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import type { Ports } from '@core/ports/ports';
+import { WatchedValue } from '@core/ports/watched';
+import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
+import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
+import { MemoryStorage } from '@test/fakes/MemoryStorage';
+
+/** The ports of a freshly installed phone, all fake unless a test hands in others. */
+export function createTestPorts(overrides: Partial<Ports> = {}) {
+  const fakes = {
+    createSqlClient: () => new FakeSqlClient(),
+    secrets: new MemorySecretStore(),
+    storage: new MemoryStorage(),
+    networkId: new WatchedValue<string | null>('wifi'),
+    inForeground: new WatchedValue(true),
+    newId: randomUUID,
+    now: () => new Date(),
+  } satisfies Ports;
+  return Object.assign(fakes, overrides);
+}
+
+export type TestPorts = ReturnType<typeof createTestPorts>;
