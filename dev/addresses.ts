@@ -1,0 +1,7 @@
+export const PREVIEW_PORT = 8081;
+export const PREVIEW_ORIGIN = `http://localhost:${PREVIEW_PORT}`;
+
+/** Fixed, so that connections saved in the preview still work after a restart. */
+export const DEFAULT_PORTS = { relay: 8082, sql: 14333 };
+
+export type DevPorts = typeof DEFAULT_PORTS;

@@ -1,0 +1,27 @@
+import type { Ports } from '@core/ports/ports';
+import { type Watched, WatchedValue } from '@core/ports/watched';
+import { TdsClient } from '@modules/sql-driver';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createRelayNetwork } from '../network/relayNetwork';
+import { devPorts } from '../preview/devPorts';
+import { browserKeychain } from './browserKeychain';
+
+/** The ports as a browser can provide them. The driver is the real one, over the relay's sockets. */
+export function createPreviewPorts(): Ports {
+  const network = createRelayNetwork(`ws://127.0.0.1:${devPorts.relay}`);
+  return {
+    createSqlClient: () => new TdsClient(network),
+    secrets: browserKeychain,
+    storage: AsyncStorage,
+    networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
+    inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
+    newId: () => crypto.randomUUID(),
+    now: () => new Date(),
+  };
+}
+
+function watchWindow<Value>(events: string[], read: () => Value): Watched<Value> {
+  const watched = new WatchedValue(read());
+  for (const event of events) window.addEventListener(event, () => watched.set(read()));
+  return watched;
+}

@@ -1,0 +1,25 @@
+import { type DevPorts, PREVIEW_ORIGIN } from '@dev/addresses';
+import { startDevServers } from '@dev/servers';
+import { test as base, expect } from '@playwright/test';
+
+export function previewUrl(ports: DevPorts) {
+  const query = new URLSearchParams(Object.entries(ports).map(([name, port]) => [name, String(port)]));
+  return `${PREVIEW_ORIGIN}/?${query}`;
+}
+
+/** Each test opens a freshly installed app with demo servers of its own, and fails on any uncaught error. */
+export const test = base.extend<{ ports: DevPorts }>({
+  ports: [
+    async ({ page }, runTest) => {
+      const servers = await startDevServers();
+      const uncaught: Error[] = [];
+      page.on('pageerror', (error) => uncaught.push(error));
+      await page.goto(previewUrl(servers.ports));
+      await runTest(servers.ports);
+      await servers.close();
+      expect(uncaught).toEqual([]);
+    },
+    // The first page waits for the bundle to build.
+    { auto: true, timeout: 300_000 },
+  ],
+});
