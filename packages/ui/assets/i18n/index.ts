@@ -1,0 +1,25 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import common from './en/common.json';
+import connections from './en/connections.json';
+import editor from './en/editor.json';
+import grid from './en/grid.json';
+import settings from './en/settings.json';
+
+const english = { common, connections, editor, grid, settings };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  // React Native shows text as text, so escaping would only spoil names.
+  interpolation: { escapeValue: false },
+});
+
+export { i18next };

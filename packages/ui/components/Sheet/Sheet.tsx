@@ -1,0 +1,98 @@
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetView } from '@gorhom/bottom-sheet';
+import { radius, space } from '@ui/theme/metrics';
+import { useColors } from '@ui/theme/useColors';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Block } from '../Block';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { DismissSheetContext } from './SheetHost';
+
+/** Room for the handle, and for a strip of the screen behind. */
+const TOP_CLEARANCE = 56;
+
+interface Props {
+  title: string;
+  /** Rows and blocks. */
+  children: ReactNode;
+  /** Buttons that stay in sight below the content. */
+  footer?: ReactNode;
+  /** Takes the whole height and leaves scrolling to a list among the children. */
+  tall?: boolean;
+  /** While it holds typing, a stray tap beside the sheet or a drag does not close it. */
+  holdsTyping?: boolean;
+}
+
+/** The frame of a sheet that `useOpenSheet` shows. */
+export function Sheet({ title, children, footer, tall, holdsTyping }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dismiss = use(DismissSheetContext);
+  const [roomAboveKeyboard, setRoomAboveKeyboard] = useState(useSafeAreaFrame().height);
+  const maxHeight = roomAboveKeyboard - insets.top - TOP_CLEARANCE;
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dismiss]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill} onLayout={(event) => setRoomAboveKeyboard(event.nativeEvent.layout.height)}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose={!holdsTyping}
+          enableContentPanningGesture={false}
+          onClose={dismiss}
+          backdropComponent={holdsTyping ? FirmBackdrop : Backdrop}
+          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
+          handleIndicatorStyle={{ backgroundColor: colors.outlineMuted }}
+        >
+          <BottomSheetView>
+            <View
+              role="dialog"
+              aria-label={title}
+              style={[{ maxHeight, paddingBottom: insets.bottom + space.sm }, tall && { height: maxHeight }]}
+            >
+              <View style={styles.header}>
+                <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
+              </View>
+              {tall ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? <Block row>{footer}</Block> : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function FirmBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+});

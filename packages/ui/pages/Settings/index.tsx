@@ -1,0 +1,48 @@
+import { APPEARANCES } from '@core/services/settings/settings';
+import { useNavigation } from '@react-navigation/native';
+import { Block } from '@ui/components/Block';
+import { Loaded } from '@ui/components/Loaded';
+import { Row } from '@ui/components/Row';
+import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
+import { Section } from '@ui/components/Section';
+import { Segmented } from '@ui/components/Segmented';
+import { UnreadableNotice } from '@ui/components/UnreadableNotice';
+import { useChangeSettings, useSettings } from '@ui/service/settings';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { RowLimitRow } from './RowLimitRow';
+
+export function SettingsPage() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stored = useSettings();
+  const change = useChangeSettings();
+
+  return (
+    <ScrollScreen title={t('common.tabs.Settings')}>
+      <Loaded query={stored}>
+        {(settings) => (
+          <>
+            <UnreadableNotice count={settings.unreadable} />
+            <Section title={t('settings.appearance.title')}>
+              <Block>
+                <Segmented
+                  label={t('settings.appearance.title')}
+                  options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearance.${value}`) }))}
+                  value={settings.appearance}
+                  onChange={(appearance) => change.mutate({ appearance })}
+                />
+              </Block>
+            </Section>
+            <Section title={t('settings.queries')}>
+              <RowLimitRow rowLimit={settings.rowLimit} />
+            </Section>
+            <Section title={t('settings.app')}>
+              <Row icon={Info} title={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </ScrollScreen>
+  );
+}

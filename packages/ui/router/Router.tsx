@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AboutPage } from '@ui/pages/About';
+import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
+import { QueryEditorPage } from '@ui/pages/QueryEditor';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Router() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ConnectionEditor" component={ConnectionEditorPage} />
+      <Stack.Screen name="QueryEditor" component={QueryEditorPage} />
+      <Stack.Screen name="About" component={AboutPage} />
+    </Stack.Navigator>
+  );
+}

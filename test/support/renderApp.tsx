@@ -1,0 +1,21 @@
+import { createServices, type Services } from '@core/services/createServices';
+import { render, screen } from '@testing-library/react-native';
+import { createApp } from '@ui/App';
+import { createTestPorts, type TestPorts } from './testPorts';
+
+interface Options {
+  /** The same ports a second time are the same phone after a restart. */
+  ports?: TestPorts;
+  /** Saves what the phone holds before the app opens. */
+  arrange?(services: Services): Promise<unknown>;
+}
+
+/** Opens the whole app, as a user would find it. */
+export async function renderApp({ ports = createTestPorts(), arrange }: Options = {}) {
+  const services = createServices(ports);
+  await arrange?.(services);
+  const App = createApp(services);
+  render(<App />);
+  await screen.findAllByRole('heading');
+  return { ports, services };
+}

@@ -1,0 +1,31 @@
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits until the control is there and enabled, and taps it. */
+export async function press(name: Name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function openTab(name: string) {
+  return press(name, 'tab');
+}
+
+export async function fill(label: Name, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function toggle(name: Name) {
+  const control = await screen.findByRole('switch', { name });
+  fireEvent(control, 'valueChange', !control.props.value);
+}
+
+/** Picks an option of a Select by its text. */
+export async function choose(label: Name, option: string) {
+  await press(label, 'combobox');
+  const wheel = screen.UNSAFE_getByType(Picker);
+  const item = wheel.props.children.find((child) => child.props.label === option);
+  fireEvent(wheel, 'valueChange', item.props.value);
+  await press('Done');
+}
