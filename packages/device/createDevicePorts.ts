@@ -1,0 +1,24 @@
+import type { Ports } from '@core/ports/ports';
+import { deviceNetwork } from '@modules/device-net';
+import { TdsClient } from '@modules/sql-driver';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { randomUUID } from 'react-native-quick-crypto';
+import { DeviceSecretStore } from './keychain/DeviceSecretStore';
+import { iCloudKeychain } from './keychain/iCloudKeychain';
+import { localKeychain } from './keychain/localKeychain';
+import { watchForeground } from './watchForeground';
+import { watchNetworkId } from './watchNetworkId';
+
+export function createDevicePorts(): Ports {
+  const inForeground = watchForeground();
+  return {
+    createSqlClient: () => new TdsClient(deviceNetwork),
+    secrets: new DeviceSecretStore(localKeychain, Platform.OS === 'ios' ? iCloudKeychain : undefined),
+    storage: AsyncStorage,
+    networkId: watchNetworkId(inForeground),
+    inForeground,
+    newId: () => randomUUID(),
+    now: () => new Date(),
+  };
+}
