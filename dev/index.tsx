@@ -1,6 +1,7 @@
 import { createServices } from '@core/services/createServices';
 import { createApp } from '@ui/App';
 import { registerRootComponent } from 'expo';
+import { LoadDemoButton } from './preview/LoadDemoButton';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { createPreviewPorts } from './standIns/previewPorts';
 
@@ -8,7 +9,7 @@ const services = createServices(createPreviewPorts());
 const App = createApp(services);
 
 registerRootComponent(() => (
-  <PhoneFrame bar={null}>
+  <PhoneFrame bar={<LoadDemoButton services={services} />}>
     <App />
   </PhoneFrame>
 ));

@@ -7,7 +7,7 @@ export function PhoneFrame({ bar, children }: { bar: ReactNode; children: ReactN
   return (
     <View style={styles.desk}>
       <View style={styles.phone}>
-        {bar}
+        <View style={styles.bar}>{bar}</View>
         <View style={styles.screen}>{children}</View>
       </View>
     </View>
@@ -17,5 +17,6 @@ export function PhoneFrame({ bar, children }: { bar: ReactNode; children: ReactN
 const styles = StyleSheet.create({
   desk: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: darkColors.pressed },
   phone: { flex: 1, width: '100%', maxWidth: 390, maxHeight: 844 },
+  bar: { flexDirection: 'row', justifyContent: 'space-between', backgroundColor: darkColors.field },
   screen: { flex: 1, overflow: 'hidden' },
 });
