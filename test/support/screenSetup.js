@@ -18,6 +18,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 44 }),
 }));
 
+// Nothing is swiped or scrolled under Jest, and both of these complain without a phone's worklets and views.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return { __esModule: true, ...reanimated, useScrollOffset: () => reanimated.useSharedValue(0) };
+});
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Screens talk to real sockets, whose replies arrive between a test's steps and so outside any act().
