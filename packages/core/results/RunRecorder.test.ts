@@ -21,6 +21,11 @@ it('gives each result set the whole limit', () => {
   expect(resultSets.map((set) => set.rows.length)).toEqual([2, 2]);
 });
 
+it('tells rows that were returned from rows that were changed', () => {
+  const { messages } = record([...numbers(2), { kind: 'rowCount', count: 2 }]);
+  expect(messages).toMatchObject([{ returned: true }, { returned: false }]);
+});
+
 it('marks a set that an error broke off', () => {
   expect(record([startOfNumbers, numberRows(2), serverError()]).resultSets[0].incomplete).toBe(true);
 });

@@ -39,8 +39,9 @@ export class RunRecorder {
     if (event.kind === 'columns') this.startSet(event.columns);
     if (event.kind === 'rows') this.addRows(event.rows);
     if (event.kind === 'rowCount') {
+      const returned = this.reading?.isOver === false && this.reading.rowsRead === event.count;
       this.endSet('whole');
-      this.addMessage(event, '');
+      this.addMessage({ ...event, returned }, '');
     }
     if (event.kind === 'message') {
       if (event.message.kind === 'error') this.endSet('brokenOff');

@@ -9,7 +9,8 @@ export interface RunSet extends ResultSet {
   totalRows?: number;
 }
 
-export type RunMessage = SqlMessage | { kind: 'rowCount'; count: number };
+/** A row count is `returned` when it is that of a result set, and otherwise counts the rows that a statement changed. */
+export type RunMessage = SqlMessage | { kind: 'rowCount'; count: number; returned: boolean };
 
 /** What came of running the user's own SQL. */
 export interface Run {

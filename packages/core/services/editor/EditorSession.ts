@@ -1,0 +1,141 @@
+import { atStage, StagedError } from '@core/ports/errors';
+import { connectCancelled } from '@core/ports/networkErrors';
+import { WatchedValue } from '@core/ports/watched';
+import { RunRecorder } from '@core/results/RunRecorder';
+import type { Run, RunProgress } from '@core/results/run';
+import { countLineBreaks, type TextRange } from '@core/tsql/lines';
+import { type Batch, splitBatches } from '@core/tsql/splitBatches';
+import type { Session } from '../links/Session';
+import { ServerSession, type SessionLoss } from './ServerSession';
+
+export interface EditorState {
+  activity: 'idle' | 'connecting' | 'running' | 'cancelling';
+  /** The latest run, once it is over. */
+  run?: Run;
+  /** Known while there is a session. */
+  database?: string;
+  inTransaction: boolean;
+  /** Nothing runs until `acceptLoss` has cleared it. */
+  loss?: SessionLoss;
+}
+
+interface Needs {
+  connect(signal: AbortSignal): Promise<Session>;
+  rowLimit(): Promise<number>;
+  now(): Date;
+}
+
+/** One editor's life on a server. After a loss it connects again with the next run, and never resends a batch. */
+export class EditorSession {
+  readonly state = new WatchedValue<EditorState>({ activity: 'idle', inTransaction: false });
+  private session?: ServerSession;
+  private running?: { stop: AbortController; recorder?: RunRecorder };
+
+  constructor(private readonly needs: Needs) {}
+
+  /** How far the current run is. It changes too often to be watched, so a screen polls it. */
+  progress(): RunProgress {
+    return this.running?.recorder?.progress ?? { rowsRead: 0 };
+  }
+
+  /** Runs the selection, or all the text when none is selected. It rejects only when nothing was sent. */
+  async run(text: string, selection?: TextRange): Promise<Run> {
+    if (this.running) throw new StagedError('validate', 'conflict', 'A query is already running.');
+    const batches = batchesOf(text, selection);
+    const stop = new AbortController();
+    this.running = { stop };
+    try {
+      this.update({ activity: this.session ? 'running' : 'connecting' });
+      const session = await this.liveSession(stop.signal);
+      const recorder = new RunRecorder(await this.needs.rowLimit());
+      this.running = { stop, recorder };
+      this.update({ activity: 'running', run: undefined });
+      const run = await this.send(session, batches, recorder, stop.signal);
+      this.update({ run });
+      return run;
+    } finally {
+      this.running = undefined;
+      this.noticeEnd();
+      this.update({ activity: 'idle' });
+    }
+  }
+
+  cancel(): void {
+    if (!this.running) return;
+    this.running.stop.abort();
+    this.update({ activity: 'cancelling' });
+  }
+
+  /** The user has seen what was lost, so the next run may start a new session. */
+  acceptLoss(): void {
+    this.update({ loss: undefined });
+  }
+
+  /** Stops what is running. The server rolls an open transaction back. */
+  close(): void {
+    const { session } = this;
+    this.session = undefined;
+    this.cancel();
+    session?.client.close();
+  }
+
+  private async liveSession(signal: AbortSignal): Promise<ServerSession> {
+    await this.session?.client.isAlive();
+    this.noticeEnd();
+    if (this.state.current().loss) {
+      throw new StagedError('validate', 'needsUser', 'Nothing ran, because the session has ended.', {
+        hint: 'See what was lost with it before you run this in a new one.',
+      });
+    }
+    return this.session ?? this.connect(signal);
+  }
+
+  private async connect(signal: AbortSignal): Promise<ServerSession> {
+    const client = await this.needs.connect(signal);
+    if (signal.aborted) {
+      client.close();
+      throw atStage('login', connectCancelled());
+    }
+    this.session = new ServerSession(client);
+    // A run that is under way looks for itself, once it knows what became of its batch.
+    client.ended.then(() => {
+      if (!this.running) this.noticeEnd();
+    });
+    return this.session;
+  }
+
+  private async send(session: ServerSession, batches: Batch[], recorder: RunRecorder, signal: AbortSignal) {
+    const startedAt = this.needs.now().getTime();
+    let failure: StagedError | undefined;
+    try {
+      for (const batch of batches) {
+        await session.send(batch, recorder, signal);
+        if (session.client.inTransaction !== this.state.current().inTransaction) this.update({});
+      }
+    } catch (error) {
+      failure = atStage('query', error);
+    }
+    return recorder.toRun({ durationMs: this.needs.now().getTime() - startedAt, failure });
+  }
+
+  private noticeEnd(): void {
+    if (!this.session || this.session.client.isOpen) return;
+    const loss = this.session.loss();
+    this.session = undefined;
+    this.update({ loss });
+  }
+
+  /** Also takes the database and the transaction from the session. */
+  private update(changes: Partial<EditorState>): void {
+    const client = this.session?.client;
+    const server = { database: client?.database, inTransaction: client?.inTransaction ?? false };
+    this.state.set({ ...this.state.current(), ...server, ...changes });
+  }
+}
+
+function batchesOf(text: string, selection?: TextRange): Batch[] {
+  const { start, end } = selection && selection.end > selection.start ? selection : { start: 0, end: text.length };
+  const batches = splitBatches(text.slice(start, end), 1 + countLineBreaks(text.slice(0, start)));
+  if (batches.length === 0) throw new StagedError('validate', 'invalid', 'There is no statement to run.');
+  return batches;
+}

@@ -1,0 +1,50 @@
+import { hasCode } from '@core/ports/errors';
+import type { RunRecorder } from '@core/results/RunRecorder';
+import { isPlainSelect } from '@core/tsql/isPlainSelect';
+import type { Batch } from '@core/tsql/splitBatches';
+import { NotSentError } from '../links/linkErrors';
+import type { Session } from '../links/Session';
+import { runBatch } from './runBatch';
+import { type SessionTrace, tracesOf } from './sessionTraces';
+
+/** What went with a session that the user did not close, and that their next statement may count on. */
+export interface SessionLoss {
+  /** A batch that can write was under way, so it may have run in full, in part or not at all. */
+  outcomeUnknown: boolean;
+  /** The server rolls it back, unless a batch whose outcome is unknown committed it. */
+  transaction: boolean;
+  traces: SessionTrace[];
+  /** Where USE had led, and where a new session starts. */
+  database?: { lost: string; next: string };
+}
+
+/** One login of the editor, and what the user's batches have built up in it. */
+export class ServerSession {
+  private readonly firstDatabase: string;
+  private readonly traces = new Set<SessionTrace>();
+  private outcomeUnknown = false;
+
+  constructor(readonly client: Session) {
+    this.firstDatabase = client.database;
+  }
+
+  async send(batch: Batch, recorder: RunRecorder, signal: AbortSignal): Promise<void> {
+    for (const trace of tracesOf(batch.sql)) this.traces.add(trace);
+    try {
+      await runBatch(this.client, batch, recorder, signal);
+    } catch (error) {
+      const wasSent = !(error instanceof NotSentError || hasCode(error, 'offline'));
+      this.outcomeUnknown = wasSent && !this.client.isOpen && !isPlainSelect(batch.sql);
+      throw error;
+    }
+  }
+
+  /** What a new session would lack, if anything. */
+  loss(): SessionLoss | undefined {
+    const { client, firstDatabase, outcomeUnknown } = this;
+    const transaction = client.inTransaction;
+    const database = client.database === firstDatabase ? undefined : { lost: client.database, next: firstDatabase };
+    if (!outcomeUnknown && !transaction && !database && this.traces.size === 0) return undefined;
+    return { outcomeUnknown, transaction, database, traces: [...this.traces] };
+  }
+}
