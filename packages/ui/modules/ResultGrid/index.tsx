@@ -1,0 +1,91 @@
+import type { SqlColumn, SqlRow } from '@core/ports/sqlClient';
+import { FlashList } from '@shopify/flash-list';
+import { space, TOUCH_TARGET } from '@ui/theme/metrics';
+import { useColors } from '@ui/theme/useColors';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import type { GridCell, WordCell } from './cellText';
+import { columnsBetween, placeColumns, smallTextWidth } from './columnLayout';
+import { GridHeader, type GridSort } from './GridHeader';
+import { GridRow, ROW_MENU_WIDTH } from './GridRow';
+import type { GridFrame } from './gridFrame';
+import { useShowValue } from './useShowValue';
+import { useSidewaysScroll } from './useSidewaysScroll';
+
+interface Props {
+  columns: SqlColumn[];
+  rows: SqlRow[];
+  sort?: GridSort;
+  wordCell?: WordCell;
+  onPressHeader?(columnIndex: number): void;
+  /** Without it, a tap shows the cell's full value. */
+  onPressCell?(cell: GridCell): void;
+  /** A long press on a row, or a tap on the mark beside its number. */
+  onRowMenu?(rowIndex: number): void;
+}
+
+/** Fills its parent, and mounts only the cells near the screen. Give it a new `key` to start again at the top left. */
+export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPressCell, onRowMenu }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const showValue = useShowValue();
+  const { fontScale } = useWindowDimensions();
+  const [viewWidth, setViewWidth] = useState(useSafeAreaFrame().width);
+  const { onScroll, pinned, from, to } = useSidewaysScroll(viewWidth);
+
+  const sortable = onPressHeader !== undefined;
+  const noName = t('grid.noName');
+  const placed = useMemo(
+    () => placeColumns(columns, rows, { fontScale, sortable, wordCell, noName }),
+    [columns, rows, fontScale, sortable, wordCell, noName],
+  );
+  const numberWidth = smallTextWidth(String(rows.length), fontScale) + space.lg + space.sm;
+  const frame: GridFrame = {
+    columns: columnsBetween(placed, from, to),
+    gutterWidth: numberWidth + (onRowMenu ? ROW_MENU_WIDTH : 0),
+    rowHeight: Math.ceil(TOUCH_TARGET * Math.max(1, fontScale)),
+    pinned,
+  };
+  const fullWidth = placed.reduce((sum, { width }) => sum + width, frame.gutterWidth);
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      aria-label={t('grid.label')}
+      bounces={false}
+      overScrollMode="never"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={onScroll}
+      onLayout={(event) => setViewWidth(event.nativeEvent.layout.width)}
+      style={[styles.fill, { backgroundColor: colors.surface }]}
+    >
+      <View style={{ width: Math.max(fullWidth, viewWidth) }}>
+        <GridHeader frame={frame} sort={sort} onPress={onPressHeader} />
+        <FlashList
+          data={rows}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <GridRow
+              frame={frame}
+              row={item}
+              rowIndex={index}
+              wordCell={wordCell}
+              onPressCell={onPressCell ?? showValue}
+              onRowMenu={onRowMenu}
+            />
+          )}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
