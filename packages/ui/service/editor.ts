@@ -1,0 +1,28 @@
+import type { TextRange } from '@core/tsql/lines';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useWatched } from '@ui/hooks/useWatched';
+import { useEffect, useState } from 'react';
+import { useServices } from './useServices';
+
+export function useDraft(id: string) {
+  const { editor } = useServices();
+  return useQuery({
+    queryKey: ['draft', id],
+    queryFn: () => editor.openDraft(id),
+    staleTime: Number.POSITIVE_INFINITY,
+  });
+}
+
+/** A session that lasts as long as the component. Give the component the connection's id as its key. */
+export function useEditorSession(connectionId: string) {
+  const { editor } = useServices();
+  const [session] = useState(() => editor.openSession(connectionId));
+  const state = useWatched(session.state);
+  const run = useMutation({
+    mutationFn: ({ text, selection }: { text: string; selection: TextRange }) => session.run(text, selection),
+  });
+
+  useEffect(() => () => session.close(), [session]);
+
+  return { session, state, run: run.mutate };
+}
