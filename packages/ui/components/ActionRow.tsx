@@ -1,7 +1,7 @@
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -18,10 +18,14 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'trailing'> {
 }
 
 /** A saved item's row, with its actions behind a "more" button and a swipe. */
-export function ActionRow({ actions, ...row }: Props) {
+export function ActionRow({ actions, onPress, ...row }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const openMenu = useMenu();
+  const isSwiped = useRef(false);
+  const pressUnlessSwiped = () => {
+    if (!isSwiped.current) onPress?.();
+  };
   const swipeActions = actions.filter((action) => action.onSwipe);
   const more = (
     <IconButton
@@ -34,10 +38,16 @@ export function ActionRow({ actions, ...row }: Props) {
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}
       renderRightActions={(_progress, _offset, swipe) => <SwipeButtons actions={swipeActions} swipe={swipe} />}
     >
       <View style={{ backgroundColor: colors.background }}>
-        <Row {...row} trailing={more} />
+        <Row {...row} onPress={onPress && pressUnlessSwiped} trailing={more} />
       </View>
     </Swipeable>
   );
