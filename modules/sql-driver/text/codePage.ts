@@ -1,3 +1,5 @@
+import { createSinglebyteDecoder, createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
+import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import iconv from 'iconv-lite';
 
 export const UTF8 = 65001;
@@ -8,9 +10,16 @@ export interface Codec {
   encode(text: string): Uint8Array;
 }
 
-export function codecFor(codePage: number): Codec {
-  const encoding = codePage === UTF8 ? 'utf8' : `cp${codePage}`;
-  const decode = (bytes: Uint8Array) => iconv.decode(bytes, encoding, { stripBOM: false });
+const isWindowsSingleByte = (codePage: number) => codePage === 874 || (codePage >= 1250 && codePage <= 1258);
+
+/** Unlike iconv-lite, these keep the unassigned bytes (such as 0x9D) as SQL Server does, and need no Buffer. */
+function windowsCodec(encoding: string): Codec {
+  return { decode: createSinglebyteDecoder(encoding, true), encode: createSinglebyteEncoder(encoding) };
+}
+
+/** The DOS and East Asian code pages. */
+function iconvCodec(encoding: string): Codec {
+  const decode = (bytes: Uint8Array) => iconv.decode(bytes, encoding);
   return {
     decode,
     encode(text) {
@@ -19,4 +28,9 @@ export function codecFor(codePage: number): Codec {
       return bytes;
     },
   };
+}
+
+export function codecFor(codePage: number): Codec {
+  if (codePage === UTF8) return { decode: utf8toStringLoose, encode: (text) => utf8fromString(text) };
+  return isWindowsSingleByte(codePage) ? windowsCodec(`windows-${codePage}`) : iconvCodec(`cp${codePage}`);
 }

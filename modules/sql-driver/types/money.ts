@@ -18,11 +18,7 @@ export const MONEY: Scalar = {
   read: (input) => scaledText((BigInt(input.int32()) << 32n) + BigInt(input.uint32()), MONEY_SCALE),
 };
 
-export const writeSmallMoney: ValueWriter = (out, type, value) => {
-  out.uint8(DataType.MONEYN).uint8(SMALLMONEY.size);
-  writeNullable(out, value, SMALLMONEY.size, (text) => out.integer(parseExactNumber(type, text), 4));
-};
-
+/** Serves smallmoney too: its range is checked here, and the server narrows it. */
 export const writeMoney: ValueWriter = (out, type, value) => {
   out.uint8(DataType.MONEYN).uint8(MONEY.size);
   writeNullable(out, value, MONEY.size, (text) => {

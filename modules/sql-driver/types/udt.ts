@@ -20,6 +20,6 @@ export function readUdtInfo(input: ByteReader): TypeInfo {
 }
 
 export const writeSystemUdt: ValueWriter = (out, type, value) => {
-  out.uint8(DataType.UDT).bVarchar('').bVarchar(SYSTEM_SCHEMA).bVarchar(type.name);
+  out.uint8(DataType.UDT).bVarchar('').bVarchar('').bVarchar(type.name); // it needs no database or schema
   writePlp(out, value === null ? null : requireBytes(value));
 };

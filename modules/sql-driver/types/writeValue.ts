@@ -11,7 +11,7 @@ import { writeDecimal } from './decimal';
 import { writeFloat, writeReal } from './float';
 import { writeGuid } from './guid';
 import { BIGINT, INT, integerWriter, SMALLINT, TINYINT } from './integer';
-import { writeMoney, writeSmallMoney } from './money';
+import { writeMoney } from './money';
 import { writeTime } from './time';
 import { writeSystemUdt } from './udt';
 import { writeVariant } from './variant';
@@ -25,7 +25,7 @@ const WRITERS: Record<SqlTypeName, ValueWriter> = {
   bigint: integerWriter(BIGINT),
   decimal: writeDecimal,
   numeric: writeDecimal,
-  smallmoney: writeSmallMoney,
+  smallmoney: writeMoney,
   money: writeMoney,
   real: writeReal,
   float: writeFloat,
