@@ -1,5 +1,5 @@
 import { bastion, draftConnection } from '@test/support/saveConnection';
-import { checkSettings } from './connection';
+import { checkSettings, storedConnectionSchema } from './connection';
 
 const check = (settings) => checkSettings(draftConnection(settings).settings);
 
@@ -56,4 +56,26 @@ it.each(['tcp:db01,14330', 'db01\\LEDGER,14330'])('allows %s with a tunnel', (ho
 
 it('names a connection after its host when it has no name', () => {
   expect(check({ name: ' ', host: 'tcp:db01,14330' }).name).toBe('db01');
+});
+
+it('reads a connection in the first stored format whole', () => {
+  const jump = { host: 'gate', port: 2222, user: 'gate', method: 'password' };
+  const stored = {
+    id: '5d0c1c52-7f0e-4c0b-9d55-0d4f3f6f2a11',
+    name: 'Ledger',
+    host: 'db01',
+    port: 14_330,
+    database: 'books',
+    user: 'clerk',
+    encrypt: true,
+    trustCert: false,
+    timeoutSec: 15,
+    colorTag: 'red',
+    keychainScope: 'local',
+    secretAccess: 'whenUnlocked',
+    ssh: { host: 'bastion', port: 22, user: 'ops', method: 'keyFile', keyRef: 'key-1', jump },
+    createdAt: '2026-02-01T08:00:00.000Z',
+  };
+
+  expect(storedConnectionSchema.parse(stored)).toEqual(stored);
 });

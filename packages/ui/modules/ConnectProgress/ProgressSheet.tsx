@@ -1,4 +1,5 @@
 import type { ServerInfo } from '@core/ports/sqlClient';
+import { isNetworkFailure } from '@core/services/links/linkErrors';
 import type { ConnectStep } from '@core/services/links/linkStatus';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Banner } from '@ui/components/Banner';
@@ -46,10 +47,16 @@ function Buttons({ attempt, onEdit, onClose }: Actions) {
   const { t } = useTranslation();
   if (attempt.isPending) return <Button grow label={t('common.cancel')} onPress={onClose} />;
   if (attempt.isSuccess) return <Button grow kind="primary" label={t('common.done')} onPress={onClose} />;
+  const isWorthRetrying = isNetworkFailure(attempt.error);
   return (
     <>
-      <Button grow label={t('connections.edit')} onPress={onEdit} />
-      <Button grow kind="primary" label={t('common.tryAgain')} onPress={attempt.refetch} />
+      <Button grow kind={isWorthRetrying ? 'outlined' : 'primary'} label={t('connections.edit')} onPress={onEdit} />
+      <Button
+        grow
+        kind={isWorthRetrying ? 'primary' : 'outlined'}
+        label={t('common.tryAgain')}
+        onPress={attempt.refetch}
+      />
     </>
   );
 }

@@ -33,7 +33,6 @@ export function HostField({ form }: { form: ConnectionForm }) {
       label={t('connections.form.host')}
       placeholder={t('connections.form.hostPlaceholder')}
       hint={t('connections.form.hostHint')}
-      inputMode="url"
       value={value}
       onChangeText={change}
       onBlur={spread}
