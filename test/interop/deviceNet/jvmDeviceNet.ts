@@ -18,9 +18,11 @@ function compile(jar: string): void {
   execFileSync('kotlinc', [...sources, harness, '-include-runtime', '-d', jar], { stdio: 'pipe' });
 }
 
-function createTrustStore(store: string, authority: string): void {
+function createTrustStore(store: string, certificates: string[]): void {
   const options = ['-importcert', '-noprompt', '-keystore', store, '-storepass', STORE_PASSWORD];
-  execFileSync('keytool', options, { input: authority, stdio: 'pipe' });
+  for (const [index, input] of certificates.entries()) {
+    execFileSync('keytool', [...options, '-alias', String(index)], { input, stdio: 'pipe' });
+  }
 }
 
 const toWord = (argument: unknown) =>
@@ -29,13 +31,13 @@ const toWord = (argument: unknown) =>
 const reviveBytes = (_key: string, value) =>
   value?.base64 === undefined ? value : Buffer.from(value.base64, 'base64');
 
-/** Compiles the Android half of device-net and runs it on a JVM whose system trusts `authority` alone. */
-export function startJvmDeviceNet(authority: string): { deviceNet: DeviceNet; stop(): Promise<void> } {
+/** Compiles the Android half of device-net and runs it on a JVM whose system trusts only these certificates. */
+export function startJvmDeviceNet(trustedCertificates: string[]): { deviceNet: DeviceNet; stop(): Promise<void> } {
   const folder = mkdtempSync(path.join(tmpdir(), 'culvert-device-net-'));
   const jar = path.join(folder, 'harness.jar');
   const store = path.join(folder, 'trusted.p12');
   compile(jar);
-  createTrustStore(store, authority);
+  createTrustStore(store, trustedCertificates);
 
   const trust = [`-Djavax.net.ssl.trustStore=${store}`, `-Djavax.net.ssl.trustStorePassword=${STORE_PASSWORD}`];
   const jvm = spawn('java', [...trust, '-jar', jar], { stdio: ['pipe', 'pipe', 'inherit'] });
