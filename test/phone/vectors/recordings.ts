@@ -1,3 +1,5 @@
+import '../support/hermesGlobals';
+
 import { report } from '../support/report';
 import { replayRecording } from './replayRecording';
 
