@@ -95,6 +95,11 @@ it.each([
   expect(await rowsOf(`SELECT CAST(N'${text}' AS ${type})`)).toEqual([[[text]]]);
 });
 
+it('reads each cell of a sql_variant by its own type', async () => {
+  const selects = ["N'abc'", '12', 'CAST(1.5 AS decimal(5,2))'].map((value) => `SELECT CAST(${value} AS sql_variant)`);
+  expect(await rowsOf(selects.join(' UNION ALL '))).toEqual([[['abc'], ['12'], ['1.50']]]);
+});
+
 itExceptOn({ Babelfish: 'has no hierarchyid' })('reads the column after a hierarchyid', async () => {
   expect(await rowsOf("SELECT hierarchyid::Parse('/2/5/') AS node, 9 AS n")).toEqual([[[expect.any(Uint8Array), '9']]]);
 });

@@ -1,4 +1,5 @@
 import { isPlainSelect } from './isPlainSelect';
+import { splitBatches } from './splitBatches';
 
 it.each([
   'select * from t',
@@ -12,11 +13,11 @@ it.each([
   "SELECT 'DELETE', [update], @exec /* DROP */ FROM t",
   "SELECT * FROM t OPTION (USE HINT ('FORCE_LEGACY_CARDINALITY_ESTIMATION'))",
 ])('accepts %j', (sql) => {
-  expect(isPlainSelect(sql)).toBe(true);
+  expect(isPlainSelect(splitBatches(sql)[0])).toBe(true);
 });
 
 it.each([
-  '',
+  ';',
   'sp_who',
   'SELECT 1; SELECT 2',
   'SELECT 1 SELECT 2',
@@ -33,5 +34,5 @@ it.each([
   'INSERT u OUTPUT inserted.* SELECT * FROM t',
   'SELECT (1 DELETE t',
 ])('rejects %j', (sql) => {
-  expect(isPlainSelect(sql)).toBe(false);
+  expect(isPlainSelect(splitBatches(sql)[0])).toBe(false);
 });

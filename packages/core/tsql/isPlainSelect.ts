@@ -1,4 +1,4 @@
-import { termsOf } from './tokenize';
+import type { Batch } from './splitBatches';
 
 const words = (list: string) => new Set(list.trim().split(/\s+/));
 
@@ -25,8 +25,8 @@ const LEADS_TO_A_SUBQUERY = words(`
  * Whether a batch is one SELECT, with or without a WITH clause, that only reads. Stopping such a batch early skips
  * nothing but rows. In doubt the answer is no.
  */
-export function isPlainSelect(batch: string): boolean {
-  const terms = withoutOuterSemicolons(termsOf(batch));
+export function isPlainSelect(batch: Batch): boolean {
+  const terms = withoutOuterSemicolons(batch.terms);
   if (!['SELECT', 'WITH', '('].includes(terms[0]) || terms.includes(';')) return false;
 
   let depth = 0;

@@ -1,10 +1,12 @@
 import { StagedError } from '@core/ports/errors';
 import { countLineBreaks } from './lines';
-import { type Token, tokenize } from './tokenize';
+import { type Token, termsOf, tokenize } from './tokenize';
 
 export interface Batch {
   /** Exactly as typed, from its first token or comment. */
   sql: string;
+  /** As `termsOf` gives them, so that a long script is read only once. */
+  terms: string[];
   /** The line of the script on which it starts. */
   line: number;
   /** How many times it runs: the count after its GO. */
@@ -30,9 +32,10 @@ export function splitBatches(script: string, firstLine = 1): Batch[] {
 
   const endBatch = (times: number) => {
     const tokens = waiting.flatMap((line) => line.tokens);
-    if (tokens.some(({ kind }) => kind !== 'comment')) {
+    const terms = termsOf(tokens);
+    if (terms.length > 0) {
       const sql = script.slice(tokens[0].start, tokens[tokens.length - 1].end);
-      batches.push({ sql, line: waiting[0].number, times });
+      batches.push({ sql, terms, line: waiting[0].number, times });
     }
     waiting = [];
   };
@@ -63,9 +66,9 @@ function linesOf(script: string, firstLine: number): Line[] {
 }
 
 function countAfterGo({ number, tokens }: Line): number {
-  const rest = tokens.slice(1).filter(({ kind }) => kind !== 'comment');
+  const rest = termsOf(tokens).slice(1);
   if (rest.length === 0) return 1;
-  if (rest.length === 1 && /^0*[1-9]\d*$/.test(rest[0].text)) return Number(rest[0].text);
+  if (rest.length === 1 && /^0*[1-9]\d*$/.test(rest[0])) return Number(rest[0]);
   throw new StagedError('validate', 'invalid', `Nothing ran, because the GO on line ${number} is not valid.`, {
     hint: 'Only a count of 1 or more may follow GO, with no semicolon. Write a name as [go].',
   });

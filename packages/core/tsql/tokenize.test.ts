@@ -24,11 +24,11 @@ it.each(["'open", '[open]] x', '/* open /* */ x'])('lets the unfinished %s run t
 });
 
 it('ends a line comment at a lone carriage return', () => {
-  expect(termsOf('-- note\rdelete')).toEqual(['DELETE']);
+  expect(termsOf(tokenize('-- note\rdelete'))).toEqual(['DELETE']);
 });
 
 it('finds a keyword that touches a number', () => {
-  expect(termsOf('select 1update')).toEqual(['SELECT', '1', 'UPDATE']);
+  expect(termsOf(tokenize('select 1update'))).toEqual(['SELECT', '1', 'UPDATE']);
 });
 
 it('loses nothing but white space', () => {

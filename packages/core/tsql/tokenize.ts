@@ -36,8 +36,8 @@ export function tokenize(sql: string): Token[] {
  * The text of each token but the comments, with words in capitals, to compare with keywords. Strings and quoted names
  * keep their quotes, so `'DELETE'` and `[DELETE]` never match one.
  */
-export function termsOf(sql: string): string[] {
-  return tokenize(sql)
+export function termsOf(tokens: Token[]): string[] {
+  return tokens
     .filter(({ kind }) => kind !== 'comment')
     .map(({ kind, text }) => (kind === 'word' ? text.toUpperCase() : text));
 }

@@ -2,6 +2,7 @@ import { numberRows, numbers, printed, serverError, startOfNumbers } from '@test
 import { createFakeServer, type Replies } from '@test/support/fakeServer';
 import { saveConnection } from '@test/support/saveConnection';
 import { createServices } from '../createServices';
+import { LIVENESS_QUERY } from '../links/Session';
 
 async function openEditor(replies?: Replies) {
   const server = createFakeServer(replies);
@@ -178,6 +179,25 @@ describe('a lost session', () => {
       expect((await editor.run('SELECT 2')).failure).toBeUndefined();
     },
   );
+
+  it('holds back a run that starts while the check on return is finding the transaction gone', async () => {
+    const { editor, server } = await openEditor({
+      [LIVENESS_QUERY]: (client) => Promise.resolve(client).then(loseLink),
+    });
+    await editor.run('BEGIN TRAN');
+    server.ports.inForeground.set(false);
+    server.ports.inForeground.set(true);
+    await expect(editor.run('DELETE t')).rejects.toMatchObject({ code: 'needsUser' });
+  });
+
+  it('shows no old result for a run that could not connect', async () => {
+    const { editor, server, state } = await openEditor();
+    await editor.run('SELECT 2');
+    server.ports.networkId.set(null);
+    server.loseLinks();
+    await expect(editor.run('SELECT 3')).rejects.toMatchObject({ code: 'offline' });
+    expect(state().run).toBeUndefined();
+  });
 
   it('is replaced once the user has accepted the loss', async () => {
     const { editor, server } = await openEditor({ 'DELETE t': loseLink });

@@ -45,11 +45,11 @@ export class EditorSession {
     const stop = new AbortController();
     this.running = { stop };
     try {
-      this.update({ activity: this.session ? 'running' : 'connecting' });
+      this.update({ activity: this.session ? 'running' : 'connecting', run: undefined });
       const session = await this.liveSession(stop.signal);
       const recorder = new RunRecorder(await this.needs.rowLimit());
       this.running = { stop, recorder };
-      this.update({ activity: 'running', run: undefined });
+      this.update({ activity: 'running' });
       const run = await this.send(session, batches, recorder, stop.signal);
       this.update({ run });
       return run;

@@ -29,12 +29,12 @@ export class ServerSession {
   }
 
   async send(batch: Batch, recorder: RunRecorder, signal: AbortSignal): Promise<void> {
-    for (const trace of tracesOf(batch.sql)) this.traces.add(trace);
+    for (const trace of tracesOf(batch)) this.traces.add(trace);
     try {
       await runBatch(this.client, batch, recorder, signal);
     } catch (error) {
       const wasSent = !(error instanceof NotSentError || hasCode(error, 'offline'));
-      this.outcomeUnknown = wasSent && !this.client.isOpen && !isPlainSelect(batch.sql);
+      this.outcomeUnknown = wasSent && !this.client.isOpen && !isPlainSelect(batch);
       throw error;
     }
   }

@@ -3,7 +3,6 @@ import type { SqlClient, SqlEvent } from '@core/ports/sqlClient';
 import type { RunRecorder } from '@core/results/RunRecorder';
 import { isPlainSelect } from '@core/tsql/isPlainSelect';
 import type { Batch } from '@core/tsql/splitBatches';
-import { termsOf } from '@core/tsql/tokenize';
 
 /**
  * Sends a batch as typed, and reads its whole reply: rows past the limit are read and dropped, so that later
@@ -11,7 +10,7 @@ import { termsOf } from '@core/tsql/tokenize';
  * roll back under XACT_ABORT.
  */
 export async function runBatch(client: SqlClient, batch: Batch, recorder: RunRecorder, signal: AbortSignal) {
-  const onlyReads = isPlainSelect(batch.sql);
+  const onlyReads = isPlainSelect(batch);
   const placeInScript = linePlacer(batch);
 
   const onEvent = (event: SqlEvent) => {
@@ -36,7 +35,7 @@ export async function runBatch(client: SqlClient, batch: Batch, recorder: RunRec
  * being created is named too, though its lines are the batch's.
  */
 function linePlacer(batch: Batch): (event: SqlEvent) => SqlEvent {
-  const opening = termsOf(batch.sql).slice(0, 4).join(' ');
+  const opening = batch.terms.slice(0, 4).join(' ');
   const definesModule = /^(CREATE|ALTER|CREATE OR ALTER) (PROC|PROCEDURE|FUNCTION|TRIGGER|VIEW)\b/.test(opening);
   return (event) => {
     if (event.kind !== 'message') return event;

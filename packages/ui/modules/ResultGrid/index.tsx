@@ -15,6 +15,8 @@ import type { GridFrame } from './gridFrame';
 import { useShowValue } from './useShowValue';
 import { useSidewaysScroll } from './useSidewaysScroll';
 
+const ROWS_OFF_SCREEN = 5;
+
 interface Props {
   columns: SqlColumn[];
   rows: SqlRow[];
@@ -67,6 +69,7 @@ export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPre
         <GridHeader frame={frame} sort={sort} onPress={onPressHeader} />
         <FlashList
           data={rows}
+          drawDistance={ROWS_OFF_SCREEN * frame.rowHeight}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

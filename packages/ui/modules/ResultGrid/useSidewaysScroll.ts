@@ -3,7 +3,7 @@ import { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'reac
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** React hears of a scroll once in this many points, and columns stay mounted at least as far off the screen. */
-const STEP = 160;
+const STEP = 120;
 
 /** Follows a sideways scroll on the UI thread, and gives the stretch of the content that is worth mounting. */
 export function useSidewaysScroll(viewWidth: number) {

@@ -13,12 +13,12 @@ interface Props {
   run: Run;
   /** The index of a result set. Messages come after the last. */
   selected: number;
-  alarmed: boolean;
+  hasErrors: boolean;
   onSelect(tab: number): void;
 }
 
 /** The result sets' tabs scroll, and Messages stays in sight. */
-export function ResultTabs({ run, selected, alarmed, onSelect }: Props) {
+export function ResultTabs({ run, selected, hasErrors, onSelect }: Props) {
   const { t } = useTranslation();
   const setCount = run.resultSets.length;
   const messageCount = run.messages.filter(({ kind }) => kind !== 'rowCount').length;
@@ -40,7 +40,7 @@ export function ResultTabs({ run, selected, alarmed, onSelect }: Props) {
       <Tab label={t('grid.results.messages')} selected={selected === setCount} onPress={() => onSelect(setCount)}>
         {messageCount > 0 && (
           <View>
-            <Tag label={formatCount(messageCount)} tone={alarmed ? 'danger' : 'info'} />
+            <Tag label={formatCount(messageCount)} tone={hasErrors ? 'danger' : 'info'} />
           </View>
         )}
       </Tab>

@@ -31,7 +31,7 @@ export function Results({ run, actions, corner, onPressLine }: Props) {
   return (
     <View style={styles.fill}>
       <View style={[styles.bar, styles.tabs, border]}>
-        <ResultTabs run={run} selected={tab} alarmed={needsAttention} onSelect={setTab} />
+        <ResultTabs run={run} selected={tab} hasErrors={errorCount > 0} onSelect={setTab} />
         {corner}
       </View>
       {set ? (
