@@ -1,7 +1,7 @@
+import { onAbort, untilAborted } from '@core/ports/abort';
 import { atStage, type CulvertError } from '@core/ports/errors';
 import { connectCancelled } from '@core/ports/networkErrors';
 import type { Ports } from '@core/ports/ports';
-import { onAbort, untilAborted } from './abort';
 import { noNetwork, timedOut } from './linkErrors';
 import type { ConnectStep } from './linkStatus';
 import { PausableTimer } from './PausableTimer';

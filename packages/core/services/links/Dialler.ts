@@ -1,10 +1,10 @@
+import { onAbort } from '@core/ports/abort';
 import { StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { SqlConnectOptions } from '@core/ports/sqlClient';
 import type { ConnectionDraft } from '../connections/ConnectionService';
 import { type ConnectionSettings, checkSettings } from '../connections/connection';
 import { requirePassword } from '../connections/passwords';
-import { onAbort } from './abort';
 import type { ConnectAttempt } from './ConnectAttempt';
 import { Session } from './Session';
 

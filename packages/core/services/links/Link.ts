@@ -1,7 +1,7 @@
+import { onAbort } from '@core/ports/abort';
 import { atStage, hasCode, type StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
-import { onAbort } from './abort';
 import type { AttemptOptions, Requester } from './ConnectAttempt';
 import { isNetworkFailure } from './linkErrors';
 import { type ConnectStep, type LinkState, type LinkStatus, stateOfAttempt } from './linkStatus';

@@ -1,8 +1,8 @@
+import { onAbort, untilAborted } from '@core/ports/abort';
 import { atStage, type StagedError } from '@core/ports/errors';
 import { linkLost } from '@core/ports/networkErrors';
 import type { Ports } from '@core/ports/ports';
 import type { QueryOptions, ServerInfo, SqlClient, SqlRequest } from '@core/ports/sqlClient';
-import { onAbort, untilAborted } from './abort';
 import { NotSentError, noNetwork, requestCancelled } from './linkErrors';
 
 export const LIVENESS_QUERY = 'SELECT 1';

@@ -1,4 +1,4 @@
-import { untilAborted } from './abort';
+import { untilAborted } from '@core/ports/abort';
 import { stoppedWaiting } from './linkErrors';
 import type { Session } from './Session';
 

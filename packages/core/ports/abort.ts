@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@core/ports/watched';
+import type { Unsubscribe } from './watched';
 
 /** Calls `listener` when the signal aborts, or at once if it already has. */
 export function onAbort(signal: AbortSignal | undefined, listener: () => void): Unsubscribe {
