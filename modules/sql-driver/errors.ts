@@ -7,7 +7,7 @@ export function malformed(detail: string): CulvertError {
   });
 }
 
-export function linkLost(message = 'The server closed the connection.'): CulvertError {
+export function connectionClosed(message = 'The server closed the connection.'): CulvertError {
   return new CulvertError('linkLost', message, { hint: 'Connect again.' });
 }
 

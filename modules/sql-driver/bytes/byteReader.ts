@@ -4,7 +4,8 @@ import { decodeUtf16 } from '../text/utf16';
 /** Reads the basic types of [MS-TDS] 2.2.5.1. Numbers are little-endian unless the name says otherwise. */
 export class ByteReader {
   position = 0;
-  protected view: DataView;
+  /** For reading at a position that `skip` gave. */
+  view: DataView;
   protected end: number;
 
   constructor(protected data: Uint8Array) {
@@ -21,6 +22,16 @@ export class ByteReader {
     const start = this.position;
     if (start + length > this.end) this.runOut();
     this.position = start + length;
+    return start;
+  }
+
+  /** Moves past a length of one byte and that many bytes, and gives the position of the first of those. */
+  skipBVarbyte(): number {
+    const start = this.position + 1;
+    if (start > this.end) this.runOut();
+    const end = start + this.data[start - 1];
+    if (end > this.end) this.runOut();
+    this.position = end;
     return start;
   }
 
@@ -42,20 +53,8 @@ export class ByteReader {
     return this.view.getUint32(this.skip(4), true);
   }
 
-  /** An unsigned number of up to six bytes. */
-  uint(length: number): number {
-    const start = this.skip(length);
-    let value = 0;
-    for (let at = start + length - 1; at >= start; at--) value = value * 256 + this.data[at];
-    return value;
-  }
-
   uint64(): bigint {
     return this.view.getBigUint64(this.skip(8), true);
-  }
-
-  int16(): number {
-    return this.view.getInt16(this.skip(2), true);
   }
 
   int32(): number {
@@ -64,14 +63,6 @@ export class ByteReader {
 
   int64(): bigint {
     return this.view.getBigInt64(this.skip(8), true);
-  }
-
-  float32(): number {
-    return this.view.getFloat32(this.skip(4), true);
-  }
-
-  float64(): number {
-    return this.view.getFloat64(this.skip(8), true);
   }
 
   /** A view, not a copy. */

@@ -57,7 +57,7 @@ export function login7Message({ serverName, database, user, password }: Login): 
   const addText = (text: string) => addField(text.length, encodeUtf16(text));
   const extensionPointer = new Uint8Array(EXTENSION_POINTER_LENGTH);
 
-  addText(''); // HostName: the phone's name is nobody's business
+  addText(''); // HostName: left out, since a phone is often named after its owner
   addText(user);
   addField(password.length, scramble(password));
   addText(CLIENT_NAME); // AppName

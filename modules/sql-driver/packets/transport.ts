@@ -1,6 +1,6 @@
 import type { Socket, TlsEngine } from '@core/ports/network';
 import { concat, totalLength } from '../bytes/concat';
-import { linkLost, malformed } from '../errors';
+import { connectionClosed, malformed } from '../errors';
 import { INITIAL_PACKET_SIZE, type Message, packetsOf } from './packet';
 import { type MessagePart, PacketSplitter } from './packetSplitter';
 
@@ -40,7 +40,7 @@ export class Transport {
   async readPart(): Promise<MessagePart> {
     while (this.splitter.isEmpty) {
       const bytes = await this.socket.read();
-      if (bytes === null) throw linkLost();
+      if (bytes === null) throw connectionClosed();
       this.splitter.fill(this.tls ? await this.tls.decrypt(bytes) : bytes);
     }
     return this.splitter.next();

@@ -1,6 +1,6 @@
 import { atStage } from '@core/ports/errors';
 import type { QueryOptions, SqlEvent } from '@core/ports/sqlClient';
-import { cancelled, linkLost } from '../errors';
+import { cancelled, connectionClosed } from '../errors';
 import { type Message, markIgnored, PacketType, packetsOf } from '../packets/packet';
 import type { MessagePart } from '../packets/packetSplitter';
 import type { Transport } from '../packets/transport';
@@ -20,12 +20,12 @@ export interface Link {
 
 /** One request and its reply, with the cancel that may come between them. */
 export class Exchange {
-  /** Whether the server has said all that it will. */
-  isOver = false;
+  state: 'waiting' | 'running' | 'over' = 'waiting';
   private readonly sent = new Deferred();
-  private readonly answered = new Deferred();
+  private readonly ending = new Deferred();
+  readonly outcome = this.ending.promise;
   private reply: Reply;
-  /** Set by a cancel, with what `run` will reject with. */
+  /** Set by a cancel, with what `outcome` will reject with. */
   private stop?: { reason: unknown };
   private isWithdrawn = false;
   private cancelTimer?: ReturnType<typeof setTimeout>;
@@ -38,33 +38,43 @@ export class Exchange {
     this.reply = new Reply(link.environment);
   }
 
-  async run(message: Message): Promise<void> {
-    this.send(message).then(this.sent.resolve, this.link.fail);
-    await Promise.all([this.sent.promise, this.answered.promise]);
-    if (this.stop) throw this.stop.reason;
+  /** Resolves when the connection is free for the next request, whatever the outcome. */
+  async run(prepare: () => Message): Promise<void> {
+    if (this.state === 'over') return;
+    try {
+      const message = prepare();
+      this.state = 'running';
+      await this.send(message).then(this.sent.resolve, this.link.fail);
+    } catch (refusal) {
+      this.abandon(atStage('query', refusal));
+    }
+    await this.outcome.catch(() => {});
   }
 
   async receive({ payload, isLast }: MessagePart): Promise<void> {
     if (this.stop) this.restartCancelTimer();
     for (const event of this.reply.push(payload)) {
-      if (this.stop || this.isOver) break;
+      if (this.stop || this.state === 'over') break;
       await this.deliver(event);
     }
     if (isLast) this.endMessage();
   }
 
   cancel(reason: unknown = atStage('query', cancelled())): void {
-    if (this.stop || this.isOver) return;
+    if (this.stop || this.state === 'over') return;
     this.stop = { reason };
+    if (this.state === 'waiting') {
+      this.finish();
+      return;
+    }
     this.stopWaitingForCaller?.();
     this.restartCancelTimer();
     this.sendAttention().catch(this.link.fail);
   }
 
-  /** The session has ended. A reply that was already read in full still counts. */
+  /** Ends it with this error, unless it is over already. */
   abandon(error: unknown): void {
-    this.answered.reject(error);
-    this.sent.resolve();
+    this.ending.reject(error);
     this.finish();
     this.stopWaitingForCaller?.();
   }
@@ -81,7 +91,7 @@ export class Exchange {
 
   private async sendAttention(): Promise<void> {
     await this.sent.promise;
-    if (this.isWithdrawn || this.isOver) return;
+    if (this.isWithdrawn || this.state === 'over') return;
     await this.link.transport.writeMessage({ type: PacketType.ATTENTION, payload: [] });
   }
 
@@ -105,15 +115,16 @@ export class Exchange {
   }
 
   private finish(): void {
-    this.isOver = true;
+    this.state = 'over';
     clearTimeout(this.cancelTimer);
-    this.answered.resolve();
+    if (this.stop) this.ending.reject(this.stop.reason);
+    else this.ending.resolve();
   }
 
   private restartCancelTimer(): void {
     clearTimeout(this.cancelTimer);
     this.cancelTimer = setTimeout(() => {
-      this.link.fail(linkLost('The server did not confirm the cancel, so the connection was closed.'));
+      this.link.fail(connectionClosed('The server did not confirm the cancel, so the connection was closed.'));
     }, CANCEL_PATIENCE_MS);
   }
 }

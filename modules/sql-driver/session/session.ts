@@ -1,13 +1,11 @@
 import { atStage, type StagedError } from '@core/ports/errors';
 import type { QueryOptions, SqlRequest } from '@core/ports/sqlClient';
-import { stopOnAbort, unlessAborted } from '../abort';
-import { cancelled, linkLost } from '../errors';
+import { connectionClosed } from '../errors';
 import { rpcMessage } from '../messages/rpc';
 import { sqlBatchMessage } from '../messages/sqlBatch';
 import type { Message } from '../packets/packet';
 import type { Transport } from '../packets/transport';
 import type { Environment } from '../tokens/envChange';
-import { Deferred } from './deferred';
 import { Exchange } from './exchange';
 import { Pacer } from './pacer';
 
@@ -15,7 +13,8 @@ import { Pacer } from './pacer';
 export class Session {
   /** What requests fail with once the session has ended. */
   private endError?: StagedError;
-  private exchange?: Exchange;
+  /** The running request, then those that wait. */
+  private readonly queue: Exchange[] = [];
   private lastTurn: Promise<void> = Promise.resolve();
 
   constructor(
@@ -31,57 +30,50 @@ export class Session {
   }
 
   async query(request: SqlRequest, { onEvent, signal }: QueryOptions): Promise<void> {
-    const earlierTurns = this.lastTurn;
-    const turn = new Deferred();
-    this.lastTurn = earlierTurns.then(() => turn.promise);
+    if (this.endError) throw this.endError;
+    const { transport, environment, fail } = this;
+    const exchange = new Exchange({ transport, environment, fail }, onEvent);
+    this.queue.push(exchange);
+    this.lastTurn = this.lastTurn.then(() => exchange.run(() => this.prepare(request)));
+
+    const cancel = () => exchange.cancel();
+    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', cancel);
     try {
-      await unlessAborted(signal, () => earlierTurns).catch(() => {}); // `prepare` reports the abort
-      await this.run(this.prepare(request, signal), { onEvent, signal });
+      await exchange.outcome;
     } finally {
-      turn.resolve();
+      signal?.removeEventListener('abort', cancel);
+      this.queue.splice(this.queue.indexOf(exchange), 1);
     }
   }
 
   cancel(): void {
-    this.exchange?.cancel();
+    this.current?.cancel();
   }
 
   close(): void {
     this.end(undefined);
   }
 
-  /** Called only at the request's turn, because earlier requests may change the transaction and the collation. */
-  private prepare(request: SqlRequest, signal?: AbortSignal): Message {
-    const { collation, transaction } = this.environment;
-    try {
-      if (signal?.aborted) throw cancelled();
-      if (this.endError) throw this.endError;
-      if (typeof request === 'string') return sqlBatchMessage(request, transaction);
-      return rpcMessage(request, collation, transaction);
-    } catch (error) {
-      throw atStage('query', error);
-    }
+  private get current(): Exchange | undefined {
+    return this.queue.find(({ state }) => state !== 'over');
   }
 
-  private async run(message: Message, { onEvent, signal }: QueryOptions): Promise<void> {
-    const { transport, environment, fail } = this;
-    const exchange = new Exchange({ transport, environment, fail }, onEvent);
-    const cancel = () => exchange.cancel();
-    this.exchange = exchange;
-    try {
-      await stopOnAbort(signal, cancel, () => exchange.run(message));
-    } finally {
-      this.exchange = undefined;
-    }
+  /** Called only at the request's turn, because earlier requests may change the transaction and the collation. */
+  private prepare(request: SqlRequest): Message {
+    const { collation, transaction } = this.environment;
+    if (typeof request === 'string') return sqlBatchMessage(request, transaction);
+    return rpcMessage(request, collation, transaction);
   }
 
   private async readReplies(): Promise<void> {
     const pacer = new Pacer();
     while (this.isOpen) {
       const part = await this.transport.readPart();
+      const exchange = this.current;
       // A server speaks unasked only to say why it is about to close.
-      if (!this.exchange || this.exchange.isOver) throw linkLost('The server ended the session.');
-      await this.exchange.receive(part);
+      if (exchange?.state !== 'running') throw connectionClosed('The server ended the session.');
+      await exchange.receive(part);
       if (!part.isLast) await pacer.pause();
     }
   }
@@ -90,9 +82,9 @@ export class Session {
 
   private end(failure: StagedError | undefined): void {
     if (this.endError) return;
-    this.endError = failure ?? atStage('query', linkLost('The connection was closed.'));
+    this.endError = failure ?? atStage('query', connectionClosed('The connection was closed.'));
     this.transport.close();
     this.onEnd(failure);
-    this.exchange?.abandon(this.endError);
+    for (const exchange of this.queue) exchange.abandon(this.endError);
   }
 }

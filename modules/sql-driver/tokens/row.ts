@@ -4,30 +4,38 @@ import type { ValueReader } from '../types/dataType';
 
 /** Reads the ROW and NBCROW tokens ([MS-TDS] 2.2.7.20, 2.2.7.15) of one result set. */
 export class RowReader {
-  // When the bytes run out, these keep the place, and the next call goes on from the same column.
-  private row?: SqlRow;
-  private nullBitmap?: Uint8Array;
-  private column = 0;
+  /** Where the bytes ran out. The next call goes on from that column. */
+  private unfinished?: { row: SqlRow; nullBitmap?: Uint8Array; column: number };
+  private readonly nulls: SqlRow;
 
-  constructor(private readonly readers: ValueReader[]) {}
+  constructor(private readonly readers: ValueReader[]) {
+    this.nulls = readers.map(() => null);
+  }
 
   read(input: StreamReader, hasNullBitmap: boolean): SqlRow {
+    if (this.unfinished) {
+      const { row, nullBitmap, column } = this.unfinished;
+      this.unfinished = undefined;
+      return this.fill(input, row, nullBitmap, column);
+    }
+    const nullBitmap = hasNullBitmap ? input.bytes(Math.ceil(this.readers.length / 8)) : undefined;
+    return this.fill(input, this.nulls.slice(), nullBitmap, 0);
+  }
+
+  private fill(input: StreamReader, row: SqlRow, nullBitmap: Uint8Array | undefined, firstColumn: number): SqlRow {
     const { readers } = this;
     const count = readers.length;
-    if (!this.row) {
-      this.nullBitmap = hasNullBitmap ? input.bytes(Math.ceil(count / 8)) : undefined;
-      this.row = new Array(count);
-      this.column = 0;
+    let column = firstColumn;
+    try {
+      for (; column < count; column++) {
+        if (nullBitmap !== undefined && nullBitmap[column >> 3] & (1 << (column & 7))) continue;
+        input.checkpoint = input.position;
+        row[column] = readers[column](input);
+      }
+    } catch (error) {
+      this.unfinished = { row, nullBitmap, column };
+      throw error;
     }
-
-    const { row, nullBitmap } = this;
-    for (let column = this.column; column < count; column++) {
-      this.column = column;
-      input.checkpoint = input.position;
-      const isNull = nullBitmap && nullBitmap[column >> 3] & (1 << (column & 7));
-      row[column] = isNull ? null : readers[column](input);
-    }
-    this.row = undefined;
     return row;
   }
 }

@@ -1,6 +1,5 @@
 import type { SqlValue } from '@core/ports/sqlClient';
 import type { SqlType } from '@core/ports/sqlType';
-import type { ByteReader } from '../bytes/byteReader';
 import type { ByteWriter } from '../bytes/byteWriter';
 import type { StreamReader } from '../bytes/streamReader';
 import type { Collation } from '../text/collation';
@@ -57,7 +56,7 @@ export interface TypeInfo {
 export interface Scalar {
   type: SqlType;
   size: number;
-  read(input: ByteReader): string;
+  text(view: DataView, at: number): string;
 }
 
 /** Turns the bytes of a text or binary value into the value. */

@@ -7,7 +7,11 @@ import { writeNullable } from './lengths/byteLength';
 
 const SIZE = 3;
 
-export const DATE: Scalar = { type: { name: 'date' }, size: SIZE, read: (input) => dateText(input.uint(SIZE)) };
+export function daysAt(view: DataView, at: number): number {
+  return view.getUint16(at, true) | (view.getUint8(at + 2) << 16);
+}
+
+export const DATE: Scalar = { type: { name: 'date' }, size: SIZE, text: (view, at) => dateText(daysAt(view, at)) };
 
 export const writeDate: ValueWriter = (out, _type, value) => {
   out.uint8(DataType.DATEN);

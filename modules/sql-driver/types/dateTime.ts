@@ -15,15 +15,18 @@ import { writeNullable } from './lengths/byteLength';
 export const SMALLDATETIME: Scalar = {
   type: { name: 'smalldatetime' },
   size: 4,
-  read: (input) => `${dateText(DAY_1900 + input.uint16())} ${timeText(input.uint16() * 60, 0, 0)}`,
+  text(view, at) {
+    const date = dateText(DAY_1900 + view.getUint16(at, true));
+    return `${date} ${timeText(view.getUint16(at + 2, true) * 60, 0, 0)}`;
+  },
 };
 
 export const DATETIME: Scalar = {
   type: { name: 'datetime' },
   size: 8,
-  read(input) {
-    const date = dateText(DAY_1900 + input.int32());
-    const ticks = input.uint32();
+  text(view, at) {
+    const date = dateText(DAY_1900 + view.getInt32(at, true));
+    const ticks = view.getUint32(at + 4, true);
     const seconds = Math.floor(ticks / TICKS_IN_SECOND);
     return `${date} ${timeText(seconds, tickMilliseconds(ticks % TICKS_IN_SECOND), MILLISECOND_DIGITS)}`;
   },

@@ -10,14 +10,11 @@ import { time, timeSize, writeTimeOfDay } from './time';
 const sizeAt = (scale: number) => timeSize(scale) + DATE.size;
 
 export function dateTime2(scale: number): Scalar {
-  const readTime = time(scale).read;
+  const timeOfDay = time(scale);
   return {
     type: { name: 'datetime2', scale },
     size: sizeAt(scale),
-    read(input) {
-      const timeOfDay = readTime(input);
-      return `${DATE.read(input)} ${timeOfDay}`;
-    },
+    text: (view, at) => `${DATE.text(view, at + timeOfDay.size)} ${timeOfDay.text(view, at)}`,
   };
 }
 

@@ -2,10 +2,10 @@ import { SECONDS_IN_DAY } from '@core/ports/values/calendar';
 import { parseDateTimeOffset } from '@core/ports/values/dates';
 import { scaleOf } from '@core/ports/values/typeSizes';
 import { DataType, type Scalar, type ValueWriter } from './dataType';
-import { DATE } from './date';
+import { DATE, daysAt } from './date';
 import { dateText, offsetText, timeText } from './dateText';
 import { writeNullable } from './lengths/byteLength';
-import { timeSize, writeTimeOfDay } from './time';
+import { stepsAt, timeSize, writeTimeOfDay } from './time';
 
 // [MS-TDS] 2.2.5.5.1.8: a time and a date in UTC, then the offset in minutes. The text shows the local time.
 
@@ -19,10 +19,10 @@ export function dateTimeOffset(scale: number): Scalar {
   return {
     type: { name: 'datetimeoffset', scale },
     size: sizeAt(scale),
-    read(input) {
-      const steps = input.uint(stepsSize);
-      const days = input.uint(DATE.size);
-      const offset = input.int16();
+    text(view, at) {
+      const steps = stepsAt(view, at, stepsSize);
+      const days = daysAt(view, at + stepsSize);
+      const offset = view.getInt16(at + stepsSize + DATE.size, true);
       const local = days * SECONDS_IN_DAY + Math.floor(steps / stepsInSecond) + offset * 60;
       const date = dateText(Math.floor(local / SECONDS_IN_DAY));
       return `${date} ${timeText(local % SECONDS_IN_DAY, steps % stepsInSecond, scale)} ${offsetText(offset)}`;

@@ -11,25 +11,23 @@ const NEGATIVE = 0;
 const POSITIVE = 1;
 
 /** Places the point in a count of smallest steps: 150 at scale 2 is 1.50. */
-export function scaledText(steps: bigint, scale: number): string {
-  if (steps < 0n) return `-${scaledText(-steps, scale)}`;
-  const digits = steps.toString();
+export function scaledText(digits: string, scale: number): string {
   if (scale === 0) return digits;
+  if (digits[0] === '-') return `-${scaledText(digits.slice(1), scale)}`;
   const point = digits.length - scale;
   return point > 0 ? `${digits.slice(0, point)}.${digits.slice(point)}` : `0.${digits.padStart(scale, '0')}`;
 }
 
-function readMagnitude(input: ByteReader, length: number): bigint {
-  if (length === 4) return BigInt(input.uint32());
-  if (length === 8) return input.uint64();
-  if (length === 12 || length === 16) return input.uint64() | (readMagnitude(input, length - 8) << 64n);
-  throw malformed(`a decimal has ${length} bytes of digits`);
+function magnitudeAt(view: DataView, at: number, length: number): number | bigint {
+  if (length === 4) return view.getUint32(at, true);
+  if (length === 8) return view.getBigUint64(at, true);
+  if (length !== 12 && length !== 16) throw malformed(`a decimal has ${length} bytes of digits`);
+  return view.getBigUint64(at, true) | (BigInt(magnitudeAt(view, at + 8, length - 8)) << 64n);
 }
 
-export function readDecimal(input: ByteReader, length: number, scale: number): string {
-  const sign = input.uint8();
-  const magnitude = readMagnitude(input, length - 1);
-  return scaledText(sign === NEGATIVE ? -magnitude : magnitude, scale);
+export function decimalText(view: DataView, at: number, length: number, scale: number): string {
+  const magnitude = magnitudeAt(view, at + 1, length - 1);
+  return scaledText((view.getUint8(at) === NEGATIVE ? -magnitude : magnitude).toString(), scale);
 }
 
 export function readDecimalDigits(input: ByteReader): { precision: number; scale: number } {
@@ -45,8 +43,9 @@ export function readDecimalInfo(input: ByteReader, name: 'decimal' | 'numeric'):
   return {
     type: { name, precision, scale },
     read(row) {
-      const length = row.uint8();
-      return length === 0 ? null : readDecimal(row, length, scale);
+      const at = row.skipBVarbyte();
+      const length = row.position - at;
+      return length === 0 ? null : decimalText(row.view, at, length, scale);
     },
   };
 }

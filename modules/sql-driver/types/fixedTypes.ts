@@ -1,5 +1,5 @@
 import { BIT } from './bit';
-import { DataType, type Scalar } from './dataType';
+import { DataType, type Scalar, type TypeInfo } from './dataType';
 import { DATETIME, SMALLDATETIME } from './dateTime';
 import { FLOAT, REAL } from './float';
 import { BIGINT, INT, SMALLINT, TINYINT } from './integer';
@@ -19,3 +19,7 @@ export const FIXED_TYPES = new Map<number, Scalar>([
   [DataType.DATETIM4, SMALLDATETIME],
   [DataType.DATETIME, DATETIME],
 ]);
+
+export function fixed({ type, size, text }: Scalar): TypeInfo {
+  return { type, read: (input) => text(input.view, input.skip(size)) };
+}

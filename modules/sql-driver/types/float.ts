@@ -2,8 +2,12 @@ import { parseApproximateNumber, realText } from '@core/ports/values/numbers';
 import { DataType, type Scalar, type ValueWriter } from './dataType';
 import { writeNullable } from './lengths/byteLength';
 
-export const REAL: Scalar = { type: { name: 'real' }, size: 4, read: (input) => realText(input.float32()) };
-export const FLOAT: Scalar = { type: { name: 'float' }, size: 8, read: (input) => `${input.float64()}` };
+export const REAL: Scalar = {
+  type: { name: 'real' },
+  size: 4,
+  text: (view, at) => realText(view.getFloat32(at, true)),
+};
+export const FLOAT: Scalar = { type: { name: 'float' }, size: 8, text: (view, at) => `${view.getFloat64(at, true)}` };
 
 export const writeReal: ValueWriter = (out, type, value) => {
   out.uint8(DataType.FLTN).uint8(REAL.size);

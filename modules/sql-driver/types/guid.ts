@@ -5,19 +5,17 @@ import { writeNullable } from './lengths/byteLength';
 const SIZE = 16;
 /** The first three groups are little-endian numbers. */
 const WIRE_ORDER = [3, 2, 1, 0, 5, 4, 7, 6, 8, 9, 10, 11, 12, 13, 14, 15];
-const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).toUpperCase().padStart(2, '0'));
+
+const hex = (half: bigint) => half.toString(16).padStart(16, '0');
 
 export const GUID: Scalar = {
   type: { name: 'uniqueidentifier' },
   size: SIZE,
-  read(input) {
-    const id = input.bytes(SIZE);
-    const first = HEX[id[3]] + HEX[id[2]] + HEX[id[1]] + HEX[id[0]];
-    const second = HEX[id[5]] + HEX[id[4]];
-    const third = HEX[id[7]] + HEX[id[6]];
-    const fourth = HEX[id[8]] + HEX[id[9]];
-    const fifth = HEX[id[10]] + HEX[id[11]] + HEX[id[12]] + HEX[id[13]] + HEX[id[14]] + HEX[id[15]];
-    return `${first}-${second}-${third}-${fourth}-${fifth}`;
+  text(view, at) {
+    const front = hex(view.getBigUint64(at, true));
+    const back = hex(view.getBigUint64(at + 8));
+    const text = `${front.slice(8)}-${front.slice(4, 8)}-${front.slice(0, 4)}-${back.slice(0, 4)}-${back.slice(4)}`;
+    return text.toUpperCase();
   },
 };
 

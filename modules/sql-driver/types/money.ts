@@ -9,13 +9,18 @@ import { writeNullable } from './lengths/byteLength';
 export const SMALLMONEY: Scalar = {
   type: { name: 'smallmoney' },
   size: 4,
-  read: (input) => scaledText(BigInt(input.int32()), MONEY_SCALE),
+  text: (view, at) => scaledText(`${view.getInt32(at, true)}`, MONEY_SCALE),
 };
 
 export const MONEY: Scalar = {
   type: { name: 'money' },
   size: 8,
-  read: (input) => scaledText((BigInt(input.int32()) << 32n) + BigInt(input.uint32()), MONEY_SCALE),
+  text(view, at) {
+    const high = view.getInt32(at, true);
+    const low = view.getUint32(at + 4, true);
+    const steps = high === 0 ? low : (BigInt(high) << 32n) + BigInt(low);
+    return scaledText(`${steps}`, MONEY_SCALE);
+  },
 };
 
 /** Serves smallmoney too: its range is checked here, and the server narrows it. */

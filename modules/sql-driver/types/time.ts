@@ -14,14 +14,19 @@ export function timeSize(scale: number): number {
   return scale <= 4 ? 4 : 5;
 }
 
+export function stepsAt(view: DataView, at: number, size: number): number {
+  if (size === 5) return view.getUint32(at + 1, true) * 256 + view.getUint8(at);
+  return size === 4 ? view.getUint32(at, true) : view.getUint16(at + 1, true) * 256 + view.getUint8(at);
+}
+
 export function time(scale: number): Scalar {
   const size = timeSize(scale);
   const stepsInSecond = 10 ** scale;
   return {
     type: { name: 'time', scale },
     size,
-    read(input) {
-      const steps = input.uint(size);
+    text(view, at) {
+      const steps = stepsAt(view, at, size);
       const seconds = Math.floor(steps / stepsInSecond);
       return timeText(seconds, steps - seconds * stepsInSecond, scale);
     },

@@ -10,7 +10,7 @@ import { DATETIME, SMALLDATETIME } from './dateTime';
 import { dateTime2 } from './dateTime2';
 import { dateTimeOffset } from './dateTimeOffset';
 import { readDecimalInfo } from './decimal';
-import { FIXED_TYPES } from './fixedTypes';
+import { FIXED_TYPES, fixed } from './fixedTypes';
 import { FLOAT, REAL } from './float';
 import { GUID } from './guid';
 import { BIGINT, INT, SMALLINT, TINYINT } from './integer';
@@ -59,7 +59,8 @@ const VARIABLE_TYPES: Record<number, ((input: ByteReader) => TypeInfo) | undefin
 /** Reads TYPE_INFO ([MS-TDS] 2.2.5.6) and chooses the reader for values of that type. */
 export function readTypeInfo(input: ByteReader): TypeInfo {
   const id = input.uint8();
-  const info = FIXED_TYPES.get(id) ?? VARIABLE_TYPES[id]?.(input);
+  const scalar = FIXED_TYPES.get(id);
+  const info = scalar ? fixed(scalar) : VARIABLE_TYPES[id]?.(input);
   if (!info) throw malformed(`a column has the unknown type ${id}`);
   return info;
 }

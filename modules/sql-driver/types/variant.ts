@@ -10,7 +10,7 @@ import { DataType, type Scalar, type TypeInfo, type ValueWriter } from './dataTy
 import { DATE } from './date';
 import { dateTime2 } from './dateTime2';
 import { dateTimeOffset } from './dateTimeOffset';
-import { readDecimal, readDecimalDigits } from './decimal';
+import { decimalText, readDecimalDigits } from './decimal';
 import { FIXED_TYPES } from './fixedTypes';
 import { GUID } from './guid';
 import { time } from './time';
@@ -32,12 +32,12 @@ function scalarOf(baseType: number, properties: ByteReader): Scalar | undefined 
 
 function readData(baseType: number, properties: ByteReader, data: ByteReader): SqlValue {
   const scalar = scalarOf(baseType, properties);
-  if (scalar?.size === data.remaining) return scalar.read(data);
+  if (scalar?.size === data.remaining) return scalar.text(data.view, data.position);
 
   switch (baseType) {
     case DataType.DECIMALN:
     case DataType.NUMERICN:
-      return readDecimal(data, data.remaining, readDecimalDigits(properties).scale);
+      return decimalText(data.view, data.position, data.remaining, readDecimalDigits(properties).scale);
     case DataType.BIGBINARY:
     case DataType.BIGVARBINARY:
       return ownBytes(data.bytes(data.remaining));

@@ -24,6 +24,7 @@ export class MemoryServer {
   onPacket = () => {};
   private readonly answers: (Uint8Array | null)[][] = [];
   private wakeReader = () => {};
+  private announceMessage = () => {};
 
   /** Sends these reads now. */
   send(reads: (Uint8Array | null)[]): void {
@@ -41,9 +42,17 @@ export class MemoryServer {
     this.answerWith([packets(Buffer.concat(tokens))]);
   }
 
+  /** Resolves when the client has sent another whole message. */
+  nextMessage(): Promise<void> {
+    return new Promise((resolve) => {
+      this.announceMessage = resolve;
+    });
+  }
+
   private readonly takePacket = joinPackets((message) => {
     this.received.push(message);
     this.send(this.answers.shift() ?? []);
+    this.announceMessage();
   });
 
   private readonly socket: Socket = {

@@ -6,12 +6,13 @@ import type { Scalar, TypeInfo } from '../dataType';
 
 // BYTELEN_TYPE of [MS-TDS] 2.2.5.4.3: one byte of length, which is 0 for NULL.
 
-export function nullable({ type, size, read }: Scalar): TypeInfo {
+export function nullable({ type, size, text }: Scalar): TypeInfo {
   return {
     type,
     read(input) {
-      const length = input.uint8();
-      if (length === size) return read(input);
+      const at = input.skipBVarbyte();
+      const length = input.position - at;
+      if (length === size) return text(input.view, at);
       if (length === 0) return null;
       throw malformed(`a value of type ${type.name} has ${length} bytes`);
     },
