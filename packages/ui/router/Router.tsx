@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutPage } from '@ui/pages/About';
+import { ChartPage } from '@ui/pages/Chart';
+import { ChartBuilderPage } from '@ui/pages/ChartBuilder';
 import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
 import type { Routes } from './routes';
@@ -13,6 +15,9 @@ export function Router() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ConnectionEditor" component={ConnectionEditorPage} />
       <Stack.Screen name="QueryEditor" component={QueryEditorPage} />
+      <Stack.Screen name="ChartBuilder" component={ChartBuilderPage} />
+      {/* On iOS 26 a drag across the chart would otherwise go back. */}
+      <Stack.Screen name="Chart" component={ChartPage} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

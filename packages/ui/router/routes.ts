@@ -13,6 +13,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ConnectionEditor: { connectionId?: string };
   QueryEditor: { connectionId: string };
+  ChartBuilder: { chartId?: string; queryId?: string };
+  Chart: { chartId: string; refresh?: boolean };
   About: undefined;
 };
 

@@ -1,12 +1,13 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import charts from './en/charts.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
 import editor from './en/editor.json';
 import grid from './en/grid.json';
 import settings from './en/settings.json';
 
-const english = { common, connections, editor, grid, settings };
+const english = { charts, common, connections, editor, grid, settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
