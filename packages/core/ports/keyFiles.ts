@@ -1,0 +1,41 @@
+import type { SshSigner } from './sshSigner';
+
+export interface UnlockOptions {
+  /** From 0 to 1, while the key is derived from the passphrase. */
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+/** What a key's owner may show to anyone. */
+export interface PublicKeyInfo {
+  /** As in `authorized_keys`, such as `ssh-ed25519`. */
+  type: string;
+  bits: number;
+  /** The wire form in base64, as in `authorized_keys`. */
+  publicKey: string;
+  fingerprint: string;
+}
+
+export interface UnlockedKey extends PublicKeyInfo {
+  /** Empty when the file has none. */
+  comment: string;
+  /** The same key as a file without a passphrase. */
+  plainFile: string;
+  signer: SshSigner;
+}
+
+/** A private key file whose outside has been read. */
+export interface KeyFile {
+  /** The key alone, without the blank space and the other text that came with it. */
+  text: string;
+  isEncrypted: boolean;
+  /** Keeps the screen alive while it works. Fails with `wrongPassphrase`, `unsupported`, `damaged` or `cancelled`. */
+  unlock(passphrase?: string, options?: UnlockOptions): Promise<UnlockedKey>;
+}
+
+export interface KeyFiles {
+  /** Derives nothing, so it is quick. Fails with `invalid` (not a private key), `unsupported`, `tooLarge` or `damaged`. */
+  read(text: string): KeyFile;
+  /** A new ed25519 key. */
+  generate(): Promise<UnlockedKey>;
+}
