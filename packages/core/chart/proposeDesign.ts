@@ -1,0 +1,59 @@
+import type { SqlRow } from '@core/ports/sqlClient';
+import { familyOf, isNumeric } from '@core/ports/sqlType';
+import type { ResultSet } from '@core/results/resultSet';
+import { max } from 'd3-array';
+import { type ChartDesign, type ColumnChoice, columnChoices, DEFAULT_DESIGN, MAX_SERIES } from './design';
+
+const SAMPLE_ROWS = 1000;
+/** Beside a series this many times larger, another lies flat on the axis. */
+const MAX_SIZE_RATIO = 20;
+const KEY_WORDS = ['id', 'key', 'code', 'no'];
+const PERIOD_WORDS = ['year', 'quarter', 'month', 'week', 'day', 'hour'];
+
+/** A first design for a result, from its columns' types and names and a sample of its rows. */
+export function proposeDesign({ columns, rows }: Pick<ResultSet, 'columns' | 'rows'>): ChartDesign {
+  const choices = columnChoices(columns);
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  const measures = measuresAmong(choices);
+  const others = choices.filter((column) => !measures.includes(column));
+  const time = others.find(isTemporal) ?? others.find((column) => isIntegerNamed(column, PERIOD_WORDS));
+  const categories = others.filter(({ type }) => ['text', 'bit', 'guid', 'variant'].includes(familyOf(type)));
+  const x = time ?? categories.at(0) ?? others.find(({ type }) => isNumeric(type));
+  const ys = ofLikeSize(measures, sample).map(({ ref }) => ref);
+  const design = { ...DEFAULT_DESIGN, x: x?.ref ?? null, ys };
+
+  if (rows.length === 1) return { ...design, type: 'number', ys: ys.slice(0, 1) };
+  if (!x && measures.length > 1) return { ...design, type: 'scatter', x: measures[0].ref, ys: [measures[1].ref] };
+  if (!x) return { ...design, type: 'line' };
+
+  const type = time ? 'line' : 'bar';
+  const split = repeats(x, sample) && categories.find((column) => column !== x && repeats(column, sample));
+  return split ? { ...design, type, ys: ys.slice(0, 1), split: split.ref } : { ...design, type };
+}
+
+/** Numbers that measure something, unlike `OrderId` or `Year`. */
+function measuresAmong(choices: ColumnChoice[]): ColumnChoice[] {
+  const numbers = choices.filter(({ type }) => isNumeric(type));
+  const measures = numbers.filter((column) => !isIntegerNamed(column, [...KEY_WORDS, ...PERIOD_WORDS]));
+  return measures.length > 0 ? measures : numbers.slice(-1);
+}
+
+function isTemporal({ type }: ColumnChoice): boolean {
+  return ['date', 'time'].includes(familyOf(type));
+}
+
+function isIntegerNamed({ name, type }: ColumnChoice, lastWords: string[]): boolean {
+  const words = name.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[ _]/);
+  return familyOf(type) === 'integer' && lastWords.includes(words[words.length - 1].toLowerCase());
+}
+
+function repeats({ index }: ColumnChoice, rows: SqlRow[]): boolean {
+  return new Set(rows.map((row) => row[index])).size < rows.length;
+}
+
+/** The largest measure and those that can share its scale. */
+function ofLikeSize(measures: ColumnChoice[], rows: SqlRow[]): ColumnChoice[] {
+  const sizes = measures.map(({ index }) => max(rows, (row) => Math.abs(Number(row[index]))) ?? 0);
+  const largest = max(sizes) ?? 0;
+  return measures.filter((_, at) => sizes[at] * MAX_SIZE_RATIO >= largest).slice(0, MAX_SERIES);
+}
