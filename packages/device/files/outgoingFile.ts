@@ -1,0 +1,56 @@
+import { CulvertError } from '@core/ports/errors';
+import type { OutgoingFile } from '@core/ports/files';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { safeFileName } from './safeFileName';
+
+/** On Android the receiving app may read the file well after the share sheet has closed. */
+const KEPT_FOR_MS = 60 * 60 * 1000;
+
+let lastNumber = 0;
+
+const outbox = () => new Directory(Paths.cache, 'outgoing');
+
+/** Each file has a folder of its own, whose name starts with the time, so two may share a name. */
+export function createOutgoingFile(name: string, mimeType: string): OutgoingFile {
+  const folder = new Directory(outbox(), `${Date.now()}-${++lastNumber}`);
+  const file = new File(folder, safeFileName(name));
+  let isShared = false;
+  writing(() => file.create({ intermediates: true }));
+
+  return {
+    write: (bytes) => writing(() => file.write(bytes, { append: true })),
+
+    async share() {
+      await shareAsync(file.uri, { mimeType }).catch((cause) => {
+        throw new CulvertError('storage', 'The file could not be shared.', { hint: 'Try again.', cause });
+      });
+      isShared = true;
+      if (Platform.OS === 'ios') folder.delete();
+    },
+
+    discard() {
+      if (!isShared && folder.exists) folder.delete();
+    },
+  };
+}
+
+/** Removes what Android's receivers have had time to read, and what a crash left behind. */
+export function removeOldOutgoingFiles(): void {
+  if (!outbox().exists) return;
+  for (const folder of outbox().list()) {
+    if (Date.now() - Number.parseInt(folder.name, 10) > KEPT_FOR_MS) folder.delete();
+  }
+}
+
+function writing(write: () => void): void {
+  try {
+    write();
+  } catch (cause) {
+    throw new CulvertError('storage', 'The phone could not write the file.', {
+      hint: 'Free some storage and try again.',
+      cause,
+    });
+  }
+}
