@@ -4,6 +4,7 @@ import { TdsClient } from '@modules/sql-driver';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
+import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
 
 /** The ports as a browser can provide them. The driver is the real one, over the relay's sockets. */
@@ -13,6 +14,7 @@ export function createPreviewPorts(): Ports {
     createSqlClient: () => new TdsClient(network),
     secrets: browserKeychain,
     storage: AsyncStorage,
+    files: browserFiles,
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

@@ -4,6 +4,7 @@ import { TdsClient } from '@modules/sql-driver';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
+import { createDeviceFiles } from './files/createDeviceFiles';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
 import { localKeychain } from './keychain/localKeychain';
@@ -16,6 +17,7 @@ export function createDevicePorts(): Ports {
     createSqlClient: () => new TdsClient(deviceNetwork),
     secrets: new DeviceSecretStore(localKeychain, Platform.OS === 'ios' ? iCloudKeychain : undefined),
     storage: AsyncStorage,
+    files: createDeviceFiles(inForeground),
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
+import { FakeFiles } from '@test/fakes/FakeFiles';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
 import { MemoryStorage } from '@test/fakes/MemoryStorage';
@@ -11,6 +12,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     createSqlClient: () => new FakeSqlClient(),
     secrets: new MemorySecretStore(),
     storage: new MemoryStorage(),
+    files: new FakeFiles(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

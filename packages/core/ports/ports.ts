@@ -1,3 +1,4 @@
+import type { Files } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { SecretStore } from './secretStore';
 import type { SqlClient } from './sqlClient';
@@ -8,6 +9,7 @@ export interface Ports {
   createSqlClient(): SqlClient;
   secrets: SecretStore;
   storage: KeyValueStore;
+  files: Files;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

@@ -10,7 +10,7 @@ export function createServices(ports: Ports) {
   const connections = new ConnectionService(ports);
   const links = new LinkService({ ...ports, connections });
   const editor = new EditorService({ ...ports, connections, links, settings });
-  return { networkId: ports.networkId, settings, connections, links, editor };
+  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files };
 }
 
 export type Services = ReturnType<typeof createServices>;
