@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { HostKey } from '@core/ports/tunnelClient';
 import { type Account, createAccount } from './account';
@@ -42,6 +42,8 @@ function pamEnvironment(account: Account, lines: string[]): Record<string, strin
 /** The system's OpenSSH on a free loopback port, with one user and fresh host keys. */
 export async function startSshd(options: SshdOptions = {}) {
   const { config = [], authorizedKeys = [], hostKeys = ['-t ed25519'], pam, banner, user = 'ops' } = options;
+  // As root, sshd confines itself to this folder, which its service would have made.
+  if (process.getuid() === 0) mkdirSync('/run/sshd', { recursive: true });
   const account = createAccount(user, options);
   const keyFiles = hostKeys.map((key, index) => createHostKey(path.join(account.home, `host${index}`), key));
   const configFile = account.write('sshd_config', [
