@@ -1,6 +1,5 @@
 import type { Batch } from './splitBatches';
-
-const words = (list: string) => new Set(list.trim().split(/\s+/));
+import { words } from './words';
 
 /** T-SQL needs no semicolon between statements, so outside brackets these words are what gives a second one away. */
 const OTHER_STATEMENTS = words(`

@@ -1,0 +1,77 @@
+import { TaskQueue } from '@core/async/TaskQueue';
+import type { Ports } from '@core/ports/ports';
+import { WatchedValue } from '@core/ports/watched';
+import type { ConnectionService } from '../connections/ConnectionService';
+import type { Connection } from '../connections/connection';
+import type { QueryService } from '../queries/QueryService';
+import type { Query } from '../queries/savedQuery';
+import { digestOf } from '../storage/digestOf';
+import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { ChartCache } from './ChartCache';
+import { type Chart, type ChartRecord, chartRecordSchema } from './chart';
+import { queryGone, toFailure } from './chartErrors';
+
+interface Needs extends Pick<Ports, 'storage' | 'now'> {
+  connections: ConnectionService;
+  queries: QueryService;
+}
+
+/** Charts' records and caches, read together with the queries and connections that they draw on. */
+export class ChartStore {
+  /** Rises whenever a chart may read differently. */
+  readonly revision = new WatchedValue(0);
+  readonly records: RecordStore<ChartRecord>;
+  readonly cache: ChartCache;
+  /** For changes that read before they write. */
+  readonly turns = new TaskQueue();
+
+  constructor(private readonly needs: Needs) {
+    this.records = new RecordStore(needs.storage, { name: 'chart', version: 1, schema: chartRecordSchema });
+    this.cache = new ChartCache(needs.storage);
+    for (const { revision } of [this.records, this.cache, needs.queries, needs.connections]) {
+      revision.subscribe(() => this.revision.set(this.revision.current() + 1));
+    }
+  }
+
+  async list(): Promise<RecordList<Chart>> {
+    const { records, unreadable } = await this.records.list();
+    const charts = await this.complete(records.sort((first, second) => first.position - second.position));
+    return { records: charts, unreadable };
+  }
+
+  async find(id: string): Promise<Chart | undefined> {
+    const record = await this.records.find(id);
+    return record && (await this.complete([record]))[0];
+  }
+
+  private async complete(records: ChartRecord[]): Promise<Chart[]> {
+    const [queries, connections] = await Promise.all([this.needs.queries.list(), this.needs.connections.list()]);
+    return Promise.all(
+      records.map((record) => {
+        const query = queries.records.find(({ id }) => id === record.queryId);
+        const connection = connections.records.find(({ id }) => id === query?.connectionId);
+        return this.toChart(record, query, connection);
+      }),
+    );
+  }
+
+  private async toChart(
+    { background, ...record }: ChartRecord,
+    query?: Query,
+    connection?: Connection,
+  ): Promise<Chart> {
+    const chart = {
+      ...record,
+      query,
+      origin: digestOf(query?.sql, record.setIndex, connection && placeOf(connection)),
+    };
+    if (!query) return { ...chart, failure: toFailure(queryGone(), this.needs.now()) };
+    const backgroundMinutes = background?.connectionId === connection?.id ? background?.minutes : undefined;
+    return { ...chart, backgroundMinutes, ...(await this.cache.read(chart)) };
+  }
+}
+
+/** The settings that decide whose data a query reads. */
+function placeOf({ host, port, instance, database, user, ssh }: Connection): unknown[] {
+  return [host, port, instance, database, user, ssh?.host, ssh?.port];
+}

@@ -1,0 +1,119 @@
+import { onAbort, untilAborted } from '@core/ports/abort';
+import { StagedError } from '@core/ports/errors';
+import type { SqlClient, SqlEvent } from '@core/ports/sqlClient';
+import { fetchReply, ServerError } from '@core/results/fetchReply';
+import type { ResultSet } from '@core/results/resultSet';
+import { noSuchSet, outOfTime } from './chartErrors';
+import { ROLL_BACK, rolledBackCall } from './rolledBackCall';
+import { SetCollector } from './SetCollector';
+
+export type Outcome = { set: ResultSet } | { error: unknown };
+
+export interface FetchJob {
+  /** As `checkChartSql` gave it. */
+  sql: string;
+  setIndex: number;
+  /** Called once. Reading waits for it, so only one job's rows are in memory at a time. */
+  settle(outcome: Outcome): void | Promise<void>;
+}
+
+interface Needs {
+  connect(signal: AbortSignal): Promise<SqlClient>;
+  now(): Date;
+}
+
+/**
+ * Runs queries of one connection with one login and one request. Only a query that has to be cut short, for its time or
+ * its rows, costs another request, which carries the ones after it.
+ */
+export class RowFetch {
+  private readonly waiting: FetchJob[];
+  private readonly stop = new AbortController();
+  private deadline = 0;
+  private client?: SqlClient;
+  private settling: unknown;
+
+  constructor(
+    private readonly needs: Needs,
+    jobs: FetchJob[],
+  ) {
+    this.waiting = [...jobs];
+  }
+
+  /** Resolves once every job is settled, which is no later than the budget or the signal. */
+  async run(budgetMs: number, signal?: AbortSignal): Promise<void> {
+    this.deadline = this.needs.now().getTime() + budgetMs;
+    const timer = setTimeout(() => this.stop.abort(), budgetMs);
+    const stopListening = onAbort(signal, () => this.stop.abort());
+    try {
+      await untilAborted(this.sendAll(), this.stop.signal, outOfTime);
+    } catch (error) {
+      for (const job of this.waiting.splice(0)) await job.settle({ error });
+    } finally {
+      clearTimeout(timer);
+      stopListening();
+      this.client?.close();
+    }
+    await this.settling;
+  }
+
+  private async sendAll(): Promise<void> {
+    while (this.waiting.length > 0) {
+      // A query may have turned XACT_ABORT off, and then its cancel left the transaction open.
+      if (this.client?.isOpen) await fetchReply(this.client, ROLL_BACK, this.stop.signal);
+      else this.client = await this.needs.connect(this.stop.signal);
+      if (this.stop.signal.aborted) return this.client.close();
+      await this.send(this.client);
+    }
+  }
+
+  /** Sends all the waiting jobs, and settles at least the first. */
+  private async send(client: SqlClient): Promise<void> {
+    const cut = new AbortController();
+    let turn = this.startTurn(cut);
+
+    const endTurn = async (outcome: Outcome) => {
+      clearTimeout(turn?.timer);
+      turn = undefined;
+      this.settling = this.waiting.shift()?.settle(outcome);
+      await this.settling;
+    };
+
+    const onEvent = async (event: SqlEvent) => {
+      if (!turn || cut.signal.aborted) return;
+      // An error that escapes the call's CATCH may also cost it its output, by which replies are told apart.
+      if (event.kind === 'message' && event.message.kind === 'error') throw new ServerError([event.message]);
+      const { collector, job } = turn;
+      collector.record(event);
+      if (event.kind === 'output') {
+        await endTurn(outcomeOf(job, collector, event.value));
+        turn = this.startTurn(cut);
+      } else if (collector.isFull) {
+        cut.abort();
+        await endTurn(outcomeOf(job, collector));
+      }
+    };
+
+    try {
+      const calls = this.waiting.map(({ sql }) => rolledBackCall(sql));
+      await client.query(calls, { onEvent, signal: cut.signal });
+      if (turn) throw new StagedError('query', 'protocol', 'The server’s reply ended before the query did.');
+    } catch (error) {
+      if (turn) await endTurn({ error: cut.signal.aborted ? outOfTime() : error });
+    }
+  }
+
+  /** A query with others behind it gets half the time that is left, so that a slow one cannot starve them. */
+  private startTurn(cut: AbortController) {
+    const job = this.waiting.at(0);
+    if (!job) return undefined;
+    const halfTimeMs = (this.deadline - this.needs.now().getTime()) / 2;
+    const timer = this.waiting.length > 1 ? setTimeout(() => cut.abort(), halfTimeMs) : undefined;
+    return { job, timer, collector: new SetCollector(job.setIndex) };
+  }
+}
+
+function outcomeOf({ setIndex }: FetchJob, { set }: SetCollector, serverFailure: unknown = null): Outcome {
+  if (serverFailure !== null) return { error: new StagedError('query', 'server', String(serverFailure)) };
+  return set ? { set } : { error: noSuchSet(setIndex) };
+}

@@ -1,0 +1,50 @@
+import { hasCode, hintOf, messageOf, StagedError } from '@core/ports/errors';
+import type { ChartFailure } from './chart';
+
+const MAX_MESSAGE_LENGTH = 400;
+
+export function queryGone(): StagedError {
+  return new StagedError('validate', 'notFound', 'This chart’s query has been deleted.', {
+    hint: 'Make a new chart from another query.',
+  });
+}
+
+export function noConnection(): StagedError {
+  return new StagedError('validate', 'needsUser', 'This query has no connection on this phone.', {
+    hint: 'Choose one for it in the Queries tab.',
+  });
+}
+
+export function sqlNotSeen(): StagedError {
+  return new StagedError('validate', 'needsUser', 'This query was changed on another device.', {
+    hint: 'Read its SQL on this phone first.',
+  });
+}
+
+export function procedureNeedsTap(): StagedError {
+  return new StagedError('validate', 'needsUser', 'This chart calls a procedure, so it never refreshes by itself.', {
+    hint: 'Refresh it in Culvert when you want it to run.',
+  });
+}
+
+export function outOfTime(): StagedError {
+  return new StagedError('query', 'timeout', 'The refresh ran out of time.', {
+    hint: 'The query may be slow or blocked. A refresh of this chart alone gives it the most time.',
+  });
+}
+
+export function noSuchSet(setIndex: number): StagedError {
+  const message = setIndex === 0 ? 'The query returned no result.' : `The query returned no result ${setIndex + 1}.`;
+  return new StagedError('query', 'notFound', message, { hint: 'A chart needs a SELECT that returns columns.' });
+}
+
+export function toFailure(error: unknown, at: Date): ChartFailure {
+  const neverDialled = error instanceof StagedError && error.stage === 'validate';
+  return {
+    message: messageOf(error).slice(0, MAX_MESSAGE_LENGTH),
+    hint: hintOf(error)?.slice(0, MAX_MESSAGE_LENGTH),
+    at: at.toISOString(),
+    needsUser: hasCode(error, 'needsUser', 'deviceLocked', 'signInRefused', 'hostKeyChanged', 'wrongPassphrase'),
+    wasCostly: !neverDialled && !hasCode(error, 'offline', 'deviceLocked'),
+  };
+}

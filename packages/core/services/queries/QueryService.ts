@@ -1,0 +1,122 @@
+import { TaskQueue } from '@core/async/TaskQueue';
+import { CulvertError } from '@core/ports/errors';
+import type { Ports } from '@core/ports/ports';
+import type { Watched } from '@core/ports/watched';
+import { z } from 'zod';
+import { digestOf } from '../storage/digestOf';
+import { nameForCopy } from '../storage/nameForCopy';
+import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { type Query, type QueryContent, type SavedQuery, savedQuerySchema } from './savedQuery';
+
+/** `seen` is the digest of the version that the user last saw. It never leaves this phone. */
+const storedQuerySchema = savedQuerySchema.extend({ seen: z.string().optional() });
+
+type StoredQuery = z.infer<typeof storedQuerySchema>;
+
+export class QueryService {
+  readonly revision: Watched<number>;
+  private readonly store: RecordStore<StoredQuery>;
+  private readonly turns = new TaskQueue();
+  private readonly deletionListeners: ((id: string) => Promise<void>)[] = [];
+
+  constructor(private readonly ports: Pick<Ports, 'storage' | 'newId' | 'now'>) {
+    this.store = new RecordStore(ports.storage, { name: 'query', version: 1, schema: storedQuerySchema });
+    this.revision = this.store.revision;
+  }
+
+  /** Sorted by title, without the tombstones. */
+  async list(): Promise<RecordList<Query>> {
+    const { records, unreadable } = await this.store.list();
+    const queries = records.filter(({ deleted }) => !deleted).map(toQuery);
+    return { records: queries.sort((first, second) => first.title.localeCompare(second.title)), unreadable };
+  }
+
+  async find(id: string): Promise<Query | undefined> {
+    const stored = await this.store.find(id);
+    return stored && !stored.deleted ? toQuery(stored) : undefined;
+  }
+
+  async get(id: string): Promise<Query> {
+    const query = await this.find(id);
+    if (!query) throw new CulvertError('notFound', 'This query has been deleted.');
+    return query;
+  }
+
+  /** Saves what the user has before them. That also brings back a query that was deleted meanwhile. */
+  async save({ id = this.ports.newId(), title, sql, connectionId }: QueryContent & { id?: string }): Promise<Query> {
+    const content = { title: checkTitle(title), sql, connectionId };
+    return this.write(id, (before) => ({
+      id,
+      ...content,
+      ...this.stampAfter(before),
+      deleted: false,
+      seen: versionOf(content),
+    }));
+  }
+
+  async rename(id: string, title: string): Promise<Query> {
+    return this.edit(id, () => ({ title: checkTitle(title) }));
+  }
+
+  setConnection(id: string, connectionId: string): Promise<Query> {
+    return this.edit(id, (before) => {
+      const seen = toQuery(before).isSeen ? versionOf({ ...before, connectionId }) : undefined;
+      return { connectionId, seen };
+    });
+  }
+
+  async duplicate(id: string): Promise<Query> {
+    const { isSeen, ...original } = await this.get(id);
+    const takenTitles = (await this.list()).records.map(({ title }) => title);
+    const copy = { ...original, id: this.ports.newId(), title: nameForCopy(original.title, takenTitles) };
+    return this.write(copy.id, () => ({ ...copy, ...this.stampAfter(), seen: isSeen ? versionOf(copy) : undefined }));
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.edit(id, () => ({ title: '', sql: '', connectionId: undefined, seen: undefined, deleted: true }));
+    for (const listener of this.deletionListeners) await listener(id);
+  }
+
+  /** Tells when the user deletes a query on this phone. */
+  onDeleted(listener: (id: string) => Promise<void>): void {
+    this.deletionListeners.push(listener);
+  }
+
+  /** Takes the version that was on the screen, so that one which arrived since stays unseen. */
+  async markSeen(shown: SavedQuery): Promise<void> {
+    await this.turns.run(() => this.store.update(shown.id, (stored) => ({ ...stored, seen: versionOf(shown) })));
+  }
+
+  /** Stores a version that was written on another device, with its own stamp. */
+  receive(query: SavedQuery): Promise<Query> {
+    return this.write(query.id, (before) => ({ ...query, seen: before?.seen }));
+  }
+
+  private edit(id: string, change: (before: StoredQuery) => Partial<StoredQuery>): Promise<Query> {
+    const stamped = (before: StoredQuery) => ({ ...before, ...change(before), ...this.stampAfter(before) });
+    return this.turns.run(async () => toQuery(await this.store.update(id, stamped)));
+  }
+
+  private write(id: string, build: (before?: StoredQuery) => StoredQuery): Promise<Query> {
+    return this.turns.run(async () => toQuery(await this.store.put(build(await this.store.find(id)))));
+  }
+
+  /** The latest stamp wins a sync, so an edit must be later than the version it changed, whatever the clock says. */
+  private stampAfter(before?: SavedQuery): Pick<SavedQuery, 'updatedAt' | 'synced'> {
+    const earliest = before ? Date.parse(before.updatedAt) + 1 : 0;
+    return { updatedAt: new Date(Math.max(this.ports.now().getTime(), earliest)).toISOString(), synced: false };
+  }
+}
+
+function versionOf({ sql, connectionId }: QueryContent): string {
+  return digestOf(sql, connectionId);
+}
+
+function toQuery({ seen, ...query }: StoredQuery): Query {
+  return { ...query, isSeen: seen === versionOf(query) };
+}
+
+function checkTitle(title: string): string {
+  if (title.trim() === '') throw new CulvertError('invalid', 'A query needs a name.');
+  return title.trim();
+}
