@@ -6,6 +6,7 @@ import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
+import { previewBackgroundTask } from './previewBackgroundTask';
 
 /** The ports as a browser can provide them. The driver is the real one, over the relay's sockets. */
 export function createPreviewPorts(): Ports {
@@ -15,6 +16,7 @@ export function createPreviewPorts(): Ports {
     secrets: browserKeychain,
     storage: AsyncStorage,
     files: browserFiles,
+    backgroundTask: previewBackgroundTask,
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

@@ -4,6 +4,7 @@ import { TdsClient } from '@modules/sql-driver';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
+import { deviceBackgroundTask } from './backgroundTask';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
@@ -18,6 +19,7 @@ export function createDevicePorts(): Ports {
     secrets: new DeviceSecretStore(localKeychain, Platform.OS === 'ios' ? iCloudKeychain : undefined),
     storage: AsyncStorage,
     files: createDeviceFiles(inForeground),
+    backgroundTask: deviceBackgroundTask,
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

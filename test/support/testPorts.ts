@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
+import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeFiles } from '@test/fakes/FakeFiles';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
@@ -13,6 +14,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     secrets: new MemorySecretStore(),
     storage: new MemoryStorage(),
     files: new FakeFiles(),
+    backgroundTask: new FakeBackgroundTask(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

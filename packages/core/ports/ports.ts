@@ -1,3 +1,4 @@
+import type { BackgroundTask } from './backgroundTask';
 import type { Files } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { SecretStore } from './secretStore';
@@ -10,6 +11,7 @@ export interface Ports {
   secrets: SecretStore;
   storage: KeyValueStore;
   files: Files;
+  backgroundTask: BackgroundTask;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

@@ -2,6 +2,7 @@ import type { Ports } from '@core/ports/ports';
 import { ConnectionService } from './connections/ConnectionService';
 import { EditorService } from './editor/EditorService';
 import { LinkService } from './links/LinkService';
+import { QueryService } from './queries/QueryService';
 import { SettingsService } from './settings/SettingsService';
 
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
@@ -9,8 +10,9 @@ export function createServices(ports: Ports) {
   const settings = new SettingsService(ports);
   const connections = new ConnectionService(ports);
   const links = new LinkService({ ...ports, connections });
-  const editor = new EditorService({ ...ports, connections, links, settings });
-  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files };
+  const queries = new QueryService(ports);
+  const editor = new EditorService({ ...ports, connections, links, queries, settings });
+  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files, queries };
 }
 
 export type Services = ReturnType<typeof createServices>;

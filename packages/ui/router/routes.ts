@@ -12,7 +12,7 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ConnectionEditor: { connectionId?: string };
-  QueryEditor: { connectionId: string };
+  QueryEditor: { connectionId?: string; queryId?: string };
   ChartBuilder: { chartId?: string; queryId?: string };
   Chart: { chartId: string; refresh?: boolean };
   About: undefined;

@@ -5,9 +5,10 @@ import common from './en/common.json';
 import connections from './en/connections.json';
 import editor from './en/editor.json';
 import grid from './en/grid.json';
+import queries from './en/queries.json';
 import settings from './en/settings.json';
 
-const english = { charts, common, connections, editor, grid, settings };
+const english = { charts, common, connections, editor, grid, queries, settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
