@@ -9,6 +9,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { SheetHost } from './components/Sheet/SheetHost';
 import { ToastHost } from './components/Toast';
 import { Router } from './router/Router';
+import { useRefreshChartsOnOpening } from './service/charts';
 import { useSettings } from './service/settings';
 import { fontFiles } from './theme/fontFiles';
 import { darkTheme, lightTheme } from './theme/navigationTheme';
@@ -22,6 +23,7 @@ export function Shell() {
   const appearance = settings.data?.appearance ?? 'system';
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
 
+  useRefreshChartsOnOpening();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

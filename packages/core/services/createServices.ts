@@ -1,4 +1,5 @@
 import type { Ports } from '@core/ports/ports';
+import { ChartService } from './charts/ChartService';
 import { ConnectionService } from './connections/ConnectionService';
 import { EditorService } from './editor/EditorService';
 import { LinkService } from './links/LinkService';
@@ -12,7 +13,8 @@ export function createServices(ports: Ports) {
   const links = new LinkService({ ...ports, connections });
   const queries = new QueryService(ports);
   const editor = new EditorService({ ...ports, connections, links, queries, settings });
-  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files, queries };
+  const charts = new ChartService({ ...ports, connections, links, queries });
+  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files, queries, charts };
 }
 
 export type Services = ReturnType<typeof createServices>;
