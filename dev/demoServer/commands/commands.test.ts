@@ -113,6 +113,12 @@ describe('a transaction', () => {
     expect(await peer.rows('DROP TABLE retail.Stock; ROLLBACK; SELECT COUNT(*) FROM retail.Stock')).toEqual([[120]]);
   });
 
+  it('begins with the first write under IMPLICIT_TRANSACTIONS', async () => {
+    await peer.rows('ROLLBACK; SET IMPLICIT_TRANSACTIONS ON');
+
+    expect(await peer.rows('DELETE retail.Stock; ROLLBACK; SELECT COUNT(*) FROM retail.Stock')).toEqual([[120]]);
+  });
+
   it('shows its changes to other sessions only once it is committed', async () => {
     const other = await connectTedious(server);
     const count = () => other.rows("SELECT COUNT(*) FROM Categories WHERE Name = 'Cocoa'");

@@ -36,6 +36,8 @@ const OTHER_COMMANDS: Record<string, Command> = {
   WAITFOR: wait,
 };
 
+const WRITING_VERBS = ['INSERT', 'UPDATE', 'DELETE', 'CREATE', 'DROP', 'TRUNCATE'];
+
 /** Runs the one statement that the scope's cursor holds. */
 export async function runCommand(request: Request, scope: Scope): Promise<void> {
   const { cursor } = scope;
@@ -45,6 +47,7 @@ export async function runCommand(request: Request, scope: Scope): Promise<void> 
 
   if (cursor.at('WITH')) cursor.skipTo(...Object.keys(DATA_COMMANDS));
   const verb = cursor.at('(') ? 'SELECT' : cursor.peek().key;
+  if (WRITING_VERBS.includes(verb)) beginImplicitTransaction(request);
   if (DATA_COMMANDS[verb]) {
     cursor.position = 0;
     return DATA_COMMANDS[verb](request, scope);
@@ -55,6 +58,10 @@ export async function runCommand(request: Request, scope: Scope): Promise<void> 
   await OTHER_COMMANDS[verb](request, scope);
   if (verb !== 'DECLARE') request.session.rowCount = setsVariable ? 1 : 0;
   request.reply.statementDone();
+}
+
+function beginImplicitTransaction({ session, reply }: Request): void {
+  if (session.options.has('IMPLICIT_TRANSACTIONS') && !session.transaction) session.begin(reply);
 }
 
 function transaction(action: 'begin' | 'commit' | 'rollback'): Command {

@@ -52,7 +52,6 @@ export function set(request: Request, scope: Scope): void {
   } else {
     const options = cursor.list(() => cursor.name().toUpperCase());
     const isOn = cursor.expect('ON', 'OFF') === 'ON';
-    if (isOn && options.includes('IMPLICIT_TRANSACTIONS')) throw unsupported('implicit transactions');
     for (const option of options) session.options[isOn ? 'add' : 'delete'](option);
   }
   cursor.expectEnd();
