@@ -2,9 +2,9 @@ import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
 import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { WatchedValue } from '@core/ports/watched';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { digestOf } from './digestOf';
 
 /** Android cannot read back a value much over 2 MB. */
 const MAX_RECORD_BYTES = 1_500_000;
@@ -104,7 +104,7 @@ export class RecordStore<Item extends { id: string }> {
   private async setAsideIfUnreadable(id: string): Promise<void> {
     const text = await this.storage.getItem(this.prefix + id);
     if (text === null || this.parse(text)) return;
-    await this.setItem(`unreadable:${this.prefix}${id}:${bytesToHex(sha256(utf8ToBytes(text)))}`, text);
+    await this.setItem(`unreadable:${this.prefix}${id}:${digestOf(text)}`, text);
   }
 
   private async setItem(key: string, text: string): Promise<void> {
