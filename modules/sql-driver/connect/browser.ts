@@ -1,6 +1,7 @@
+import { untilAborted } from '@core/ports/abort';
 import { CulvertError, hasCode } from '@core/ports/errors';
 import type { Network } from '@core/ports/network';
-import { unlessAborted } from '../abort';
+import { cancelled } from '../errors';
 import { codecFor } from '../text/codePage';
 
 // SQL Server Browser, [MC-SQLR] 2.2.3 and 2.2.5
@@ -55,8 +56,8 @@ export async function findInstancePort(
   const request = browserRequest(instance);
   for (const waitMs of WAITS_MS) {
     try {
-      const ask = () => network.exchangeDatagram({ host, port: BROWSER_PORT }, request, waitMs);
-      return readInstancePort(await unlessAborted(signal, ask), instance);
+      const reply = network.exchangeDatagram({ host, port: BROWSER_PORT }, request, waitMs);
+      return readInstancePort(await untilAborted(reply, signal, cancelled), instance);
     } catch (error) {
       if (!hasCode(error, 'timeout')) throw error;
     }

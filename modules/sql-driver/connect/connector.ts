@@ -1,7 +1,7 @@
+import { onAbort, untilAborted } from '@core/ports/abort';
 import { atStage, CulvertError, type Stage, type StagedError } from '@core/ports/errors';
 import type { Address, Network } from '@core/ports/network';
 import type { SqlConnectOptions } from '@core/ports/sqlClient';
-import { stopOnAbort, unlessAborted } from '../abort';
 import { cancelled } from '../errors';
 import { Transport } from '../packets/transport';
 import { findInstancePort } from './browser';
@@ -23,11 +23,14 @@ export class Connector {
   ) {}
 
   async connect(): Promise<LoggedIn> {
+    const stopListening = onAbort(this.options.signal, this.abort);
     try {
-      return await stopOnAbort(this.options.signal, this.abort, () => this.followRedirects());
+      return await this.followRedirects();
     } catch (error) {
       this.transport?.close();
       throw error;
+    } finally {
+      stopListening();
     }
   }
 
@@ -72,7 +75,7 @@ export class Connector {
 
   private async dial(server: Address): Promise<Transport> {
     const { signal } = this.aborter;
-    const address = await unlessAborted(signal, async () => this.options.route?.(server) ?? server);
+    const address = this.options.route ? await untilAborted(this.options.route(server), signal, cancelled) : server;
     this.transport = new Transport(await this.network.connect(address, signal));
     this.stopIfAborted();
     return this.transport;

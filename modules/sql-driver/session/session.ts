@@ -1,3 +1,4 @@
+import { onAbort } from '@core/ports/abort';
 import { atStage, type StagedError } from '@core/ports/errors';
 import type { QueryOptions, SqlRequest } from '@core/ports/sqlClient';
 import { connectionClosed } from '../errors';
@@ -36,13 +37,11 @@ export class Session {
     this.queue.push(exchange);
     this.lastTurn = this.lastTurn.then(() => exchange.run(() => this.prepare(request)));
 
-    const cancel = () => exchange.cancel();
-    if (signal?.aborted) cancel();
-    signal?.addEventListener('abort', cancel);
+    const stopListening = onAbort(signal, () => exchange.cancel());
     try {
       await exchange.outcome;
     } finally {
-      signal?.removeEventListener('abort', cancel);
+      stopListening();
       this.queue.splice(this.queue.indexOf(exchange), 1);
     }
   }
