@@ -1,4 +1,5 @@
 import type { SqlColumn } from '@core/ports/sqlClient';
+import { familyOf, isNumeric } from '@core/ports/sqlType';
 import { z } from 'zod';
 
 export const CHART_TYPES = ['line', 'bar', 'pie', 'scatter', 'number'] as const;
@@ -53,6 +54,22 @@ export function takesSeveralSeries(type: ChartType): boolean {
 
 export function canSplit({ type, ys }: Pick<ChartDesign, 'type' | 'ys'>): boolean {
   return takesSeveralSeries(type) && ys.length === 1;
+}
+
+export function canStack({ type, ys, split }: ChartDesign): boolean {
+  return type === 'bar' && (ys.length > 1 || split !== null);
+}
+
+export function isTemporal({ type }: SqlColumn): boolean {
+  return ['date', 'time'].includes(familyOf(type));
+}
+
+export function canBeX(type: ChartType, column: SqlColumn): boolean {
+  return type !== 'scatter' || isNumeric(column.type) || isTemporal(column);
+}
+
+export function canBeY({ type }: SqlColumn): boolean {
+  return isNumeric(type) || ['bit', 'variant'].includes(familyOf(type));
 }
 
 export interface ColumnChoice extends SqlColumn {

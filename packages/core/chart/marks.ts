@@ -1,4 +1,4 @@
-import type { ChartSeries } from './model';
+import type { ChartPoint, ChartSeries } from './model';
 
 export interface ChartColors {
   series: readonly string[];
@@ -12,6 +12,10 @@ export interface ChartColors {
 
 /** A mark names its colour by role, so one layout serves both themes. */
 export type Ink = ChartSeries['ink'] | 'text' | 'muted' | 'grid' | 'axis';
+
+export function isSeriesInk(ink: Ink): ink is ChartSeries['ink'] {
+  return typeof ink === 'number' || ink === 'other';
+}
 
 export function colorOf(ink: Ink, colors: ChartColors): string {
   return typeof ink === 'number' ? colors.series[ink] : colors[ink];
@@ -82,4 +86,27 @@ export interface Drawing {
   width: number;
   height: number;
   marks: Mark[];
+}
+
+/** Where a point is drawn, or would be if it had a value. */
+export interface Target extends Position {
+  seriesIndex: number;
+  ink: ChartSeries['ink'];
+  point: ChartPoint;
+}
+
+export type Domain = [min: number, max: number];
+
+/** A drawing, with what a screen needs to answer a touch. */
+export interface ChartLayout extends Drawing {
+  /** What the data may fill, inside the labels. */
+  area: Box;
+  /** The scales' positions at the area's edges. */
+  xDomain: Domain;
+  yDomain: Domain;
+  /** Bars whose names do not fit beneath them lie on their side, with x running down. */
+  isHorizontal: boolean;
+  targets: Target[];
+  /** How a touch finds its target. */
+  touchBy: 'x' | 'y' | 'distance' | 'angle';
 }

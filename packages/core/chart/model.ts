@@ -66,7 +66,11 @@ const plotSchema = z.object({
   type: z.enum(CHART_TYPES),
   stacked: z.boolean(),
   format: numberFormatSchema,
-  x: scaleSchema.extend({ kind: z.enum(X_KINDS) }),
+  x: scaleSchema.extend({
+    kind: z.enum(X_KINDS),
+    /** Where the bar of folded categories is. */
+    otherAt: z.number().optional(),
+  }),
   y: scaleSchema,
   /** In a pie, each slice is a series of one point. */
   series: z.array(seriesSchema),

@@ -2,7 +2,18 @@ import type { SqlRow } from '@core/ports/sqlClient';
 import { familyOf, isNumeric } from '@core/ports/sqlType';
 import type { ResultSet } from '@core/results/resultSet';
 import { max } from 'd3-array';
-import { type ChartDesign, type ColumnChoice, columnChoices, DEFAULT_DESIGN, MAX_SERIES } from './design';
+import {
+  type ChartDesign,
+  type ChartType,
+  type ColumnChoice,
+  canBeX,
+  columnChoices,
+  DEFAULT_DESIGN,
+  isSameColumn,
+  isTemporal,
+  MAX_SERIES,
+  takesSeveralSeries,
+} from './design';
 
 const SAMPLE_ROWS = 1000;
 /** Beside a series this many times larger, another lies flat on the axis. */
@@ -10,8 +21,10 @@ const MAX_SIZE_RATIO = 20;
 const KEY_WORDS = ['id', 'key', 'code', 'no'];
 const PERIOD_WORDS = ['year', 'quarter', 'month', 'week', 'day', 'hour'];
 
+type Result = Pick<ResultSet, 'columns' | 'rows'>;
+
 /** A first design for a result, from its columns' types and names and a sample of its rows. */
-export function proposeDesign({ columns, rows }: Pick<ResultSet, 'columns' | 'rows'>): ChartDesign {
+export function proposeDesign({ columns, rows }: Result): ChartDesign {
   const choices = columnChoices(columns);
   const sample = rows.slice(0, SAMPLE_ROWS);
   const measures = measuresAmong(choices);
@@ -31,15 +44,24 @@ export function proposeDesign({ columns, rows }: Pick<ResultSet, 'columns' | 'ro
   return split ? { ...design, type, ys: ys.slice(0, 1), split: split.ref } : { ...design, type };
 }
 
+/** The design as another type, keeping each column that the new type can use. */
+export function withType(design: ChartDesign, type: ChartType, result: Result): ChartDesign {
+  if (type === design.type) return design;
+  const choices = columnChoices(result.columns);
+  const x = choices.find(({ ref }) => isSameColumn(ref, design.x));
+  const changed = takesSeveralSeries(type) ? { ...design, type } : { ...design, type, ys: design.ys.slice(0, 1) };
+  if (type !== 'scatter' || (x && canBeX(type, x))) return changed;
+
+  const free = choices.filter(({ ref }) => !isSameColumn(ref, design.ys.at(0) ?? null));
+  const newX = measuresAmong(free).at(0) ?? free.find(isTemporal);
+  return newX ? { ...changed, x: newX.ref, ys: design.ys.filter((y) => !isSameColumn(y, newX.ref)) } : changed;
+}
+
 /** Numbers that measure something, unlike `OrderId` or `Year`. */
 function measuresAmong(choices: ColumnChoice[]): ColumnChoice[] {
   const numbers = choices.filter(({ type }) => isNumeric(type));
   const measures = numbers.filter((column) => !isIntegerNamed(column, [...KEY_WORDS, ...PERIOD_WORDS]));
   return measures.length > 0 ? measures : numbers.slice(-1);
-}
-
-function isTemporal({ type }: ColumnChoice): boolean {
-  return ['date', 'time'].includes(familyOf(type));
 }
 
 function isIntegerNamed({ name, type }: ColumnChoice, lastWords: string[]): boolean {

@@ -1,0 +1,77 @@
+import type { SqlType } from '@core/ports/sqlType';
+import type { ChartDesign } from '../design';
+import { compareCategories, otherLabel, unfolded } from './categories';
+import { compareValues, type Draft, type Sample, sumByX, sumOf } from './track';
+import { notes } from './words';
+
+const MAX_BARS = 31;
+/** Across all the groups of a grouped chart. */
+const MAX_GROUPED_BARS = 60;
+
+interface Category {
+  /** One for each series that has a row in it. */
+  samples: Sample[];
+  total: number;
+  size: number;
+  hasValue: boolean;
+}
+
+export function maxCategories({ type, stacked }: ChartDesign, seriesCount: number): number {
+  if (type !== 'bar') return Number.POSITIVE_INFINITY;
+  return stacked ? MAX_BARS : Math.min(MAX_BARS, Math.floor(MAX_GROUPED_BARS / seriesCount));
+}
+
+export interface Arrangement {
+  sort: ChartDesign['sort'];
+  /** Of the x column, if there is one. */
+  type?: SqlType;
+  /** Past this many, the smallest fold into Other, which goes last. */
+  places: number;
+}
+
+/** Sorts and folds the categories, and numbers them anew from 0. */
+export function arrangeCategories(draft: Draft, { sort, type, places }: Arrangement): Draft {
+  const categories = categoriesOf(draft);
+  const sizes = categories.map(({ size }) => size);
+  const kept = unfolded(sizes, places)
+    .map((index) => categories[index])
+    .sort(comparing(sort, type));
+  const folded = categories.length - kept.length;
+  const otherAt = kept.length;
+
+  const newPlaces = new Map(kept.map(({ samples }, place) => [samples[0].x, place]));
+  const move = ({ x, cell, y, exact }: Sample): Sample => ({ x: newPlaces.get(x) ?? otherAt, cell, y, exact });
+  const tracks = draft.tracks.map((track) => ({ ...track, samples: sumByX(track.samples.map(move), draft.axis) }));
+  const label = ({ x }: Sample) => (x === otherAt ? otherLabel(folded) : draft.axis.label(kept[x].samples[0]));
+  if (folded === 0) return { ...draft, tracks, axis: { ...draft.axis, label } };
+  return {
+    tracks,
+    axis: { ...draft.axis, label, otherAt },
+    notes: [...draft.notes, notes.folded(folded, 'categories')],
+  };
+}
+
+function categoriesOf({ tracks }: Draft): Category[] {
+  const categories: Category[] = [];
+  for (const { samples } of tracks) {
+    for (const sample of samples) {
+      categories[sample.x] ??= { samples: [], total: 0, size: 0, hasValue: false };
+      const category = categories[sample.x];
+      category.samples.push(sample);
+      if (sample.y === null) continue;
+      category.total += sample.y;
+      category.size += Math.abs(sample.y);
+      category.hasValue = true;
+    }
+  }
+  return Object.values(categories);
+}
+
+function comparing(sort: Arrangement['sort'], type?: SqlType): (a: Category, b: Category) => number {
+  const nullsLast = (a: Category, b: Category) => Number(b.hasValue) - Number(a.hasValue);
+  const byTotal = (a: Category, b: Category) => a.total - b.total || compareValues(sumOf(a.samples), sumOf(b.samples));
+  if (sort === 'largest') return (a, b) => nullsLast(a, b) || byTotal(b, a);
+  if (sort === 'smallest') return (a, b) => nullsLast(a, b) || byTotal(a, b);
+  if (sort === 'label' && type) return (a, b) => compareCategories(a.samples[0].cell, b.samples[0].cell, type);
+  return (a, b) => a.samples[0].x - b.samples[0].x;
+}

@@ -1,0 +1,50 @@
+import type { SqlValue } from '@core/ports/sqlClient';
+import { familyOf, isNumeric, type SqlType } from '@core/ports/sqlType';
+import { formatCount } from '@core/values/formatCount';
+import { valueText } from '@core/values/valueText';
+import { Exact } from '../exact';
+import { tidyLabel } from '../text';
+import { dateLabel } from './timeAxis';
+
+/** Text that reads like one of our own labels goes in quotes. */
+const OUR_LABELS = /^(NULL|\(blank\)|Other \([\d,]+\))$/;
+const collator = new Intl.Collator('en', { numeric: true });
+
+export function otherLabel(count: number): string {
+  return `Other (${formatCount(count)})`;
+}
+
+export function categoryLabel(cell: SqlValue, type: SqlType): string {
+  if (cell === null) return 'NULL';
+  if (familyOf(type) === 'date') return dateLabel(String(cell));
+  const label = tidyLabel(valueText(cell));
+  if (label === '') return '(blank)';
+  return OUR_LABELS.test(label) ? `“${label}”` : label;
+}
+
+/** Numbers each distinct value from 0, in the order of first sight. */
+export function numbering(): (cell: SqlValue) => number {
+  const numbers = new Map<string | null, number>();
+  return (cell) => {
+    const key = cell === null ? null : valueText(cell);
+    const known = numbers.get(key);
+    if (known !== undefined) return known;
+    numbers.set(key, numbers.size);
+    return numbers.size - 1;
+  };
+}
+
+/** Numbers by size, other values as people sort them, and NULL last. */
+export function compareCategories(first: SqlValue, second: SqlValue, type: SqlType): number {
+  if (first === null || second === null) return Number(first === null) - Number(second === null);
+  const [a, b] = [valueText(first), valueText(second)];
+  return isNumeric(type) ? Number(a) - Number(b) || new Exact(a).comparedTo(b) : collator.compare(a, b);
+}
+
+/** The indexes that keep a place of their own, in order: all if they fit, or else the largest, with room for Other. */
+export function unfolded(sizes: number[], places: number): number[] {
+  const indexes = sizes.map((_, index) => index);
+  if (sizes.length <= places) return indexes;
+  const largest = indexes.sort((a, b) => sizes[b] - sizes[a]).slice(0, places - 1);
+  return largest.sort((a, b) => a - b);
+}

@@ -1,0 +1,39 @@
+import { greatest, least } from 'd3-array';
+import type { ChartDesign } from '../design';
+import { hasValue, type Spot, thinLine, thinScatter } from '../thin';
+import { countSamples, type Track } from './track';
+
+/** About `limit` samples in all. */
+export function thinTracks({ type, stacked }: ChartDesign, tracks: Track[], limit: number): Track[] {
+  if (countSamples(tracks) <= limit) return tracks;
+  const share = Math.floor(limit / tracks.length);
+  if (type === 'bar') return thinBars(tracks, stacked, share);
+  const thin = type === 'scatter' ? thinScatter : thinLine;
+  return tracks.map((track) => ({ ...track, samples: thin(track.samples, share) }));
+}
+
+/** A stack or a group stays whole or goes whole. Those stay that reach furthest, or that hold a series' own extremes. */
+function thinBars(tracks: Track[], stacked: boolean, limit: number): Track[] {
+  const outlines = [1, -1].map((side) => outlineOf(tracks, stacked, side)).filter((spots) => spots.some(({ y }) => y));
+  const peaks = outlines.flatMap((outline) => thinLine(outline, limit / outlines.length));
+  const landmarks = tracks.flatMap(({ samples }) => {
+    const valued = samples.filter(hasValue);
+    const gap = samples.find(({ y }) => y === null);
+    return [samples.at(0), samples.at(-1), gap, least(valued, ({ y }) => y), greatest(valued, ({ y }) => y)];
+  });
+  const kept = new Set([...peaks, ...landmarks].map((spot) => spot?.x));
+  return tracks.map((track) => ({ ...track, samples: track.samples.filter(({ x }) => kept.has(x)) }));
+}
+
+/** How far the bars reach at each x, on one side of zero. */
+function outlineOf(tracks: Track[], stacked: boolean, side: number): Spot[] {
+  const reaches = new Map<number, number>();
+  for (const { samples } of tracks) {
+    for (const { x, y } of samples) {
+      if (y === null || y * side < 0) continue;
+      const reach = reaches.get(x) ?? 0;
+      reaches.set(x, stacked ? reach + y * side : Math.max(reach, y * side));
+    }
+  }
+  return Array.from(reaches, ([x, y]) => ({ x, y })).sort((a, b) => a.x - b.x);
+}

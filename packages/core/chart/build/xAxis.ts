@@ -1,0 +1,60 @@
+import type { SqlRow } from '@core/ports/sqlClient';
+import { isNumeric } from '@core/ports/sqlType';
+import { formatCount } from '@core/values/formatCount';
+import { extent } from 'd3-array';
+import { type ChartType, type ColumnChoice, isTemporal } from '../design';
+import { Exact } from '../exact';
+import { categoryLabel, numbering } from './categories';
+import { distanceFrom, isNarrow, originAmong, readNumber } from './numbers';
+import { timeAxis } from './timeAxis';
+import type { XAxis } from './track';
+import { notes } from './words';
+
+export function xAxisFor(type: ChartType, column: ColumnChoice | undefined, rows: SqlRow[]): XAxis {
+  const takesCategories = type === 'bar' || type === 'pie';
+  if (!column) return rowAxis(takesCategories ? 'category' : 'number');
+  if (isTemporal(column) && type !== 'pie') return timeAxis(column, rows);
+  if (isNumeric(column.type) && !takesCategories) return numberAxis(column, rows);
+  return categoryAxis(column);
+}
+
+function rowAxis(kind: XAxis['kind']): XAxis {
+  const first = kind === 'category' ? 0 : 1;
+  return {
+    kind,
+    name: 'row',
+    origin: '0',
+    notes: [],
+    place: (_, rowIndex) => first + rowIndex,
+    label: ({ x }) => `Row ${formatCount(x - first + 1)}`,
+    breakTie: () => 0,
+  };
+}
+
+function categoryAxis({ label, type }: ColumnChoice): XAxis {
+  return {
+    kind: 'category',
+    name: label,
+    origin: '0',
+    notes: [],
+    place: numbering(),
+    label: ({ cell }) => categoryLabel(cell, type),
+    breakTie: () => 0,
+  };
+}
+
+function numberAxis({ label, index }: ColumnChoice, rows: SqlRow[]): XAxis {
+  const exacts = rows.map((row) => row[index]).filter((cell) => typeof cell === 'string');
+  const [min = 0, max = 0] = extent(exacts, (exact) => readNumber(exact, label));
+  const origin = isNarrow(min, max) ? originAmong(exacts) : '0';
+  const read = origin === '0' ? Number : (exact: string) => distanceFrom(origin, exact);
+  return {
+    kind: 'number',
+    name: label,
+    origin,
+    notes: origin === '0' ? [] : [notes.origin(label, origin)],
+    place: (cell) => read(String(cell)),
+    label: ({ cell }) => String(cell),
+    breakTie: (first, second) => new Exact(first).comparedTo(second),
+  };
+}

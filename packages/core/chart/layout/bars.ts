@@ -1,0 +1,84 @@
+import { greatest, groups, min, pairs, range } from 'd3-array';
+import type { Domain, RectMark } from '../marks';
+import type { ChartPlot } from '../model';
+import { type Bar, barsOf, placesOf } from '../plot';
+import { bucketing } from '../thin';
+import { clamp, type Frame } from './frame';
+
+/** The share of its band that a bar or a group fills. */
+const FILL = 0.76;
+// In pixels.
+const MAX_THICKNESS = 44;
+const MIN_PITCH = 1.5;
+const MAX_CROWDED_BAND = 6;
+/** A zero keeps a sliver, which tells it from NULL. */
+const MIN_LENGTH = 1;
+const STACK_GAP = 1;
+
+/** The least distance between two bars, on the x scale. */
+function stepOf(plot: ChartPlot): number {
+  if (plot.x.kind === 'category') return 1;
+  return min(pairs(placesOf(plot), (left, right) => right.x - left.x)) ?? 1;
+}
+
+/** The x scale, with half a band of room at each end. */
+export function bandDomain(plot: ChartPlot): Domain {
+  const half = stepOf(plot) / 2;
+  return [plot.x.min - half, plot.x.max + half];
+}
+
+interface Columns {
+  /** In pixels. */
+  band: number;
+  bars: (Bar & { centre: number })[];
+}
+
+/** Upright bars. For bars on their side, give the frame's scales and swap each mark's sides. */
+export function barMarks(plot: ChartPlot, frame: Frame, maxShapes: number): RectMark[] {
+  const abreast = plot.stacked ? 1 : plot.series.length;
+  const { band, bars } = columnsOf(plot, frame, abreast, maxShapes);
+  const pitch = Math.min((band * FILL) / abreast, MAX_THICKNESS);
+  const thickness = abreast > 1 && pitch > 4 ? pitch - 1 : pitch;
+
+  return bars.map(({ centre, seriesIndex, ink, from, to }) => {
+    const shift = plot.stacked ? 0 : (seriesIndex - (abreast - 1) / 2) * pitch;
+    const [foot, tip] = [frame.y(from), frame.y(to)];
+    const full = Math.abs(tip - foot);
+    const length = from === 0 ? Math.max(full, MIN_LENGTH) : full - Math.min(STACK_GAP, full / 4, thickness / 8);
+    const radius = Math.min(plot.stacked ? 1.5 : 3, thickness / 4, length / 2);
+    const y = tip < foot ? tip : tip - length;
+    return { kind: 'rect', x: centre + shift - thickness / 2, y, width: thickness, height: length, radius, ink };
+  });
+}
+
+/** Where more dates share a band than can be seen apart, those that reach furthest up and down stand for the rest. */
+function columnsOf(plot: ChartPlot, frame: Frame, abreast: number, maxShapes: number): Columns {
+  const [first, last] = bandDomain(plot);
+  const ownBand = (frame.length * stepOf(plot)) / (last - first);
+  const bars = barsOf(plot).map((bar) => ({ ...bar, centre: frame.x(bar.point.x) }));
+  const affordable = bars.length > maxShapes ? (frame.length * plot.series.length) / maxShapes : 0;
+  const narrowest = Math.max(MIN_PITCH * abreast, affordable);
+  if (plot.x.kind === 'category' || ownBand >= narrowest) return { band: ownBand, bars };
+
+  // Two places to a band, so that no band is empty merely because the model was thinned.
+  const roomy = clamp((2 * frame.length) / placesOf(plot).length, narrowest, MAX_CROWDED_BAND);
+  const count = Math.max(1, Math.floor(frame.length / roomy));
+  const band = frame.length / count;
+  const centres = range(count).map((index) => frame.x(first) + (index + 0.5) * band);
+  const bandOf = bucketing(first, last, count);
+  const banded = groups(bars, ({ point }) => bandOf(point.x));
+  return {
+    band,
+    bars: banded.flatMap(([index, crowd]) =>
+      furthest(crowd, plot.stacked).map((bar) => ({ ...bar, centre: centres[index] })),
+    ),
+  };
+}
+
+function furthest(crowd: Bar[], stacked: boolean): Bar[] {
+  const rivalries = groups(crowd, ({ to, seriesIndex }) => `${to < 0} ${stacked || seriesIndex}`);
+  return rivalries.flatMap(([, rivals]) => {
+    const winner = greatest(rivals, ({ to }) => Math.abs(to));
+    return rivals.filter(({ point }) => point.x === winner?.point.x);
+  });
+}

@@ -1,0 +1,87 @@
+import { extent, sum } from 'd3-array';
+import type { ChartPlot, ChartPoint, ChartSeries } from './model';
+import { hasValue, type Spot, type Valued } from './thin';
+
+/** What every series has at one x. A series that had no row there has no point. */
+export interface Place {
+  x: number;
+  label: string;
+  points: (ChartPoint | undefined)[];
+}
+
+export interface Bar {
+  seriesIndex: number;
+  ink: ChartSeries['ink'];
+  point: ChartPoint;
+  from: number;
+  to: number;
+}
+
+export function placesOf({ series }: Pick<ChartPlot, 'series'>): Place[] {
+  const places = new Map<number, Place>();
+  series.forEach(({ points }, seriesIndex) => {
+    for (const point of points) {
+      const place = places.get(point.x) ?? { x: point.x, label: point.label, points: series.map(() => undefined) };
+      place.points[seriesIndex] = point;
+      places.set(point.x, place);
+    }
+  });
+  return [...places.values()].sort((a, b) => a.x - b.x);
+}
+
+/** A bar for each value. In a stack, positive values pile up from zero and negative ones down, so neither hides the other. */
+export function barsOf(plot: Pick<ChartPlot, 'series' | 'stacked' | 'x'>): Bar[] {
+  const ends = { above: new Map<number, number>(), below: new Map<number, number>() };
+  return plot.series.flatMap(({ ink, points }, seriesIndex) =>
+    points.filter(hasValue).map((point): Bar => {
+      const side = point.y < 0 ? ends.below : ends.above;
+      const from = plot.stacked ? (side.get(point.x) ?? 0) : 0;
+      side.set(point.x, from + point.y);
+      const isOther = plot.series.length === 1 && point.x === plot.x.otherAt;
+      return { seriesIndex, ink: isOther ? 'other' : ink, point, from, to: from + point.y };
+    }),
+  );
+}
+
+/** The stretches of a line between its gaps. */
+export function runsOf<Point extends Spot>(points: Point[]): Valued<Point>[][] {
+  const runs: Valued<Point>[][] = [[]];
+  for (const point of points) {
+    if (hasValue(point)) runs[runs.length - 1].push(point);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+/** Each slice's part of a pie. */
+export function sharesOf({ series }: Pick<ChartPlot, 'series'>): { fraction: number; text: string }[] {
+  const values = series.map(({ points }) => points[0].y ?? 0);
+  const total = sum(values);
+  return values.map((value) => {
+    const fraction = value === 0 ? 0 : value / total;
+    return { fraction, text: shareText(100 * fraction) };
+  });
+}
+
+/** Only nothing reads 0%, and only the whole 100%. */
+function shareText(percent: number): string {
+  if (percent > 0 && percent < 1) return '<1%';
+  if (percent > 99 && percent < 100) return '>99%';
+  return `${Math.round(percent)}%`;
+}
+
+/** What the y scale must span. */
+export function valueRange(plot: Pick<ChartPlot, 'type' | 'series' | 'stacked' | 'x'>): { min: number; max: number } {
+  const values =
+    plot.type === 'bar'
+      ? barsOf(plot).flatMap(({ from, to }) => [from, to])
+      : plot.series.flatMap(({ points }) => points.filter(hasValue).map(({ y }) => y));
+  const [min = 0, max = 0] = extent(values);
+  return { min, max };
+}
+
+/** The plot without the series that the legend has turned off, on a y scale that suits the rest. */
+export function withoutSeries(plot: ChartPlot, hiddenInks: ChartSeries['ink'][]): ChartPlot {
+  const shown = { ...plot, series: plot.series.filter(({ ink }) => !hiddenInks.includes(ink)) };
+  return { ...shown, y: { ...plot.y, ...valueRange(shown) } };
+}
