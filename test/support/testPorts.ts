@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
+import { FakeBastion } from '@test/fakes/FakeBastion';
 import { FakeFiles } from '@test/fakes/FakeFiles';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
@@ -11,6 +12,7 @@ import { MemoryStorage } from '@test/fakes/MemoryStorage';
 export function createTestPorts(overrides: Partial<Ports> = {}) {
   const fakes = {
     createSqlClient: () => new FakeSqlClient(),
+    createTunnelClient: new FakeBastion().createTunnelClient,
     secrets: new MemorySecretStore(),
     storage: new MemoryStorage(),
     files: new FakeFiles(),

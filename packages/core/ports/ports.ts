@@ -3,11 +3,13 @@ import type { Files } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { SecretStore } from './secretStore';
 import type { SqlClient } from './sqlClient';
+import type { TunnelClient } from './tunnelClient';
 import type { Watched } from './watched';
 
 /** All that the core needs from the outside. The phone's entry, the dev entry and the tests each build one. */
 export interface Ports {
   createSqlClient(): SqlClient;
+  createTunnelClient(): TunnelClient;
   secrets: SecretStore;
   storage: KeyValueStore;
   files: Files;

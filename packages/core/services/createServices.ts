@@ -2,6 +2,7 @@ import type { Ports } from '@core/ports/ports';
 import { ChartService } from './charts/ChartService';
 import { ConnectionService } from './connections/ConnectionService';
 import { EditorService } from './editor/EditorService';
+import { HostKeyService } from './hostKeys/HostKeyService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { SettingsService } from './settings/SettingsService';
@@ -9,12 +10,23 @@ import { SettingsService } from './settings/SettingsService';
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
 export function createServices(ports: Ports) {
   const settings = new SettingsService(ports);
+  const hostKeys = new HostKeyService(ports);
   const connections = new ConnectionService(ports);
   const links = new LinkService({ ...ports, connections });
   const queries = new QueryService(ports);
   const editor = new EditorService({ ...ports, connections, links, queries, settings });
   const charts = new ChartService({ ...ports, connections, links, queries });
-  return { networkId: ports.networkId, settings, connections, links, editor, files: ports.files, queries, charts };
+  return {
+    networkId: ports.networkId,
+    settings,
+    connections,
+    links,
+    editor,
+    files: ports.files,
+    queries,
+    charts,
+    hostKeys,
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -4,6 +4,7 @@ import { ChartPage } from '@ui/pages/Chart';
 import { ChartBuilderPage } from '@ui/pages/ChartBuilder';
 import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
+import { TrustedHostsPage } from '@ui/pages/TrustedHosts';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -18,6 +19,7 @@ export function Router() {
       <Stack.Screen name="ChartBuilder" component={ChartBuilderPage} />
       {/* On iOS 26 a drag across the chart would otherwise go back. */}
       <Stack.Screen name="Chart" component={ChartPage} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="TrustedHosts" component={TrustedHostsPage} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

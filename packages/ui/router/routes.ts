@@ -15,6 +15,7 @@ export type Routes = {
   QueryEditor: { connectionId?: string; queryId?: string };
   ChartBuilder: { chartId?: string; queryId?: string };
   Chart: { chartId: string; refresh?: boolean };
+  TrustedHosts: undefined;
   About: undefined;
 };
 

@@ -7,8 +7,9 @@ import editor from './en/editor.json';
 import grid from './en/grid.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
+import tunnel from './en/tunnel.json';
 
-const english = { charts, common, connections, editor, grid, queries, settings };
+const english = { charts, common, connections, editor, grid, queries, settings, tunnel };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

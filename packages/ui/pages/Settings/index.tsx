@@ -9,6 +9,7 @@ import { Segmented } from '@ui/components/Segmented';
 import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useChangeSettings, useSettings } from '@ui/service/settings';
 import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { RowLimitRow } from './RowLimitRow';
 
@@ -36,6 +37,13 @@ export function SettingsPage() {
             </Section>
             <Section title={t('settings.queries')}>
               <RowLimitRow rowLimit={settings.rowLimit} />
+            </Section>
+            <Section title={t('settings.ssh')}>
+              <Row
+                icon={ShieldCheck}
+                title={t('tunnel.trustedHosts.title')}
+                onPress={() => navigation.navigate('TrustedHosts')}
+              />
             </Section>
             <Section title={t('settings.app')}>
               <Row icon={Info} title={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
