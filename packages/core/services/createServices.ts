@@ -6,13 +6,15 @@ import { HostKeyService } from './hostKeys/HostKeyService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { SettingsService } from './settings/SettingsService';
+import { SshKeyService } from './sshKeys/SshKeyService';
 
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
 export function createServices(ports: Ports) {
   const settings = new SettingsService(ports);
   const hostKeys = new HostKeyService(ports);
-  const connections = new ConnectionService(ports);
-  const links = new LinkService({ ...ports, connections });
+  const sshKeys = new SshKeyService(ports);
+  const connections = new ConnectionService({ ...ports, sshKeys });
+  const links = new LinkService({ ...ports, connections, hostKeys, sshKeys });
   const queries = new QueryService(ports);
   const editor = new EditorService({ ...ports, connections, links, queries, settings });
   const charts = new ChartService({ ...ports, connections, links, queries });
@@ -26,6 +28,7 @@ export function createServices(ports: Ports) {
     queries,
     charts,
     hostKeys,
+    sshKeys,
   };
 }
 
