@@ -1,4 +1,7 @@
+import { CulvertError } from './errors';
 import type { SshSigner } from './sshSigner';
+
+const MAX_KEY_FILE_BYTES = 64 * 1024;
 
 export interface UnlockOptions {
   /** From 0 to 1, while the key is derived from the passphrase. */
@@ -29,6 +32,8 @@ export interface KeyFile {
   /** The key alone, without the blank space and the other text that came with it. */
   text: string;
   isEncrypted: boolean;
+  /** Encrypted PEM and PKCS#8 files hide even this until they are unlocked. */
+  publicInfo?: PublicKeyInfo;
   /** Keeps the screen alive while it works. Fails with `wrongPassphrase`, `unsupported`, `damaged` or `cancelled`. */
   unlock(passphrase?: string, options?: UnlockOptions): Promise<UnlockedKey>;
 }
@@ -38,4 +43,15 @@ export interface KeyFiles {
   read(text: string): KeyFile;
   /** A new ed25519 key. */
   generate(): Promise<UnlockedKey>;
+}
+
+export function unlockCancelled(): CulvertError {
+  return new CulvertError('cancelled', 'Unlocking the key was cancelled.');
+}
+
+export function checkKeyFileSize(size: number): void {
+  if (size <= MAX_KEY_FILE_BYTES) return;
+  throw new CulvertError('tooLarge', 'This is too large to be a private key.', {
+    hint: 'The limit is 64 KB. Check that it is the right file.',
+  });
 }

@@ -1,6 +1,6 @@
 import { CulvertError } from '@core/ports/errors';
 import type { OutgoingFile } from '@core/ports/files';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { safeFileName } from './safeFileName';
@@ -20,7 +20,7 @@ export function createOutgoingFile(name: string, mimeType: string): OutgoingFile
   writing(() => file.create({ intermediates: true }));
 
   return {
-    write: (bytes) => writing(() => file.write(bytes, { append: true })),
+    write: (bytes) => writing(() => append(file, bytes)),
 
     async share() {
       await shareAsync(file.uri, { mimeType }).catch((cause) => {
@@ -41,6 +41,16 @@ export function removeOldOutgoingFiles(): void {
   if (!outbox().exists) return;
   for (const folder of outbox().list()) {
     if (Date.now() - Number.parseInt(folder.name, 10) > KEPT_FOR_MS) folder.delete();
+  }
+}
+
+/** On iOS a handle reports a full disk, where `File.write` appends through a call that would crash. */
+function append(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
   }
 }
 
