@@ -1,0 +1,149 @@
+import { shareFile } from '@core/files/shareFile';
+import { atStage, CulvertError, hasCode } from '@core/ports/errors';
+import { checkKeyFileSize, type KeyFile, type UnlockOptions, unlockCancelled } from '@core/ports/keyFiles';
+import type { Ports } from '@core/ports/ports';
+import type { SshSigner } from '@core/ports/sshSigner';
+import type { Watched } from '@core/ports/watched';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import type { RecordList } from '../storage/RecordStore';
+import { SshKeyStore } from './SshKeyStore';
+import {
+  authorizedKeysLine,
+  formatKeyType,
+  type PassphraseAnswer,
+  type PassphraseQuestion,
+  type SshKey,
+} from './sshKey';
+
+export interface ImportOptions extends UnlockOptions {
+  /** The key's comment or its type, if left out. */
+  name?: string;
+  /** If left out, it is asked when connecting. That takes a file that shows its public key. */
+  passphrase?: string;
+  remember?: boolean;
+}
+
+export interface SignerOptions extends UnlockOptions {
+  /** Resolves with undefined when the user declines. Unattended work leaves it out. */
+  askPassphrase?(question: PassphraseQuestion): Promise<PassphraseAnswer | undefined>;
+}
+
+/** The key library. To remember a passphrase is to keep the unlocked key: the passphrase itself is never stored. */
+export class SshKeyService {
+  readonly revision: Watched<number>;
+  private readonly store: SshKeyStore;
+
+  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'keyFiles' | 'files' | 'newId' | 'now'>) {
+    this.store = new SshKeyStore(ports);
+    this.revision = this.store.revision;
+  }
+
+  /** Sorted by name. */
+  async list(): Promise<RecordList<SshKey>> {
+    const { records, unreadable } = await this.store.list();
+    return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
+  }
+
+  get(id: string): Promise<SshKey> {
+    return this.store.get(id);
+  }
+
+  /** Tells what a text holds, or why it cannot be imported. It stores nothing. */
+  inspect(text: string): KeyFile {
+    return this.ports.keyFiles.read(text);
+  }
+
+  /** Lets the user pick a file, and inspects it. */
+  async pickFile(): Promise<{ name: string; file: KeyFile } | undefined> {
+    const picked = await this.ports.files.pick();
+    if (!picked) return undefined;
+    try {
+      checkKeyFileSize(picked.size);
+      // It follows a byte-order mark, which Notepad and PowerShell write.
+      return { name: picked.name, file: this.inspect(legacyHookDecode(await picked.read())) };
+    } finally {
+      picked.discard();
+    }
+  }
+
+  async importText(text: string, { name, passphrase, remember, ...options }: ImportOptions = {}): Promise<SshKey> {
+    const file = this.inspect(text);
+    const { publicInfo } = file;
+    if (file.isEncrypted && !passphrase && publicInfo) {
+      // Nothing shows that this file can be unlocked, so it never replaces a key that is here.
+      const known = await this.store.findWhole(publicInfo);
+      return known ?? this.store.add(publicInfo, name || formatKeyType(publicInfo), { encrypted: file.text });
+    }
+
+    const { plainFile, comment, signer: _signer, ...info } = await file.unlock(passphrase, options);
+    return this.store.add(info, name || comment || formatKeyType(info), {
+      plain: remember || !file.isEncrypted ? plainFile : undefined,
+      encrypted: file.isEncrypted ? file.text : undefined,
+    });
+  }
+
+  async generate(name: string): Promise<SshKey> {
+    const { plainFile } = await this.ports.keyFiles.generate();
+    return this.importText(plainFile, { name });
+  }
+
+  /** The signer for a connect attempt. Every failure has the stage `sshKey`. */
+  async signer(id: string, options: SignerOptions = {}): Promise<SshSigner> {
+    try {
+      const { key, text } = await this.store.read(id);
+      const file = this.inspect(text);
+      return file.isEncrypted ? await this.askAndUnlock(key, file, options) : (await file.unlock()).signer;
+    } catch (error) {
+      throw atStage('sshKey', error);
+    }
+  }
+
+  async rememberPassphrase(id: string, passphrase: string, options?: UnlockOptions): Promise<void> {
+    const { text } = await this.store.read(id);
+    const { plainFile } = await this.inspect(text).unlock(passphrase, options);
+    await this.store.addPlain(id, plainFile);
+  }
+
+  forgetPassphrase(id: string): Promise<void> {
+    return this.store.removePlain(id);
+  }
+
+  /** Makes these keys, and no others, readable while the phone is locked. */
+  setBackgroundKeys(ids: readonly string[]): Promise<void> {
+    return this.store.setBackgroundKeys(ids);
+  }
+
+  async sharePublicKey(id: string): Promise<void> {
+    const key = await this.get(id);
+    await shareFile(this.ports.files, `${key.name}.pub`, 'text/plain', utf8ToBytes(`${authorizedKeysLine(key)}\n`));
+  }
+
+  rename(id: string, name: string): Promise<SshKey> {
+    return this.store.rename(id, name);
+  }
+
+  remove(id: string): Promise<void> {
+    return this.store.remove(id);
+  }
+
+  private async askAndUnlock(key: SshKey, file: KeyFile, options: SignerOptions): Promise<SshSigner> {
+    const { askPassphrase, ...unlockOptions } = options;
+    if (!askPassphrase) {
+      throw new CulvertError('needsUser', `The key ${key.name} needs its passphrase.`, {
+        hint: 'Connect in Culvert and enter it. To connect unasked, have Culvert remember it.',
+      });
+    }
+    for (let wasWrong = false; ; wasWrong = true) {
+      const answer = await askPassphrase({ keyName: key.name, wasWrong });
+      if (!answer) throw unlockCancelled();
+      try {
+        const { signer, plainFile } = await file.unlock(answer.passphrase, unlockOptions);
+        if (answer.remember) await this.store.addPlain(key.id, plainFile);
+        return signer;
+      } catch (error) {
+        if (!hasCode(error, 'wrongPassphrase')) throw error;
+      }
+    }
+  }
+}

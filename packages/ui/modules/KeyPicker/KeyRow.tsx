@@ -1,0 +1,28 @@
+import { asksForPassphrase, formatKeyType, type SshKey } from '@core/services/sshKeys/sshKey';
+import { Row } from '@ui/components/Row';
+import { Text } from '@ui/components/Text';
+import { useConnectionsUsingKey } from '@ui/service/sshKeys';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface Props extends Pick<ComponentProps<typeof Row>, 'trailing' | 'onPress'> {
+  sshKey: SshKey;
+}
+
+export function KeyRow({ sshKey, ...row }: Props) {
+  const { t } = useTranslation();
+  const count = useConnectionsUsingKey(sshKey.id).length;
+  const facts = [
+    formatKeyType(sshKey),
+    count > 0 && t('sshKeys.usedBy', { count }),
+    asksForPassphrase(sshKey) && t('sshKeys.asksEachTime'),
+  ];
+  return (
+    <Row icon={KeyRound} title={sshKey.name} detail={facts.filter(Boolean).join(' · ')} {...row}>
+      <Text variant="mono" color="textMuted" numberOfLines={1}>
+        {sshKey.fingerprint}
+      </Text>
+    </Row>
+  );
+}
