@@ -1,18 +1,21 @@
 import type { Ports } from '@core/ports/ports';
 import { type Watched, WatchedValue } from '@core/ports/watched';
 import { TdsClient } from '@modules/sql-driver';
+import { SshTunnel } from '@modules/ssh-tunnel';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nobleCrypto } from '../crypto/nobleCrypto';
 import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
 import { previewBackgroundTask } from './previewBackgroundTask';
 
-/** The ports as a browser can provide them. The driver is the real one, over the relay's sockets. */
+/** The ports as a browser can provide them. Driver and tunnel are the real ones, over the relay's sockets. */
 export function createPreviewPorts(): Ports {
   const network = createRelayNetwork(`ws://127.0.0.1:${devPorts.relay}`);
   return {
     createSqlClient: () => new TdsClient(network),
+    createTunnelClient: () => new SshTunnel(network, nobleCrypto),
     secrets: browserKeychain,
     storage: AsyncStorage,
     files: browserFiles,

@@ -1,10 +1,12 @@
 import type { Ports } from '@core/ports/ports';
 import { deviceNetwork } from '@modules/device-net';
 import { TdsClient } from '@modules/sql-driver';
+import { SshTunnel } from '@modules/ssh-tunnel';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
 import { deviceBackgroundTask } from './backgroundTask';
+import { deviceCrypto } from './deviceCrypto';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
@@ -16,6 +18,7 @@ export function createDevicePorts(): Ports {
   const inForeground = watchForeground();
   return {
     createSqlClient: () => new TdsClient(deviceNetwork),
+    createTunnelClient: () => new SshTunnel(deviceNetwork, deviceCrypto),
     secrets: new DeviceSecretStore(localKeychain, Platform.OS === 'ios' ? iCloudKeychain : undefined),
     storage: AsyncStorage,
     files: createDeviceFiles(inForeground),
