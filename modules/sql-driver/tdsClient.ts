@@ -1,8 +1,8 @@
+import { Deferred } from '@core/ports/deferred';
 import { StagedError } from '@core/ports/errors';
 import type { Network } from '@core/ports/network';
 import type { QueryOptions, ServerInfo, SqlClient, SqlConnectOptions, SqlRequest } from '@core/ports/sqlClient';
 import { Connector } from './connect/connector';
-import { Deferred } from './session/deferred';
 import { Session } from './session/session';
 
 /** The SqlClient that speaks TDS 7.4. */

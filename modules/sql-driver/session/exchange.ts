@@ -1,3 +1,4 @@
+import { Deferred } from '@core/ports/deferred';
 import { atStage } from '@core/ports/errors';
 import type { QueryOptions, SqlEvent } from '@core/ports/sqlClient';
 import { cancelled, connectionClosed } from '../errors';
@@ -5,7 +6,6 @@ import { type Message, markIgnored, PacketType, packetsOf } from '../packets/pac
 import type { MessagePart } from '../packets/packetSplitter';
 import type { Transport } from '../packets/transport';
 import type { Environment } from '../tokens/envChange';
-import { Deferred } from './deferred';
 import { Reply } from './reply';
 
 /** How long the server may stay silent after a cancel before the link counts as dead. */
