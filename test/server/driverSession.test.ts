@@ -118,7 +118,7 @@ describe('cancel', () => {
   });
 
   it.each([
-    ['the server is waiting', "SELECT 1; WAITFOR DELAY '00:00:02'"],
+    ['the server is busy', `SELECT SUM(many.n * f.n) FROM (${MANY_ROWS}) AS many CROSS JOIN ${DIGITS} AS f (n)`],
     [
       'a large value is going out',
       [{ sql: 'SELECT 1', parameters: [{ name: '@b', type: { name: 'image' }, value: new Uint8Array(50_000_000) }] }],
