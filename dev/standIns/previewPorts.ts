@@ -2,8 +2,10 @@ import type { Ports } from '@core/ports/ports';
 import { type Watched, WatchedValue } from '@core/ports/watched';
 import { TdsClient } from '@modules/sql-driver';
 import { SshTunnel } from '@modules/ssh-tunnel';
+import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nobleCrypto } from '../crypto/nobleCrypto';
+import { nobleKeyDerivations } from '../keys/nobleKeyDerivations';
 import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
 import { browserFiles } from './browserFiles';
@@ -20,6 +22,7 @@ export function createPreviewPorts(): Ports {
     storage: AsyncStorage,
     files: browserFiles,
     backgroundTask: previewBackgroundTask,
+    keyFiles: createKeyFiles(nobleCrypto, nobleKeyDerivations),
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

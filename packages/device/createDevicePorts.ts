@@ -2,11 +2,13 @@ import type { Ports } from '@core/ports/ports';
 import { deviceNetwork } from '@modules/device-net';
 import { TdsClient } from '@modules/sql-driver';
 import { SshTunnel } from '@modules/ssh-tunnel';
+import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
 import { deviceBackgroundTask } from './backgroundTask';
 import { deviceCrypto } from './deviceCrypto';
+import { deviceKeyDerivations } from './deviceKeyDerivations';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
@@ -23,6 +25,7 @@ export function createDevicePorts(): Ports {
     storage: AsyncStorage,
     files: createDeviceFiles(inForeground),
     backgroundTask: deviceBackgroundTask,
+    keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations),
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

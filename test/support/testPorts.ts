@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
+import { nodeCrypto } from '@dev/crypto/nodeCrypto';
+import { nobleKeyDerivations } from '@dev/keys/nobleKeyDerivations';
+import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
 import { FakeFiles } from '@test/fakes/FakeFiles';
@@ -17,6 +20,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     storage: new MemoryStorage(),
     files: new FakeFiles(),
     backgroundTask: new FakeBackgroundTask(),
+    keyFiles: createKeyFiles(nodeCrypto, nobleKeyDerivations),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

@@ -1,5 +1,6 @@
 import type { BackgroundTask } from './backgroundTask';
 import type { Files } from './files';
+import type { KeyFiles } from './keyFiles';
 import type { KeyValueStore } from './keyValueStore';
 import type { SecretStore } from './secretStore';
 import type { SqlClient } from './sqlClient';
@@ -14,6 +15,7 @@ export interface Ports {
   storage: KeyValueStore;
   files: Files;
   backgroundTask: BackgroundTask;
+  keyFiles: KeyFiles;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

@@ -16,6 +16,8 @@ export type Routes = {
   ChartBuilder: { chartId?: string; queryId?: string };
   Chart: { chartId: string; refresh?: boolean };
   TrustedHosts: undefined;
+  SshKeys: undefined;
+  SshKey: { keyId: string };
   About: undefined;
 };
 

@@ -7,9 +7,10 @@ import editor from './en/editor.json';
 import grid from './en/grid.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
+import sshKeys from './en/sshKeys.json';
 import tunnel from './en/tunnel.json';
 
-const english = { charts, common, connections, editor, grid, queries, settings, tunnel };
+const english = { charts, common, connections, editor, grid, queries, settings, sshKeys, tunnel };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -9,6 +9,7 @@ import { Segmented } from '@ui/components/Segmented';
 import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useChangeSettings, useSettings } from '@ui/service/settings';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { RowLimitRow } from './RowLimitRow';
@@ -39,6 +40,7 @@ export function SettingsPage() {
               <RowLimitRow rowLimit={settings.rowLimit} />
             </Section>
             <Section title={t('settings.ssh')}>
+              <Row icon={KeyRound} title={t('sshKeys.title')} onPress={() => navigation.navigate('SshKeys')} />
               <Row
                 icon={ShieldCheck}
                 title={t('tunnel.trustedHosts.title')}
