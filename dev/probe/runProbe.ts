@@ -1,8 +1,12 @@
 import { atStage, CulvertError } from '@core/ports/errors';
+import { chart } from './chart';
 import type { Command } from './command';
 import { query } from './query';
 
-const COMMANDS = new Map<string, Command>([['query', query]]);
+const COMMANDS = new Map<string, Command>([
+  ['query', query],
+  ['chart', chart],
+]);
 
 /** Drives the app's own services without a screen, to reproduce a report or try a server. */
 export async function runProbe([name, ...args]: string[]): Promise<{ document: unknown; exitCode: number }> {
