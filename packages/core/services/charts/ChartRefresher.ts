@@ -3,9 +3,10 @@ import { WatchedValue } from '@core/ports/watched';
 import { group } from 'd3-array';
 import type { ConnectionService } from '../connections/ConnectionService';
 import type { LinkService } from '../links/LinkService';
+import { noConnection } from '../queries/savedQuery';
 import type { ChartStore } from './ChartStore';
 import { type Chart, type ChartRows, type ChartSource, isUnattended, sourceOf, type Trigger } from './chart';
-import { noConnection, procedureNeedsTap, queryGone, sqlNotSeen, toFailure } from './chartErrors';
+import { procedureNeedsTap, queryGone, sqlNotSeen, toFailure } from './chartErrors';
 import { checkChartSql } from './chartSql';
 import { type FetchJob, type Outcome, RowFetch } from './RowFetch';
 
@@ -20,7 +21,6 @@ interface Needs extends Pick<Ports, 'now'> {
 /** A source that may run. */
 interface Cleared extends Omit<FetchJob, 'settle'> {
   connectionId: string;
-  callsProcedure: boolean;
 }
 
 /** Decides whether a chart's SQL may run, runs it, and stores what came of it. */
@@ -87,8 +87,6 @@ export class ChartRefresher {
         await settle({ error });
       }
     }
-    // A procedure can leave things in the session that no rollback takes back, such as its context.
-    jobs.sort((first, second) => Number(first.callsProcedure) - Number(second.callsProcedure));
     if (jobs.length > 0) await this.fetch(jobs[0].connectionId, jobs, trigger, signal);
   }
 

@@ -1,4 +1,3 @@
-import { CHART_ROW_LIMIT } from '@core/chart/design';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { Unsubscribe, Watched } from '@core/ports/watched';
@@ -10,7 +9,7 @@ import type { RecordList } from '../storage/RecordStore';
 import { BackgroundAccess } from './BackgroundAccess';
 import { ChartRefresher } from './ChartRefresher';
 import { ChartStore } from './ChartStore';
-import { type Chart, type ChartDraft, type ChartRows, type ChartSource, sourceOf } from './chart';
+import { type Chart, type ChartDraft, type ChartRows, type ChartSource, isWhole, sourceOf } from './chart';
 import { queryGone } from './chartErrors';
 import { isDueInBackground, isStaleOnOpening } from './schedule';
 
@@ -166,10 +165,11 @@ export class ChartService {
   }
 }
 
-/** Rows that the editor's own limit or a cancel cut short are not the chart's. */
 function areRowsOf({ query, setIndex }: Chart, { source, set }: ChartRows): boolean {
-  const isWhole = !set.incomplete && (!set.truncated || set.rows.length === CHART_ROW_LIMIT);
   return (
-    isWhole && source.sql === query?.sql && source.connectionId === query.connectionId && source.setIndex === setIndex
+    isWhole(set) &&
+    source.sql === query?.sql &&
+    source.connectionId === query.connectionId &&
+    source.setIndex === setIndex
   );
 }

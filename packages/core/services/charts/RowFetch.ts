@@ -13,6 +13,7 @@ export interface FetchJob {
   /** As `checkChartSql` gave it. */
   sql: string;
   setIndex: number;
+  callsProcedure: boolean;
   /** Called once. Reading waits for it, so only one job's rows are in memory at a time. */
   settle(outcome: Outcome): void | Promise<void>;
 }
@@ -24,7 +25,8 @@ interface Needs {
 
 /**
  * Runs queries of one connection with one login and one request. Only a query that has to be cut short, for its time or
- * its rows, costs another request, which carries the ones after it.
+ * its rows, costs another request, which carries the ones after it. A procedure call goes alone, so that it is never
+ * sent twice.
  */
 export class RowFetch {
   private readonly waiting: FetchJob[];
@@ -37,7 +39,8 @@ export class RowFetch {
     private readonly needs: Needs,
     jobs: FetchJob[],
   ) {
-    this.waiting = [...jobs];
+    // A procedure can leave things in the session that no rollback takes back, such as its context.
+    this.waiting = [...jobs].sort((first, second) => Number(first.callsProcedure) - Number(second.callsProcedure));
   }
 
   /** Resolves once every job is settled, which is no later than the budget or the signal. */
@@ -58,19 +61,23 @@ export class RowFetch {
   }
 
   private async sendAll(): Promise<void> {
+    let firstDatabase: string | undefined;
     while (this.waiting.length > 0) {
       // A query may have turned XACT_ABORT off, and then its cancel left the transaction open.
       if (this.client?.isOpen) await fetchReply(this.client, ROLL_BACK, this.stop.signal);
       else this.client = await this.needs.connect(this.stop.signal);
       if (this.stop.signal.aborted) return this.client.close();
-      await this.send(this.client);
+      firstDatabase ??= this.client.database;
+      await this.send(this.client, firstDatabase);
     }
   }
 
-  /** Sends all the waiting jobs, and settles at least the first. */
-  private async send(client: SqlClient): Promise<void> {
+  /** Sends one request, and settles at least its first job. */
+  private async send(client: SqlClient, database: string): Promise<void> {
     const cut = new AbortController();
-    let turn = this.startTurn(cut);
+    const jobs = this.waiting.filter((job, at) => at === 0 || !job.callsProcedure);
+    const calls = jobs.map(({ sql }) => rolledBackCall(sql, database));
+    let turn = this.startTurn(jobs.shift(), cut);
 
     const endTurn = async (outcome: Outcome) => {
       clearTimeout(turn?.timer);
@@ -87,7 +94,7 @@ export class RowFetch {
       collector.record(event);
       if (event.kind === 'output') {
         await endTurn(outcomeOf(job, collector, event.value));
-        turn = this.startTurn(cut);
+        turn = this.startTurn(jobs.shift(), cut);
       } else if (collector.isFull) {
         cut.abort();
         await endTurn(outcomeOf(job, collector));
@@ -95,7 +102,6 @@ export class RowFetch {
     };
 
     try {
-      const calls = this.waiting.map(({ sql }) => rolledBackCall(sql));
       await client.query(calls, { onEvent, signal: cut.signal });
       if (turn) throw new StagedError('query', 'protocol', 'The server’s reply ended before the query did.');
     } catch (error) {
@@ -104,8 +110,7 @@ export class RowFetch {
   }
 
   /** A query with others behind it gets half the time that is left, so that a slow one cannot starve them. */
-  private startTurn(cut: AbortController) {
-    const job = this.waiting.at(0);
+  private startTurn(job: FetchJob | undefined, cut: AbortController) {
     if (!job) return undefined;
     const halfTimeMs = (this.deadline - this.needs.now().getTime()) / 2;
     const timer = this.waiting.length > 1 ? setTimeout(() => cut.abort(), halfTimeMs) : undefined;

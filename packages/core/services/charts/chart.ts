@@ -1,4 +1,4 @@
-import { type ChartDesign, chartDesignSchema } from '@core/chart/design';
+import { CHART_ROW_LIMIT, type ChartDesign, chartDesignSchema } from '@core/chart/design';
 import type { ChartModel } from '@core/chart/model';
 import type { SqlColumn } from '@core/ports/sqlClient';
 import type { ResultSet } from '@core/results/resultSet';
@@ -75,6 +75,11 @@ export type Trigger = 'tap' | 'link' | 'opening' | 'background';
 
 export function isUnattended(trigger: Trigger): boolean {
   return trigger === 'opening' || trigger === 'background';
+}
+
+/** Rows that the editor's own limit or a cancel cut short are fewer than a chart would read. */
+export function isWhole({ rows, truncated, incomplete }: ChartRows['set']): boolean {
+  return !incomplete && (!truncated || rows.length === CHART_ROW_LIMIT);
 }
 
 export function sourceOf({ sql, connectionId, isSeen }: Query, setIndex = 0): ChartSource {

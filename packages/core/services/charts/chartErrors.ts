@@ -1,4 +1,5 @@
 import { hasCode, hintOf, messageOf, StagedError } from '@core/ports/errors';
+import { waitsForUser } from '../links/linkErrors';
 import type { ChartFailure } from './chart';
 
 const MAX_MESSAGE_LENGTH = 400;
@@ -6,12 +7,6 @@ const MAX_MESSAGE_LENGTH = 400;
 export function queryGone(): StagedError {
   return new StagedError('validate', 'notFound', 'This chart’s query has been deleted.', {
     hint: 'Make a new chart from another query.',
-  });
-}
-
-export function noConnection(): StagedError {
-  return new StagedError('validate', 'needsUser', 'This query has no connection on this phone.', {
-    hint: 'Choose one for it in the Queries tab.',
   });
 }
 
@@ -44,7 +39,7 @@ export function toFailure(error: unknown, at: Date): ChartFailure {
     message: messageOf(error).slice(0, MAX_MESSAGE_LENGTH),
     hint: hintOf(error)?.slice(0, MAX_MESSAGE_LENGTH),
     at: at.toISOString(),
-    needsUser: hasCode(error, 'needsUser', 'deviceLocked', 'signInRefused', 'hostKeyChanged', 'wrongPassphrase'),
+    needsUser: waitsForUser(error) || hasCode(error, 'deviceLocked'),
     wasCostly: !neverDialled && !hasCode(error, 'offline', 'deviceLocked'),
   };
 }

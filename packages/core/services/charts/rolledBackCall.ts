@@ -1,11 +1,12 @@
 import type { SqlCall } from '@core/ports/sqlClient';
+import { quoteName } from '@core/tsql/quoteName';
 
 /**
  * The inner `sp_executesql` ends the query's SET options, USE and temporary tables with it. XACT_ABORT makes a cancel
  * roll back. The rest is for procedures, which are not read: implicit transactions hold what one writes after a
  * ROLLBACK of its own, and the second BEGIN outlasts a stray COMMIT.
  */
-export const RUN_AND_ROLL_BACK = `
+const RUN_AND_ROLL_BACK = `
 SET XACT_ABORT ON;
 BEGIN TRANSACTION;
 BEGIN TRANSACTION;
@@ -21,9 +22,10 @@ IF @@TRANCOUNT > 0 ROLLBACK TRANSACTION;`;
 export const ROLL_BACK = 'IF @@TRANCOUNT > 0 ROLLBACK TRANSACTION;';
 
 /** A call that changes nothing. Its one output, which ends its part of a reply, is the server's error or NULL. */
-export function rolledBackCall(query: string): SqlCall {
+export function rolledBackCall(query: string, database: string): SqlCall {
   return {
-    sql: RUN_AND_ROLL_BACK,
+    // Not every server that speaks T-SQL ends a USE with its `sp_executesql`.
+    sql: `USE ${quoteName(database)};${RUN_AND_ROLL_BACK}`,
     parameters: [
       { name: '@query', type: { name: 'nvarchar', length: 'max' }, value: query },
       { name: '@failure', type: { name: 'nvarchar', length: 4000 }, value: null, output: true },

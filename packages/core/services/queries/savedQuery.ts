@@ -1,3 +1,4 @@
+import { StagedError } from '@core/ports/errors';
 import { z } from 'zod';
 
 export const savedQuerySchema = z.object({
@@ -20,6 +21,12 @@ export type QueryContent = Pick<SavedQuery, 'title' | 'sql' | 'connectionId'>;
 export interface Query extends SavedQuery {
   /** Whether the user has had this SQL, with this connection, before them on this phone. */
   isSeen: boolean;
+}
+
+export function noConnection(): StagedError {
+  return new StagedError('validate', 'needsUser', 'This query has no connection on this phone.', {
+    hint: 'Choose one for it in the Queries tab.',
+  });
 }
 
 /** The queries whose title or SQL holds every word of the search. */
