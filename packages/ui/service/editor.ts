@@ -1,20 +1,21 @@
+import type { DraftTarget } from '@core/services/editor/EditorService';
 import type { TextRange } from '@core/tsql/lines';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useWatched } from '@ui/hooks/useWatched';
 import { useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
-export function useDraft(id: string) {
+export function useDraft(target: DraftTarget) {
   const { editor } = useServices();
   return useQuery({
-    queryKey: ['draft', id],
-    queryFn: () => editor.openDraft(id),
+    queryKey: ['draft', target],
+    queryFn: () => editor.openDraft(target),
     staleTime: Number.POSITIVE_INFINITY,
   });
 }
 
 /** A session that lasts as long as the component. Give the component the connection's id as its key. */
-export function useEditorSession(connectionId: string) {
+export function useEditorSession(connectionId: string | undefined) {
   const { editor } = useServices();
   const [session] = useState(() => editor.openSession(connectionId));
   const state = useWatched(session.state);

@@ -6,22 +6,28 @@ async function openDraft() {
   const ports = createTestPorts();
   const services = createServices(ports);
   const connection = await saveConnection(services);
-  const afterRestart = () => createServices(ports).editor.openDraft(connection.id);
-  return { ports, services, connection, afterRestart, draft: await services.editor.openDraft(connection.id) };
+  const afterRestart = () => createServices(ports).editor.openDraft({ connectionId: connection.id });
+  return {
+    ports,
+    services,
+    connection,
+    afterRestart,
+    draft: await services.editor.openDraft({ connectionId: connection.id }),
+  };
 }
 
 const backgroundWork = () => new Promise(setImmediate);
 
 it('opens with the last of many quick changes after a restart', async () => {
   const { draft, afterRestart } = await openDraft();
-  await Promise.all(['S', 'SE', 'SEL'].map((text) => draft.save(text)));
+  await Promise.all(['S', 'SE', 'SEL'].map((text) => draft.setText(text)));
   expect((await afterRestart()).text).toBe('SEL');
 });
 
 it('tells when the phone cannot save the draft', async () => {
   const { draft, ports } = await openDraft();
   ports.storage.isFull = true;
-  await draft.save('SELECT 1');
+  await draft.setText('SELECT 1');
   expect(draft.problem.current()).toMatchObject({ code: 'storage' });
 });
 
@@ -34,7 +40,7 @@ it('opens empty and says why when the draft cannot be read', async () => {
 
 it('keeps the draft when its connection is changed', async () => {
   const { draft, services, connection, afterRestart } = await openDraft();
-  await draft.save('SELECT 1');
+  await draft.setText('SELECT 1');
   await services.connections.save({ id: connection.id, settings: { ...connection, user: 'other' }, passwords: {} });
   await backgroundWork();
   expect((await afterRestart()).text).toBe('SELECT 1');
@@ -42,7 +48,7 @@ it('keeps the draft when its connection is changed', async () => {
 
 it('deletes the draft with its connection', async () => {
   const { draft, services, connection, afterRestart } = await openDraft();
-  await draft.save('SELECT 1');
+  await draft.setText('SELECT 1');
   await services.connections.remove(connection.id);
   await backgroundWork();
   expect((await afterRestart()).text).toBe('');

@@ -2,15 +2,26 @@ import { hasCode } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { ConnectionService } from '../connections/ConnectionService';
 import type { LinkService } from '../links/LinkService';
+import type { QueryService } from '../queries/QueryService';
+import { noConnection } from '../queries/savedQuery';
 import type { SettingsService } from '../settings/SettingsService';
 import { RecordStore } from '../storage/RecordStore';
-import { Draft, type DraftRecord, draftSchema } from './Draft';
+import { Draft, type DraftRecord, draftOf, draftSchema } from './Draft';
 import { EditorSession } from './EditorSession';
+
+const NEW_QUERY_DRAFT = 'new';
 
 interface Needs extends Pick<Ports, 'storage' | 'now'> {
   connections: ConnectionService;
   links: LinkService;
+  queries: QueryService;
   settings: SettingsService;
+}
+
+/** A saved query, or a connection's scratch text, or with neither the query that is not saved yet. */
+export interface DraftTarget {
+  queryId?: string;
+  connectionId?: string;
 }
 
 export class EditorService {
@@ -19,25 +30,29 @@ export class EditorService {
   constructor(private readonly needs: Needs) {
     this.drafts = new RecordStore(needs.storage, { name: 'draft', version: 1, schema: draftSchema });
     needs.connections.onOutdated((id) => this.removeDraftIfOrphaned(id));
+    needs.queries.onDeleted((id) => this.drafts.remove(id));
   }
 
   /** It connects with its first run. Close it when the editor closes. */
-  openSession(connectionId: string): EditorSession {
+  openSession(connectionId: string | undefined): EditorSession {
     const { links, settings, now } = this.needs;
     return new EditorSession({
-      connect: (signal) => links.open(connectionId, { signal }),
+      connect: (signal) => (connectionId ? links.open(connectionId, { signal }) : Promise.reject(noConnection())),
       rowLimit: async () => (await settings.get()).rowLimit,
       now,
     });
   }
 
-  /** The text last typed for a connection. One that cannot be read is kept aside, and the editor starts empty. */
-  async openDraft(id: string): Promise<Draft> {
+  /** The text last typed. One that cannot be read is kept aside, and the editor starts without it. */
+  async openDraft({ queryId, connectionId }: DraftTarget): Promise<Draft> {
+    const needs = { drafts: this.drafts, queries: this.needs.queries };
+    const query = queryId === undefined ? undefined : await needs.queries.get(queryId);
+    const fresh = query ? draftOf(query) : { id: connectionId ?? NEW_QUERY_DRAFT, text: '', connectionId };
     try {
-      return new Draft(this.drafts, (await this.drafts.find(id)) ?? { id, text: '' });
+      return new Draft(needs, (await this.drafts.find(fresh.id)) ?? fresh, query);
     } catch (error) {
       if (!hasCode(error, 'damaged')) throw error;
-      const draft = new Draft(this.drafts, { id, text: '' });
+      const draft = new Draft(needs, fresh, query);
       draft.problem.set(error);
       return draft;
     }

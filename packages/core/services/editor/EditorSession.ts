@@ -8,10 +8,19 @@ import { type Batch, splitBatches } from '@core/tsql/splitBatches';
 import type { Session } from '../links/Session';
 import { ServerSession, type SessionLoss } from './ServerSession';
 
+/** What a chart needs to know of a run, since the text and the session change after it. */
+export interface RunOrigin {
+  /** What ran, behind a USE if an earlier run had left the connection's database. */
+  sql: string;
+  startedAt: string;
+  inTransaction: boolean;
+}
+
 export interface EditorState {
   activity: 'idle' | 'connecting' | 'running' | 'cancelling';
   /** The latest run, once it is over. */
   run?: Run;
+  origin?: RunOrigin;
   /** Known while there is a session. */
   database?: string;
   inTransaction: boolean;
@@ -41,7 +50,7 @@ export class EditorSession {
   /** Runs the selection, or all the text when none is selected. It rejects only when nothing was sent. */
   async run(text: string, selection?: TextRange): Promise<Run> {
     if (this.running) throw new StagedError('validate', 'conflict', 'A query is already running.');
-    const batches = batchesOf(text, selection);
+    const { sql, batches } = partToRun(text, selection);
     const stop = new AbortController();
     this.running = { stop };
     try {
@@ -49,7 +58,9 @@ export class EditorSession {
       const session = await this.liveSession(stop.signal);
       const recorder = new RunRecorder(await this.needs.rowLimit());
       this.running = { stop, recorder };
-      this.update({ activity: 'running' });
+      const { inTransaction } = session.client;
+      const origin = { sql: session.standingAlone(sql), startedAt: this.needs.now().toISOString(), inTransaction };
+      this.update({ activity: 'running', origin });
       const run = await this.send(session, batches, recorder, stop.signal);
       this.update({ run });
       return run;
@@ -133,9 +144,10 @@ export class EditorSession {
   }
 }
 
-function batchesOf(text: string, selection?: TextRange): Batch[] {
+function partToRun(text: string, selection?: TextRange): { sql: string; batches: Batch[] } {
   const { start, end } = selection && selection.end > selection.start ? selection : { start: 0, end: text.length };
-  const batches = splitBatches(text.slice(start, end), 1 + countLineBreaks(text.slice(0, start)));
+  const sql = text.slice(start, end);
+  const batches = splitBatches(sql, 1 + countLineBreaks(text.slice(0, start)));
   if (batches.length === 0) throw new StagedError('validate', 'invalid', 'There is no statement to run.');
-  return batches;
+  return { sql, batches };
 }

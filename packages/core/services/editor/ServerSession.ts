@@ -1,6 +1,7 @@
 import { hasCode } from '@core/ports/errors';
 import type { RunRecorder } from '@core/results/RunRecorder';
 import { isPlainSelect } from '@core/tsql/isPlainSelect';
+import { quoteName } from '@core/tsql/quoteName';
 import type { Batch } from '@core/tsql/splitBatches';
 import { NotSentError } from '../links/linkErrors';
 import type { Session } from '../links/Session';
@@ -37,6 +38,12 @@ export class ServerSession {
       this.outcomeUnknown = wasSent && !this.client.isOpen && !isPlainSelect(batch);
       throw error;
     }
+  }
+
+  /** The SQL that a new session would need, to run this in the database that this one is in. */
+  standingAlone(sql: string): string {
+    const { database } = this.client;
+    return database === this.firstDatabase || /^\s*USE\b/i.test(sql) ? sql : `USE ${quoteName(database)};\n${sql}`;
   }
 
   /** What a new session would lack, if anything. */

@@ -1,21 +1,25 @@
+import type { Connection } from '@core/services/connections/connection';
 import type { Draft } from '@core/services/editor/Draft';
 import { startOfLine } from '@core/tsql/lines';
 import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
 import { Screen } from '@ui/components/Screen/Screen';
+import { useWatched } from '@ui/hooks/useWatched';
+import { useChooseConnection } from '@ui/modules/ChooseConnection';
 import { CodeInput } from '@ui/modules/CodeInput';
 import { RunKey } from '@ui/modules/CodeInput/RunKey';
 import { useCodeText } from '@ui/modules/CodeInput/useCodeText';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import { Results } from '@ui/modules/Results';
-import { useConnection } from '@ui/service/connections';
 import { useEditorSession } from '@ui/service/editor';
+import Database from 'lucide-react-native/icons/database';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { RevertButton, SaveButton } from './DraftButtons';
 import { DraftNotice, FirstError, LossNotice, TransactionMark } from './notices';
 import { Pane } from './Pane';
 import { Progress } from './Progress';
@@ -23,20 +27,35 @@ import { useConfirmNewSession, useLeaveGuard } from './questions';
 
 const SQL_SYMBOLS = [...`*',=()._<>%;@[]-+/#!`];
 
-export function Editor({ connectionId, draft }: { connectionId: string; draft: Draft }) {
+/** Its session is that of one connection, so mount it anew for another. */
+export function Editor({ connection, draft }: { connection?: Connection; draft: Draft }) {
   const { t } = useTranslation();
-  const connection = useConnection(connectionId).data;
-  const { session, state, run } = useEditorSession(connectionId);
-  const code = useCodeText(draft.text, (text) => draft.save(text));
+  const { query, isSaved, canChangeConnection } = useWatched(draft.state);
+  const { session, state, run } = useEditorSession(connection?.id);
+  const code = useCodeText(draft.text, (text) => draft.setText(text));
   const confirmNewSession = useConfirmNewSession();
+  const chooseConnection = useChooseConnection();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && code.isEditing;
   const [isSqlHidden, setIsSqlHidden] = useState(false);
   const isBusy = state.activity !== 'idle';
+  const isBlank = !/\S/.test(code.text);
+  const canLeaveSession = !isBusy && !state.inTransaction;
   useLeaveGuard(state);
 
+  const connectionAction = {
+    icon: Database,
+    label: t('queries.connection.choose'),
+    onPress: async () => {
+      code.setIsEditing(false);
+      const chosenId = await chooseConnection(connection?.id);
+      if (chosenId) draft.setConnection(chosenId);
+    },
+  };
+
   const runAction = {
+    icon: Play,
     label: t(code.hasSelection ? 'editor.runSelection' : 'editor.run'),
-    disabled: isBusy || !/\S/.test(code.text),
+    disabled: isBusy || isBlank,
     onPress: async () => {
       code.setIsEditing(false);
       if (state.loss) {
@@ -46,6 +65,8 @@ export function Editor({ connectionId, draft }: { connectionId: string; draft: D
       run({ text: code.text, selection: code.selection });
     },
   };
+
+  const mainAction = connection ? runAction : connectionAction;
 
   const goToLine = (line: number) => {
     setIsSqlHidden(false);
@@ -61,13 +82,30 @@ export function Editor({ connectionId, draft }: { connectionId: string; draft: D
     />
   );
 
+  const [title, ...details] = [
+    canChangeConnection && (query?.title ?? t('queries.add')),
+    query && !isSaved && t('queries.unsaved.mark'),
+    connection?.name ?? t('queries.noConnection'),
+    state.database ?? connection?.database,
+  ].flatMap((part) => part || []);
+
+  const actions = canLeaveSession && (
+    <>
+      <RevertButton draft={draft} code={code} />
+      {connection && canChangeConnection && <IconButton outlined {...connectionAction} />}
+    </>
+  );
+
+  const footer = !isTyping && !isSqlHidden && (
+    <>
+      <SaveButton draft={draft} isBlank={isBlank} />
+      <Button grow kind="primary" {...mainAction} />
+    </>
+  );
+
   return (
-    <Screen
-      title={connection?.name ?? t('editor.title')}
-      subtitle={state.database ?? connection?.database}
-      footer={!isTyping && !isSqlHidden && <Button grow kind="primary" icon={Play} {...runAction} />}
-    >
-      {!isTyping && !state.loss && <LinkNotice connectionId={connectionId} />}
+    <Screen title={title} subtitle={details.join(' · ')} actions={actions} footer={footer}>
+      {!isTyping && !state.loss && connection && <LinkNotice connectionId={connection.id} />}
       {!isTyping && state.loss && <LossNotice loss={state.loss} onAccept={() => session.acceptLoss()} />}
       <DraftNotice draft={draft} />
       {state.inTransaction && <TransactionMark />}
@@ -78,7 +116,7 @@ export function Editor({ connectionId, draft }: { connectionId: string; draft: D
           placeholder={t('editor.placeholder')}
           symbols={SQL_SYMBOLS}
           accessory={isTyping && <FirstError run={state.run} />}
-          keyAction={isTyping && <RunKey {...runAction} />}
+          keyAction={isTyping && <RunKey {...mainAction} />}
         />
       </Pane>
       <Pane share={2.6} folded={isTyping || !(isBusy || state.run)}>
