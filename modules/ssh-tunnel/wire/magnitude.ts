@@ -11,3 +11,9 @@ export function withLeadingZeros(magnitude: Uint8Array, length: number): Uint8Ar
   padded.set(magnitude, length - magnitude.length);
   return padded;
 }
+
+/** The shortest two's complement form, which is the content of an mpint. */
+export function withSignByte(magnitude: Uint8Array): Uint8Array {
+  const digits = withoutLeadingZeros(magnitude);
+  return digits[0] >= 0x80 ? withLeadingZeros(digits, digits.length + 1) : digits;
+}

@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { withoutLeadingZeros } from './magnitude';
+import { withSignByte } from './magnitude';
 
 export function uint32Bytes(value: number): Uint8Array {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
@@ -43,8 +43,7 @@ export class SshWriter {
 
   /** Takes an unsigned number as big-endian bytes. */
   mpint(magnitude: Uint8Array): this {
-    const digits = withoutLeadingZeros(magnitude);
-    return this.string(digits[0] >= 0x80 ? concatBytes(Uint8Array.of(0), digits) : digits);
+    return this.string(withSignByte(magnitude));
   }
 
   finish(): Uint8Array {

@@ -9,7 +9,10 @@ export interface HostKey {
   fingerprint: string;
 }
 
-/** One round of keyboard-interactive sign-in. All its text is the server's, and the first two may be empty. */
+/**
+ * One round of keyboard-interactive sign-in, in the server's words. The name and the instruction may be empty.
+ * A server that demands a password when none is saved gives a challenge too.
+ */
 export interface Challenge {
   name: string;
   instruction: string;

@@ -54,6 +54,7 @@ export async function startSshd(options: SshdOptions = {}) {
     `UsePAM ${pam ? 'yes' : 'no'}`,
     `KbdInteractiveAuthentication ${pam ? 'yes' : 'no'}`,
     'StrictModes no',
+    'PermitRootLogin yes', // the user has the id of whoever runs the tests
   ]);
   const env = { ...account.env, ...(pam && pamEnvironment(account, pam(account))) };
   const { address, log, stop } = await startInetd(['/usr/sbin/sshd', '-i', '-e', '-f', configFile], env, options.port);

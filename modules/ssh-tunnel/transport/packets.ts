@@ -1,0 +1,103 @@
+import type { Socket } from '@core/ports/network';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { LENGTH_SIZE, NO_CIPHER, type PacketCipher } from '../ciphers/packetCipher';
+import type { SshCrypto } from '../crypto/sshCrypto';
+import type { Message } from '../wire/messages';
+import { MalformedError, SshReader } from '../wire/sshReader';
+import { type SshWriter, uint32Bytes } from '../wire/sshWriter';
+import type { ByteSource } from './byteSource';
+
+// RFC 4253 section 6. A packet is its length, the padding's length, the payload and the padding.
+
+/** As in OpenSSH. The RFC asks for 35,000 bytes. */
+export const MAX_PACKET_LENGTH = 256 * 1024;
+const MIN_PADDING = 4;
+/** The padding's length, a message type and the padding. */
+const MIN_PACKET_LENGTH = 2 + MIN_PADDING;
+/** The most parts to join in one write. */
+const MAX_BATCH = 96;
+
+/** One direction of the connection. */
+class PacketStream {
+  protected cipher = NO_CIPHER;
+  /** The number of the next packet. */
+  sequence = 0;
+  bytesUnderThisKey = 0;
+
+  /** Strict key exchange starts the numbers again, so that a packet slipped in earlier cannot shift them. */
+  changeCipher(cipher: PacketCipher, isStrict: boolean): void {
+    this.cipher = cipher;
+    this.bytesUnderThisKey = 0;
+    if (isStrict) this.sequence = 0;
+  }
+
+  /** How far a packet of this length reaches past its last whole block. */
+  protected overhang(length: number): number {
+    return (this.cipher.alignsLength ? LENGTH_SIZE + length : length) % this.cipher.blockSize;
+  }
+
+  protected count(length: number): void {
+    this.sequence = (this.sequence + 1) >>> 0;
+    this.bytesUnderThisKey += length;
+  }
+}
+
+export class PacketReader extends PacketStream {
+  constructor(private readonly source: ByteSource) {
+    super();
+  }
+
+  async read(): Promise<Message> {
+    const { cipher, source } = this;
+    const head = cipher.openHead(await source.read(cipher.headSize));
+    const length = new SshReader(head).uint32();
+    if (length > MAX_PACKET_LENGTH) throw new MalformedError(`a packet is larger than ${MAX_PACKET_LENGTH / 1024} KB`);
+    if (length < MIN_PACKET_LENGTH || this.overhang(length) !== 0) {
+      throw new MalformedError('a packet has an impossible length');
+    }
+
+    const rest = await source.read(LENGTH_SIZE + length + cipher.tagSize - cipher.headSize);
+    const content = cipher.open(head, rest, this.sequence);
+    const padding = content[0];
+    if (padding < MIN_PADDING || padding >= length - 1) throw new MalformedError('a packet has impossible padding');
+    this.count(length);
+
+    const payload = content.subarray(1, length - padding);
+    const body = new SshReader(payload);
+    return { type: body.byte(), body, payload };
+  }
+}
+
+export class PacketWriter extends PacketStream {
+  private batch: Uint8Array[] = [];
+  private written?: Promise<void>;
+
+  constructor(
+    private readonly socket: Pick<Socket, 'write'>,
+    private readonly crypto: SshCrypto,
+  ) {
+    super();
+  }
+
+  /** Packets written in one turn share one write to the socket. It never rejects: reading reports a lost link. */
+  write({ parts }: SshWriter): Promise<void> {
+    if (this.batch.length >= MAX_BATCH) this.flush();
+    const unpadded = parts.reduce((sum, part) => sum + part.length, 1);
+    const toNextBlock = this.cipher.blockSize - this.overhang(unpadded);
+    const padding = toNextBlock < MIN_PADDING ? toNextBlock + this.cipher.blockSize : toNextBlock;
+    const length = unpadded + padding;
+    const packet = concatBytes(uint32Bytes(length), Uint8Array.of(padding), ...parts, this.crypto.randomBytes(padding));
+    this.batch.push(...this.cipher.seal(packet, this.sequence));
+    this.count(length);
+
+    this.written ??= Promise.resolve().then(() => {
+      this.written = undefined;
+      return this.flush();
+    });
+    return this.written;
+  }
+
+  private flush(): Promise<void> {
+    return this.socket.write(concatBytes(...this.batch.splice(0))).catch(() => {});
+  }
+}
