@@ -8,6 +8,7 @@ import { useColorScheme } from 'react-native';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { SheetHost } from './components/Sheet/SheetHost';
 import { ToastHost } from './components/Toast';
+import { ConnectPrompts } from './modules/ConnectPrompts';
 import { Router } from './router/Router';
 import { useRefreshChartsOnOpening } from './service/charts';
 import { useSettings } from './service/settings';
@@ -36,6 +37,7 @@ export function Shell() {
         <AtomProvider>
           <SheetHost>
             <Router />
+            <ConnectPrompts />
           </SheetHost>
         </AtomProvider>
       </ErrorBoundary>
