@@ -13,7 +13,7 @@ import { browserKeychain } from './browserKeychain';
 import { previewBackgroundTask } from './previewBackgroundTask';
 
 /** The ports as a browser can provide them. Driver and tunnel are the real ones, over the relay's sockets. */
-export function createPreviewPorts(): Ports {
+export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
   const network = createRelayNetwork(`ws://127.0.0.1:${devPorts.relay}`);
   return {
     createSqlClient: () => new TdsClient(network),

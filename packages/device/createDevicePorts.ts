@@ -6,6 +6,7 @@ import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
+import { deviceAppLinks } from './appLinks';
 import { deviceBackgroundTask } from './backgroundTask';
 import { deviceCrypto } from './deviceCrypto';
 import { deviceKeyDerivations } from './deviceKeyDerivations';
@@ -16,7 +17,8 @@ import { localKeychain } from './keychain/localKeychain';
 import { watchForeground } from './watchForeground';
 import { watchNetworkId } from './watchNetworkId';
 
-export function createDevicePorts(): Ports {
+/** The entry adds the home screen, which the widgets' package provides. */
+export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
   const inForeground = watchForeground();
   return {
     createSqlClient: () => new TdsClient(deviceNetwork),
@@ -26,6 +28,7 @@ export function createDevicePorts(): Ports {
     files: createDeviceFiles(inForeground),
     backgroundTask: deviceBackgroundTask,
     keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations),
+    appLinks: deviceAppLinks,
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

@@ -3,6 +3,8 @@ import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
 import { nodeCrypto } from '@dev/crypto/nodeCrypto';
 import { nobleKeyDerivations } from '@dev/keys/nobleKeyDerivations';
+import { MemoryAppLinks } from '@dev/standIns/MemoryAppLinks';
+import { MemoryHomeScreen } from '@dev/standIns/MemoryHomeScreen';
 import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
@@ -21,6 +23,8 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     files: new FakeFiles(),
     backgroundTask: new FakeBackgroundTask(),
     keyFiles: createKeyFiles(nodeCrypto, nobleKeyDerivations),
+    homeScreen: new MemoryHomeScreen(),
+    appLinks: new MemoryAppLinks(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

@@ -1,5 +1,7 @@
+import type { AppLinks } from './appLinks';
 import type { BackgroundTask } from './backgroundTask';
 import type { Files } from './files';
+import type { HomeScreen } from './homeScreen';
 import type { KeyFiles } from './keyFiles';
 import type { KeyValueStore } from './keyValueStore';
 import type { SecretStore } from './secretStore';
@@ -16,6 +18,8 @@ export interface Ports {
   files: Files;
   backgroundTask: BackgroundTask;
   keyFiles: KeyFiles;
+  homeScreen: HomeScreen;
+  appLinks: AppLinks;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

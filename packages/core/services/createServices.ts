@@ -7,6 +7,7 @@ import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { SettingsService } from './settings/SettingsService';
 import { SshKeyService } from './sshKeys/SshKeyService';
+import { WidgetService } from './widgets/WidgetService';
 
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
 export function createServices(ports: Ports) {
@@ -18,18 +19,9 @@ export function createServices(ports: Ports) {
   const queries = new QueryService(ports);
   const editor = new EditorService({ ...ports, connections, links, queries, settings });
   const charts = new ChartService({ ...ports, connections, links, queries });
-  return {
-    networkId: ports.networkId,
-    settings,
-    connections,
-    links,
-    editor,
-    files: ports.files,
-    queries,
-    charts,
-    hostKeys,
-    sshKeys,
-  };
+  const widgets = new WidgetService({ ...ports, charts });
+  const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
+  return { ...portsForScreens, settings, hostKeys, sshKeys, connections, links, queries, editor, charts, widgets };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -9,8 +9,9 @@ import queries from './en/queries.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
 import tunnel from './en/tunnel.json';
+import widgets from './en/widgets.json';
 
-const english = { charts, common, connections, editor, grid, queries, settings, sshKeys, tunnel };
+const english = { charts, common, connections, editor, grid, queries, settings, sshKeys, tunnel, widgets };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
