@@ -1,6 +1,8 @@
 import { messageOf } from '@core/ports/errors';
-import { DEFAULT_PORTS, PREVIEW_ORIGIN } from './addresses';
-import { demoLogin } from './logins';
+import { BEHIND_BASTION, DEFAULT_PORTS, PREVIEW_ORIGIN } from './addresses';
+import { DEMO_FINGERPRINT } from './demoBastion/hostKey';
+import { encryptedDemoKey } from './keys';
+import { bastionLogin, demoLogin } from './logins';
 import { startMetro } from './preview/startMetro';
 import { startDevServers } from './servers';
 
@@ -13,6 +15,14 @@ Tap "Load demo data" there, or add a connection to the demo SQL server:
   Database  ${demoLogin.database}
   User      ${demoLogin.user}
   Password  ${demoLogin.password}
+
+Through the demo bastion, that server's host is ${BEHIND_BASTION.host} and its port ${BEHIND_BASTION.port}:
+  SSH host      localhost
+  SSH port      ${DEFAULT_PORTS.ssh}
+  SSH user      ${bastionLogin.user} (or ${bastionLogin.codeUser}, who is also asked for the code ${bastionLogin.code})
+  SSH password  ${bastionLogin.password}
+  SSH key       ${encryptedDemoKey.path} (its passphrase is "${encryptedDemoKey.passphrase}")
+  Host key      ${DEMO_FINGERPRINT}
 
 Ctrl-C stops everything.
 `;

@@ -31,8 +31,9 @@ export class FakeSqlServer {
     for (const client of this.clients) this.silenced.add(client);
   }
 
-  private async admit({ host, user, onStage }: SqlConnectOptions): Promise<void> {
+  private async admit({ host, port = 1433, user, route, onStage }: SqlConnectOptions): Promise<void> {
     onStage?.('reach');
+    if (route) await route({ host, port });
     if (this.state === 'unreachable') throw new StagedError('reach', 'unreachable', `${host} could not be reached.`);
     onStage?.('tls');
     if (this.state === 'stalling') await never();

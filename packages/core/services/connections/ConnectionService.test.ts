@@ -1,14 +1,14 @@
 import { CulvertError } from '@core/ports/errors';
 import { bastion, draftConnection, madeUpPasswords } from '@test/support/saveConnection';
 import { createTestPorts } from '@test/support/testPorts';
-import { ConnectionService } from './ConnectionService';
+import { createServices } from '../createServices';
 
 const twoHops = { ssh: { ...bastion, jump: { ...bastion, host: 'gate.example.test' } } };
 const refusal = new CulvertError('permissionDenied', 'The keychain refused access.');
 
 async function setUp(settings = {}) {
   const ports = createTestPorts();
-  const connections = new ConnectionService(ports);
+  const connections = createServices(ports).connections;
   const saved = await connections.save(draftConnection(settings));
   const edit = (changes, passwords = {}) =>
     connections.save({ id: saved.id, settings: { ...saved, ...changes }, passwords });
@@ -27,7 +27,10 @@ describe('saving', () => {
   it('keeps a connection, its hops and their passwords over a restart', async () => {
     const { ports, saved, id } = await setUp(twoHops);
 
-    expect(await new ConnectionService(ports).unlock(id)).toEqual({ connection: saved, passwords: madeUpPasswords });
+    expect(await createServices(ports).connections.unlock(id)).toEqual({
+      connection: saved,
+      passwords: madeUpPasswords,
+    });
   });
 
   it.each(Object.keys(madeUpPasswords))('keeps the %s out of storage', async (kind) => {
@@ -101,7 +104,7 @@ describe('the keychain scope', () => {
     const ports = createTestPorts();
     ports.secrets.canSync = false;
 
-    const saving = new ConnectionService(ports).save(draftConnection({ keychainScope: 'synced' }));
+    const saving = createServices(ports).connections.save(draftConnection({ keychainScope: 'synced' }));
 
     await expect(saving).rejects.toMatchObject({ code: 'unsupported' });
   });

@@ -3,6 +3,7 @@ import { StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
+import type { SshKeyService } from '../sshKeys/SshKeyService';
 import { nameForCopy } from '../storage/nameForCopy';
 import { type RecordList, RecordStore } from '../storage/RecordStore';
 import { ConnectionKeychain, type UnlockedConnection } from './ConnectionKeychain';
@@ -13,7 +14,10 @@ import {
   haveSameDestination,
   storedConnectionSchema,
 } from './connection';
+import { type HopRole, hopsOf, keyIdsOf } from './hops';
 import { mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
+
+type Needs = Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'> & { sshKeys: SshKeyService };
 
 /** A connection as the editor holds it. */
 export interface ConnectionDraft {
@@ -22,6 +26,8 @@ export interface ConnectionDraft {
   settings: ConnectionSettings;
   /** One that is absent or empty stays as it is saved. */
   passwords: Passwords;
+  /** For keys that ask each time. A Test only uses them, and saving makes those keys remembered. */
+  passphrases?: Partial<Record<HopRole, string>>;
 }
 
 /** Saved connections: their records in storage, and their passwords in the keychain alone. */
@@ -34,11 +40,11 @@ export class ConnectionService {
   private readonly turns = new TaskQueue();
   private readonly outdatedListeners: ((id: string) => void)[] = [];
 
-  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'>) {
-    this.store = new RecordStore(ports.storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
-    this.keychain = new ConnectionKeychain(ports.secrets);
+  constructor(private readonly needs: Needs) {
+    this.store = new RecordStore(needs.storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
+    this.keychain = new ConnectionKeychain(needs.secrets);
     this.revision = this.store.revision;
-    this.canSync = ports.secrets.canSync;
+    this.canSync = needs.secrets.canSync;
   }
 
   /** Sorted by name. */
@@ -62,12 +68,17 @@ export class ConnectionService {
     return PASSWORD_KINDS.filter((kind) => kind in passwords);
   }
 
-  save(draft: ConnectionDraft): Promise<Connection> {
+  async save(draft: ConnectionDraft): Promise<Connection> {
+    const settings = checkSettings(draft.settings);
+    if (settings.keychainScope === 'synced' && !this.canSync) {
+      throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
+    }
+    for (const { role, keyRef } of hopsOf(settings)) {
+      const passphrase = draft.passphrases?.[role];
+      if (keyRef && passphrase) await this.needs.sshKeys.rememberPassphrase(keyRef, passphrase);
+    }
+
     return this.turns.run(async () => {
-      const settings = checkSettings(draft.settings);
-      if (settings.keychainScope === 'synced' && !this.canSync) {
-        throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
-      }
       if (draft.id === undefined) return this.add(settings, mergePasswords(settings, draft.passwords));
 
       const before = await this.read(draft.id);
@@ -85,7 +96,7 @@ export class ConnectionService {
     });
   }
 
-  /** Changes when the keychain hands this connection's passwords out. */
+  /** Changes when the keychain hands this connection's passwords and keys out. */
   setSecretAccess(id: string, secretAccess: SecretAccess): Promise<Connection> {
     return this.turns.run(async () => {
       const before = await this.read(id);
@@ -101,6 +112,7 @@ export class ConnectionService {
         await this.store.remove(id);
       });
       this.announceOutdated(id);
+      await this.updateKeyAccess();
     });
   }
 
@@ -114,8 +126,8 @@ export class ConnectionService {
   }
 
   private async add(settings: ConnectionSettings, passwords: Passwords): Promise<Connection> {
-    const createdAt = this.ports.now().toISOString();
-    const connection: Connection = { ...settings, id: this.ports.newId(), secretAccess: 'whenUnlocked', createdAt };
+    const createdAt = this.needs.now().toISOString();
+    const connection: Connection = { ...settings, id: this.needs.newId(), secretAccess: 'whenUnlocked', createdAt };
     await this.restoringOnFailure({ connection, passwords: {} }, () => this.write({ connection, passwords }));
     return connection;
   }
@@ -125,7 +137,15 @@ export class ConnectionService {
     await this.restoringOnFailure(before, () => this.write(after));
     if (!signInAlike(before, after)) this.announceOutdated(after.connection.id);
     await this.keychain.keepOnly(after);
+    await this.updateKeyAccess();
     return after.connection;
+  }
+
+  /** A key serves many connections, and is readable on a locked phone only while one of them has to be. */
+  private async updateKeyAccess(): Promise<void> {
+    const { records } = await this.store.list();
+    const inBackground = records.filter(({ secretAccess }) => secretAccess === 'afterFirstUnlock');
+    await this.needs.sshKeys.setBackgroundKeys(inBackground.flatMap(keyIdsOf));
   }
 
   private async write(unlocked: UnlockedConnection): Promise<void> {

@@ -22,7 +22,12 @@ const host = z
 const name = z.string().trim().max(128, 'Use at most 128 characters.');
 const user = name.min(1, 'Enter the user.');
 
-const sshHop = z.object({ host, port, user, method: z.enum(SSH_METHODS), keyRef: z.string().optional() });
+const sshHop = z
+  .object({ host, port, user, method: z.enum(SSH_METHODS), keyRef: z.string().optional() })
+  .refine(({ method, keyRef }) => method === 'password' || Boolean(keyRef), {
+    path: ['keyRef'],
+    error: 'Choose a key.',
+  });
 
 /** All that decides which server a session reaches, and as whom. */
 const destination = z.object({
@@ -35,7 +40,7 @@ const destination = z.object({
   encrypt: z.boolean(),
   trustCert: z.boolean(),
   /** The bastion that reaches the database, and the jump host on the way to that bastion. */
-  ssh: sshHop.extend({ jump: sshHop.optional() }).optional(),
+  ssh: sshHop.safeExtend({ jump: sshHop.optional() }).optional(),
 });
 
 const settings = destination.extend({

@@ -1,5 +1,6 @@
 import { StagedError } from '@core/ports/errors';
 import type { ConnectionSettings } from './connection';
+import { HOP_PASSWORD_KINDS, hopsOf } from './hops';
 
 export const PASSWORD_KINDS = ['dbPassword', 'sshPassword', 'jumpPassword'] as const;
 
@@ -12,11 +13,9 @@ const NAMES: Record<PasswordKind, string> = {
   jumpPassword: 'The jump host’s password',
 };
 
-export function passwordKindsOf({ ssh }: ConnectionSettings): PasswordKind[] {
-  const kinds: PasswordKind[] = ['dbPassword'];
-  if (ssh?.method === 'password') kinds.push('sshPassword');
-  if (ssh?.jump?.method === 'password') kinds.push('jumpPassword');
-  return kinds;
+export function passwordKindsOf(settings: ConnectionSettings): PasswordKind[] {
+  const byPassword = hopsOf(settings).filter(({ method }) => method === 'password');
+  return ['dbPassword', ...byPassword.map(({ role }) => HOP_PASSWORD_KINDS[role])];
 }
 
 /** The passwords that these settings use: the typed one where there is one, else the saved one. */

@@ -12,7 +12,7 @@ async function runAttempt(work) {
   const onProgress = jest.fn();
   const attempt = new ConnectAttempt(createTestPorts(), { requester: 'user', onProgress });
   attempt.startClock(5);
-  attempt.steps.expect(['reach', 'tls', 'login']);
+  attempt.steps.expect([{ stage: 'reach' }, { stage: 'tls' }, { stage: 'login' }]);
   const outcome = attempt
     .run(() => work(attempt))
     .then(

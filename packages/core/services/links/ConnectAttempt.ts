@@ -1,5 +1,5 @@
 import { onAbort, untilAborted } from '@core/ports/abort';
-import { atStage, type CulvertError } from '@core/ports/errors';
+import { atStage, type CulvertError, type StagedError } from '@core/ports/errors';
 import { connectCancelled } from '@core/ports/networkErrors';
 import type { Ports } from '@core/ports/ports';
 import { noNetwork, timedOut } from './linkErrors';
@@ -27,7 +27,7 @@ export class ConnectAttempt {
   private readonly controller = new AbortController();
   /** Aborts when the attempt is stopped, and never once it has succeeded. */
   readonly signal = this.controller.signal;
-  private stoppedBy?: CulvertError;
+  private stoppedBy?: StagedError;
   private timer?: PausableTimer;
 
   constructor(
@@ -44,11 +44,11 @@ export class ConnectAttempt {
     const stopWatchingNetwork = this.ports.networkId.subscribe(() => this.stopIfOffline());
     this.stopIfOffline();
     try {
-      const result = await untilAborted(work(), this.signal, () => this.stoppedBy);
+      const result = await this.unlessStopped(work());
       this.steps.finish('done');
       return result;
     } catch (error) {
-      const failure = atStage(this.steps.stage, error);
+      const failure = this.atCurrentStage(error);
       this.steps.finish('failed');
       throw failure;
     } finally {
@@ -61,12 +61,27 @@ export class ConnectAttempt {
   /** Starts the timeout. Throws if the attempt has been stopped already, so that nothing is dialled. */
   startClock(timeoutSec: number): void {
     if (this.stoppedBy) throw this.stoppedBy;
-    this.timer = new PausableTimer(timeoutSec * 1000, () => this.stop(timedOut(timeoutSec)), this.ports.now);
+    const onExpiry = () => this.stop(timedOut(timeoutSec, this.steps.current));
+    this.timer = new PausableTimer(timeoutSec * 1000, onExpiry, this.ports.now);
   }
 
-  /** Runs a task whose time does not count towards the timeout, such as a question for the user. */
+  /** Waits for `work`, but fails with the reason as soon as the attempt is stopped. */
+  unlessStopped<Result>(work: Promise<Result>): Promise<Result> {
+    return untilAborted(work, this.signal, () => this.stoppedBy);
+  }
+
+  /** Runs a task whose time does not count towards the timeout, such as unlocking a key. */
   offTheClock<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.timer ? this.timer.pauseDuring(task) : task();
+  }
+
+  /** Runs a question, whose time counts neither towards the timeout nor as the step's. */
+  waitForUser<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
+    return this.offTheClock(() => this.steps.leaveOut(ask));
+  }
+
+  private atCurrentStage(error: unknown): StagedError {
+    return atStage(this.steps.current?.stage ?? 'validate', error);
   }
 
   private stopIfOffline(): void {
@@ -74,7 +89,7 @@ export class ConnectAttempt {
   }
 
   private stop(reason: CulvertError): void {
-    this.stoppedBy ??= reason;
+    this.stoppedBy ??= this.atCurrentStage(reason);
     this.controller.abort();
   }
 }

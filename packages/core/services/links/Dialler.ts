@@ -1,19 +1,19 @@
 import { onAbort } from '@core/ports/abort';
-import { StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { SqlConnectOptions } from '@core/ports/sqlClient';
 import type { ConnectionDraft } from '../connections/ConnectionService';
-import { type ConnectionSettings, checkSettings } from '../connections/connection';
+import { checkSettings } from '../connections/connection';
 import { requirePassword } from '../connections/passwords';
 import type { ConnectAttempt } from './ConnectAttempt';
 import { Session } from './Session';
-
-/** The way to the server: where the driver dials, and how its stages show among the attempt's steps. */
-type Way = Pick<SqlConnectOptions, 'route' | 'onStage'>;
+import type { Tunnels, Way } from './tunnel/Tunnels';
 
 /** Turns settings and passwords into a session. Nothing else in the app connects a `SqlClient`. */
 export class Dialler {
-  constructor(private readonly ports: Pick<Ports, 'createSqlClient' | 'networkId'>) {}
+  constructor(
+    private readonly ports: Pick<Ports, 'createSqlClient' | 'networkId'>,
+    private readonly tunnels: Tunnels,
+  ) {}
 
   async dial(target: ConnectionDraft, attempt: ConnectAttempt): Promise<Session> {
     const settings = checkSettings(target.settings);
@@ -22,10 +22,14 @@ export class Dialler {
     const login = { host, port, instance, database, user, password, encrypt, trustCert };
 
     attempt.startClock(settings.timeoutSec);
-    const way = await this.findWay(settings, attempt);
+    const logIn = (way: Way) => this.logIn({ ...login, ...way }, attempt);
+    return settings.ssh ? this.tunnels.carry({ ...target, settings }, attempt, logIn) : logIn(directWay(attempt));
+  }
+
+  private async logIn(options: SqlConnectOptions, attempt: ConnectAttempt): Promise<Session> {
     const client = this.ports.createSqlClient();
     try {
-      const server = await client.connect({ ...login, ...way, signal: attempt.signal });
+      const server = await client.connect({ ...options, signal: attempt.signal });
       // A login that completes just as the attempt is stopped has nobody waiting for it.
       onAbort(attempt.signal, () => client.close());
       return new Session(client, server, this.ports.networkId);
@@ -34,19 +38,13 @@ export class Dialler {
       throw error;
     }
   }
+}
 
-  /** The one place that chooses between a direct dial and a tunnel. */
-  private async findWay({ ssh }: ConnectionSettings, { steps }: ConnectAttempt): Promise<Way> {
-    if (ssh) {
-      throw new StagedError('validate', 'unsupported', 'This version of Culvert cannot open an SSH tunnel.', {
-        hint: 'Turn the tunnel off if the phone can reach the server directly.',
-      });
-    }
-    steps.expect(['reach', 'tls', 'login']);
-    return {
-      onStage(stage) {
-        if (stage !== 'validate' && stage !== 'query') steps.begin(stage);
-      },
-    };
-  }
+function directWay({ steps }: ConnectAttempt): Way {
+  steps.expect([{ stage: 'reach' }, { stage: 'tls' }, { stage: 'login' }]);
+  return {
+    onStage(stage) {
+      if (stage !== 'validate' && stage !== 'query') steps.begin(stage);
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { atStage, hasCode, type StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
 import type { AttemptOptions, Requester } from './ConnectAttempt';
-import { isNetworkFailure } from './linkErrors';
+import { isNetworkFailure, waitsForUser } from './linkErrors';
 import { type ConnectStep, type LinkState, type LinkStatus, stateOfAttempt } from './linkStatus';
 import type { Session } from './Session';
 import { SharedSession } from './SharedSession';
@@ -17,7 +17,8 @@ export class Link {
   readonly sessions = new Set<Session>();
   private readonly lanes = { browse: new SharedSession(), monitor: new SharedSession() };
   private readonly attempts = new Set<AbortController>();
-  private latestAttempt?: AbortController;
+  /** The attempt whose steps the status shows. */
+  private shownAttempt?: AbortController;
   private steps: ConnectStep[] = [];
   private failure?: StagedError;
   private wasLost = false;
@@ -39,6 +40,13 @@ export class Link {
     return session;
   }
 
+  /** If the `browse` lane outlived another session's refusal, it takes a new login to see whether that still holds. */
+  async connectForUser(signal?: AbortSignal): Promise<Session> {
+    const session = await this.shared('browse', 'user', signal);
+    if (waitsForUser(this.failure)) (await this.open('user', signal)).close();
+    return session;
+  }
+
   async open(requester: Requester, signal?: AbortSignal): Promise<Session> {
     const attempt = this.beginAttempt();
     const stopListening = onAbort(signal, () => attempt.abort());
@@ -53,6 +61,7 @@ export class Link {
     } finally {
       stopListening();
       this.attempts.delete(attempt);
+      if (this.shownAttempt === attempt) this.shownAttempt = undefined;
       this.publish();
     }
   }
@@ -78,15 +87,18 @@ export class Link {
 
   private beginAttempt(): AbortController {
     const attempt = new AbortController();
+    // Until the attempt has read its settings, the last one's steps are the best guess at its own.
+    if (this.attempts.size === 0) this.steps = this.steps.map(({ stage, hop }) => ({ stage, hop, state: 'waiting' }));
     this.attempts.add(attempt);
-    this.latestAttempt = attempt;
     this.failure = undefined;
-    this.showProgress(attempt, []);
+    this.publish();
     return attempt;
   }
 
   private showProgress(attempt: AbortController, steps: ConnectStep[]): void {
-    if (attempt !== this.latestAttempt) return;
+    // An attempt has no steps while it waits for another's tunnel.
+    if (steps.length > 0) this.shownAttempt ??= attempt;
+    if (attempt !== this.shownAttempt) return;
     this.steps = steps;
     this.publish();
   }
@@ -99,9 +111,10 @@ export class Link {
   private async track(session: Session): Promise<void> {
     this.sessions.add(session);
     this.wasLost = false;
+    this.failure = undefined;
     const failure = await session.ended;
     if (!this.sessions.delete(session)) return;
-    this.failure = failure;
+    if (!waitsForUser(this.failure)) this.failure = failure;
     this.wasLost = failure !== undefined;
     this.publish();
     if (failure && this.mayRebuildAfterDrop) {
@@ -122,13 +135,13 @@ export class Link {
       state,
       steps: this.steps,
       isReconnecting: this.wasLost && (state === 'tunnelling' || state === 'connecting'),
-      error: state === 'failed' ? this.failure : undefined,
+      error: state === 'failed' || waitsForUser(this.failure) ? this.failure : undefined,
     });
   }
 
   private currentState(): LinkState {
     if (this.sessions.size > 0) return 'connected';
-    if (this.attempts.size > 0) return stateOfAttempt(this.steps);
+    if (this.attempts.size > 0 && this.steps.length > 0) return stateOfAttempt(this.steps);
     return this.failure ? 'failed' : 'disconnected';
   }
 }

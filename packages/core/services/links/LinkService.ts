@@ -1,7 +1,7 @@
-import { hasCode, messageOf } from '@core/ports/errors';
+import { atStage } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { ServerInfo } from '@core/ports/sqlClient';
-import type { Watched } from '@core/ports/watched';
+import type { Unsubscribe, Watched } from '@core/ports/watched';
 import type { ConnectionDraft, ConnectionService } from '../connections/ConnectionService';
 import { mergePasswords } from '../connections/passwords';
 import { type AttemptOptions, ConnectAttempt } from './ConnectAttempt';
@@ -11,12 +11,16 @@ import { closedInBackground } from './linkErrors';
 import type { LinkStatus } from './linkStatus';
 import { RefusedLogins } from './RefusedLogins';
 import type { Session } from './Session';
+import type { ConnectPrompts } from './tunnel/connectPrompts';
+import type { TunnelNeeds } from './tunnel/TunnelOpening';
+import { Tunnels } from './tunnel/Tunnels';
 
 const BACKGROUND_LIMIT_MS = 5 * 60 * 1000;
 
-type Needs = Pick<Ports, 'createSqlClient' | 'storage' | 'networkId' | 'inForeground' | 'now'> & {
-  connections: ConnectionService;
-};
+type Needs = Pick<Ports, 'createSqlClient' | 'storage' | 'networkId' | 'inForeground' | 'now'> &
+  TunnelNeeds & {
+    connections: ConnectionService;
+  };
 
 export interface OpenOptions {
   signal?: AbortSignal;
@@ -27,13 +31,15 @@ export interface OpenOptions {
 /** The one path from a connection to a session on its server. It rebuilds sessions, but never resends a statement. */
 export class LinkService {
   private readonly links = new Map<string, Link>();
+  private readonly tunnels: Tunnels;
   private readonly dialler: Dialler;
   private readonly refusals: RefusedLogins;
   /** When the app went to the background, and the sessions that were open then. */
   private departure?: { at: number; sessions: Session[] };
 
   constructor(private readonly needs: Needs) {
-    this.dialler = new Dialler(needs);
+    this.tunnels = new Tunnels(needs);
+    this.dialler = new Dialler(needs, this.tunnels);
     this.refusals = new RefusedLogins(needs.storage);
     needs.networkId.subscribe(() => this.reviveAll());
     needs.inForeground.subscribe((inForeground) => (inForeground ? this.onReturn() : this.onDeparture()));
@@ -43,13 +49,21 @@ export class LinkService {
     });
   }
 
+  /** Says who answers a tunnel's questions. While nobody does, each fails with `needsUser`. */
+  promptWith(prompts: ConnectPrompts): Unsubscribe {
+    this.tunnels.prompts = prompts;
+    return () => {
+      this.tunnels.prompts = undefined;
+    };
+  }
+
   status(connectionId: string): Watched<LinkStatus> {
     return this.linkOf(connectionId).status;
   }
 
   /** The user's own Connect or Reconnect. It opens the `browse` lane, also after a refused login. */
   async connect(connectionId: string, signal?: AbortSignal): Promise<ServerInfo> {
-    return (await this.linkOf(connectionId).shared('browse', 'user', signal)).server;
+    return (await this.linkOf(connectionId).connectForUser(signal)).server;
   }
 
   /** The lane's shared session, connected on demand. Ask for it at each use, and never close it. */
@@ -70,10 +84,10 @@ export class LinkService {
   ): Promise<ServerInfo> {
     const attempt = new ConnectAttempt(this.needs, { requester: 'user', onProgress, signal });
     const session = await attempt.run(async () => {
-      const { id, settings } = draft;
+      const { id, settings, passphrases } = draft;
       const saved = id === undefined ? undefined : await this.needs.connections.unlock(id);
       const passwords = mergePasswords(settings, draft.passwords, saved?.passwords);
-      return this.dialler.dial({ settings, passwords }, attempt);
+      return this.dialler.dial({ settings, passwords, passphrases }, attempt);
     });
     session.close();
     return session.server;
@@ -82,6 +96,7 @@ export class LinkService {
   /** Closes all of a connection's sessions, its callers' own too, and stops those that are still connecting. */
   disconnect(connectionId: string): void {
     this.links.get(connectionId)?.close();
+    this.tunnels.of(connectionId).lockKeys();
   }
 
   private linkOf(connectionId: string): Link {
@@ -94,13 +109,13 @@ export class LinkService {
     const attempt = new ConnectAttempt(this.needs, options);
     return attempt.run(async () => {
       const { connection, passwords } = await this.needs.connections.unlock(id);
-      if (options.requester !== 'user') await this.refusals.throwIfRefused(id);
+      await this.refusals.throwIfRefused(id, options.requester);
       try {
         const session = await this.dialler.dial({ id, settings: connection, passwords }, attempt);
         await this.refusals.forget(id);
         return session;
       } catch (error) {
-        if (hasCode(error, 'signInRefused')) await this.refusals.remember(id, messageOf(error));
+        await this.refusals.rememberIfRefused(id, atStage('validate', error));
         throw error;
       }
     });
@@ -117,6 +132,7 @@ export class LinkService {
     this.departure = undefined;
     if (departure && this.needs.now().getTime() - departure.at > BACKGROUND_LIMIT_MS) {
       for (const session of departure.sessions) session.drop(closedInBackground());
+      this.tunnels.lockAllKeys();
     }
     this.reviveAll();
   }
@@ -124,6 +140,7 @@ export class LinkService {
   private reviveAll(): void {
     // A session often outlives a short gap in the network, and a check during the gap would only kill it.
     if (this.needs.networkId.current() === null || !this.needs.inForeground.current()) return;
+    this.tunnels.checkAll();
     for (const link of this.links.values()) link.revive();
   }
 }

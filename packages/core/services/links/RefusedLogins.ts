@@ -2,36 +2,49 @@ import { StagedError } from '@core/ports/errors';
 import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { z } from 'zod';
 import { RecordStore } from '../storage/RecordStore';
+import type { Requester } from './ConnectAttempt';
 
-const refusalSchema = z.object({ id: z.string(), message: z.string() });
+const refusalSchema = z.object({
+  id: z.string(),
+  stage: z.enum(['sshSignIn', 'login']),
+  /** A bastion counts a sign-in that is given up at its question as a failed one too. */
+  code: z.enum(['signInRefused', 'needsUser']),
+  message: z.string(),
+});
+
+type Refusal = z.infer<typeof refusalSchema>;
 
 /**
  * The connections whose last sign-in was refused. They are stored, since background work starts in a new process,
  * and also held in memory, so that a full disk cannot bring a retry about.
  */
 export class RefusedLogins {
-  private readonly store: RecordStore<z.infer<typeof refusalSchema>>;
-  private readonly messages = new Map<string, string>();
+  private readonly store: RecordStore<Refusal>;
+  private readonly inMemory = new Map<string, Refusal>();
 
   constructor(storage: KeyValueStore) {
     this.store = new RecordStore(storage, { name: 'refusedLogin', version: 1, schema: refusalSchema });
   }
 
-  async throwIfRefused(id: string): Promise<void> {
-    const message = this.messages.get(id) ?? (await this.store.find(id))?.message;
-    if (message === undefined) return;
-    throw new StagedError('login', 'signInRefused', message, {
+  async throwIfRefused(id: string, requester: Requester): Promise<void> {
+    if (requester === 'user') return;
+    const stored = await this.store.find(id);
+    const refusal = this.inMemory.get(id) ?? stored;
+    if (!refusal || (refusal.code === 'needsUser' && requester === 'screen')) return;
+    throw new StagedError(refusal.stage, refusal.code, refusal.message, {
       hint: 'Culvert has not tried again, since that could lock the account. Check the connection, then reconnect.',
     });
   }
 
-  async remember(id: string, message: string): Promise<void> {
-    this.messages.set(id, message);
-    await this.store.put({ id, message }).catch(() => undefined);
+  async rememberIfRefused(id: string, { stage, code, message }: StagedError): Promise<void> {
+    const refusal = refusalSchema.safeParse({ id, stage, code, message }).data;
+    if (!refusal) return;
+    this.inMemory.set(id, refusal);
+    await this.store.put(refusal).catch(() => undefined);
   }
 
   async forget(id: string): Promise<void> {
-    this.messages.delete(id);
+    this.inMemory.delete(id);
     await this.store.remove(id).catch(() => undefined);
   }
 }

@@ -1,11 +1,11 @@
-import type { Stage } from '@core/ports/errors';
-import type { ConnectStage, ConnectStep } from './linkStatus';
+import type { HopRole } from '../connections/hops';
+import type { ConnectStage, ConnectStep, PlannedStep } from './linkStatus';
 
 /** The steps of one attempt to connect: those that have ended, the running one, and those still expected. */
 export class StepLog {
   private readonly ended: ConnectStep[] = [];
-  private running?: { stage: ConnectStage; startedAt: number };
-  private expected: ConnectStage[] = [];
+  private running?: { step: PlannedStep; startedAt: number; progress?: number };
+  private expected: PlannedStep[] = [];
   private isFinished = false;
 
   constructor(
@@ -13,21 +13,38 @@ export class StepLog {
     private readonly onChange: (steps: ConnectStep[]) => void,
   ) {}
 
-  get stage(): Stage {
-    return this.running?.stage ?? 'validate';
+  get current(): PlannedStep | undefined {
+    return this.running?.step;
   }
 
-  expect(stages: ConnectStage[]): void {
-    this.expected = stages;
+  expect(steps: PlannedStep[]): void {
+    this.expected = steps;
     this.announce();
   }
 
-  /** Drops the expected stages that this one skips. A stage that was not expected, as after a redirect, is added. */
-  begin(stage: ConnectStage): void {
+  /** Drops the expected steps that this one skips. A step that was not expected, as after a redirect, is added. */
+  begin(stage: ConnectStage, hop?: HopRole): void {
     this.endRunning('done');
-    this.expected = this.expected.slice(this.expected.indexOf(stage) + 1);
-    this.running = { stage, startedAt: this.now().getTime() };
+    const place = this.expected.findIndex((step) => step.stage === stage && step.hop === hop);
+    this.expected = this.expected.slice(place + 1);
+    this.running = { step: { stage, hop }, startedAt: this.now().getTime() };
     this.announce();
+  }
+
+  report(progress: number): void {
+    if (this.running) this.running.progress = progress;
+    this.announce();
+  }
+
+  /** Runs a task whose time is not counted as the running step's. */
+  async leaveOut<Result>(task: () => Promise<Result>): Promise<Result> {
+    const { running } = this;
+    const pausedAt = this.now().getTime();
+    try {
+      return await task();
+    } finally {
+      if (running) running.startedAt += this.now().getTime() - pausedAt;
+    }
   }
 
   finish(state: 'done' | 'failed'): void {
@@ -39,16 +56,16 @@ export class StepLog {
 
   private endRunning(state: 'done' | 'failed'): void {
     if (!this.running) return;
-    const { stage, startedAt } = this.running;
-    this.ended.push({ stage, state, elapsedMs: this.now().getTime() - startedAt });
+    const { step, startedAt } = this.running;
+    this.ended.push({ ...step, state, elapsedMs: this.now().getTime() - startedAt });
     this.running = undefined;
   }
 
   private announce(): void {
     if (this.isFinished) return;
     const steps = [...this.ended];
-    if (this.running) steps.push({ stage: this.running.stage, state: 'running' });
-    for (const stage of this.expected) steps.push({ stage, state: 'waiting' });
+    if (this.running) steps.push({ ...this.running.step, state: 'running', progress: this.running.progress });
+    for (const step of this.expected) steps.push({ ...step, state: 'waiting' });
     this.onChange(steps);
   }
 }

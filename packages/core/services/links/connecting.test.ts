@@ -114,7 +114,7 @@ describe.each([
     ['there is no network', 'offline', {}, ({ ports }) => ports.networkId.set(null)],
     ['the password is missing', 'needsUser', {}, ({ ports }) => ports.secrets.items.clear()],
     ['the keychain is locked', 'deviceLocked', {}, ({ ports }) => Object.assign(ports.secrets, { state: 'locked' })],
-    ['the connection needs a tunnel', 'unsupported', { ssh: bastion }, () => undefined],
+    ['nobody is there to trust the bastion', 'needsUser', { ssh: bastion }, () => undefined],
   ])('does not dial the server when %s', async (_, code, settings, arrange) => {
     const phone = await setUpFakeLink(settings);
     arrange(phone);

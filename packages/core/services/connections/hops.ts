@@ -1,0 +1,25 @@
+import type { Address } from '@core/ports/network';
+import type { ConnectionSettings, SshHop } from './connection';
+
+export type HopRole = 'jump' | 'bastion';
+
+export const HOP_PASSWORD_KINDS = { jump: 'jumpPassword', bastion: 'sshPassword' } as const;
+
+export interface Hop extends SshHop {
+  role: HopRole;
+  /** The jump host before it. */
+  via?: Address;
+}
+
+/** The SSH servers on the way to the database, in the order travelled. */
+export function hopsOf({ ssh }: ConnectionSettings): Hop[] {
+  if (!ssh) return [];
+  const { jump, ...own } = ssh;
+  const bastion: Hop = { ...own, role: 'bastion', via: jump };
+  return jump ? [{ ...jump, role: 'jump' }, bastion] : [bastion];
+}
+
+/** The ids of the keys that a connection signs in with. */
+export function keyIdsOf(settings: ConnectionSettings): string[] {
+  return hopsOf(settings).flatMap(({ method, keyRef }) => (method !== 'password' && keyRef ? keyRef : []));
+}
