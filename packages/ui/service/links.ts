@@ -1,8 +1,9 @@
 import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
 import type { ConnectStep, LinkStatus } from '@core/services/links/linkStatus';
+import type { ConnectPrompts } from '@core/services/links/tunnel/connectPrompts';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useWatched } from '@ui/hooks/useWatched';
-import { useId, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useServices } from './useServices';
 
 export function useLinkStatus(connectionId: string): LinkStatus {
@@ -40,4 +41,9 @@ export function useReconnect(connectionId: string) {
 export function useDisconnect(connectionId: string) {
   const { links } = useServices();
   return () => links.disconnect(connectionId);
+}
+
+export function usePromptWith(prompts: ConnectPrompts): void {
+  const { links } = useServices();
+  useEffect(() => links.promptWith(prompts), [links, prompts]);
 }

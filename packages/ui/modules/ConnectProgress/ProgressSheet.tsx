@@ -1,4 +1,6 @@
 import type { ServerInfo } from '@core/ports/sqlClient';
+import type { ConnectionSettings } from '@core/services/connections/connection';
+import { formatServerName } from '@core/services/connections/serverName';
 import { isNetworkFailure } from '@core/services/links/linkErrors';
 import type { ConnectStep } from '@core/services/links/linkStatus';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -8,8 +10,10 @@ import { Button } from '@ui/components/Button';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { Text } from '@ui/components/Text';
+import { useCopy } from '@ui/hooks/useCopy';
 import { useTranslation } from 'react-i18next';
 import { StepList } from './StepList';
+import { wordFailure } from './stepWords';
 
 interface Actions {
   attempt: UseQueryResult<ServerInfo>;
@@ -19,25 +23,30 @@ interface Actions {
 
 interface Props extends Actions {
   title: string;
-  serverName: string;
+  settings: ConnectionSettings;
   steps: ConnectStep[];
 }
 
-/** A Test or a Connect as it goes: its steps, then the server's version or what went wrong. */
-export function ProgressSheet({ title, serverName, steps, ...actions }: Props) {
+/** A Test or a Connect as it goes: its steps, and above them, where a long list cannot hide it, the outcome. */
+export function ProgressSheet({ title, settings, steps, ...actions }: Props) {
   const { t } = useTranslation();
   const { data: server, error } = actions.attempt;
+  const copy = useCopy();
+  const copyDetails = {
+    label: t('connections.details.copy'),
+    onPress: () => copy(wordFailure(t, settings, steps, error)),
+  };
   return (
     <Sheet title={title} footer={<Buttons {...actions} />}>
       <Block>
         <Text variant="mono" color="textMuted">
-          {serverName}
+          {formatServerName(settings)}
         </Text>
-        <StepList steps={steps} />
-        {error && <ErrorBanner error={error} />}
+        {error && <ErrorBanner error={error} action={copyDetails} />}
         {server && (
           <Banner tone="success" title={t('connections.test.passed')} message={`${server.product} ${server.version}`} />
         )}
+        <StepList steps={steps} />
       </Block>
     </Sheet>
   );

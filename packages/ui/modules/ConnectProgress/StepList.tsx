@@ -1,5 +1,4 @@
 import type { ConnectStep } from '@core/services/links/linkStatus';
-import { formatDuration } from '@core/values/formatDuration';
 import { Icon } from '@ui/components/Icon';
 import { Text } from '@ui/components/Text';
 import { space } from '@ui/theme/metrics';
@@ -8,6 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { wordStep } from './stepWords';
 
 const MARK_SIZE = 24;
 
@@ -26,13 +26,11 @@ export function StepList({ steps }: { steps: ConnectStep[] }) {
 
 function Step({ step, isFirst, isLast }: { step: ConnectStep; isFirst: boolean; isLast: boolean }) {
   const { t } = useTranslation();
-  const { stage, state, elapsedMs } = step;
-  const name = t(`connections.steps.${stage}`);
-  const time = elapsedMs === undefined ? undefined : formatDuration(elapsedMs);
-  const spoken = [name, t(`connections.stepStates.${state}`), time].filter(Boolean).join(', ');
+  const { state } = step;
+  const { name, figure, whole } = wordStep(t, step);
 
   return (
-    <View accessible role="listitem" aria-label={spoken} style={styles.step}>
+    <View accessible role="listitem" aria-label={whole} style={styles.step}>
       <View style={styles.track}>
         <Line hidden={isFirst} filled={state !== 'waiting'} />
         <Mark state={state} />
@@ -41,8 +39,8 @@ function Step({ step, isFirst, isLast }: { step: ConnectStep; isFirst: boolean; 
       <Text color={state === 'waiting' ? 'textMuted' : 'text'} style={styles.name}>
         {name}
       </Text>
-      <Text variant="mono" color="textMuted" style={styles.time}>
-        {time}
+      <Text variant="mono" color="textMuted" style={styles.figure}>
+        {figure}
       </Text>
     </View>
   );
@@ -75,6 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  name: { flex: 1, paddingVertical: space.sm + 2 },
-  time: { alignSelf: 'center' },
+  name: { flex: 1, paddingVertical: space.sm - 1 },
+  figure: { alignSelf: 'center' },
 });

@@ -1,5 +1,4 @@
 import type { Connection } from '@core/services/connections/connection';
-import { formatServerName } from '@core/services/connections/serverName';
 import { useNavigation } from '@react-navigation/native';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { useConnecting } from '@ui/service/links';
@@ -30,7 +29,7 @@ function ConnectSheet({ connection, onEnd }: { connection: Connection; onEnd(out
   return (
     <ProgressSheet
       title={connection.name}
-      serverName={formatServerName(connection)}
+      settings={connection}
       steps={steps}
       attempt={attempt}
       onEdit={() => onEnd('edit')}

@@ -4,11 +4,11 @@ import { press } from '@test/support/user';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function openDatabaseScreen() {
-  const { ports, server } = await setUpFakeLink();
-  await renderApp({ ports });
+  const { ports, server, id } = await setUpFakeLink();
+  const { services } = await renderApp({ ports });
   await press(/^Shop/);
   await screen.findByRole('button', { name: 'Back' });
-  return { ports, server };
+  return { ...services, ports, server, id };
 }
 
 it('says that it is reconnecting, until the network goes too', async () => {
@@ -33,4 +33,17 @@ it('lets the user reconnect a link that could not be rebuilt', async () => {
 
   await waitFor(() => expect(server.openClients).toHaveLength(1));
   expect(screen.queryByText('Not connected')).toBeNull();
+});
+
+it('lets the user reconnect after one lane’s login was refused while another session lives', async () => {
+  const { server, links, id } = await openDatabaseScreen();
+  server.state = 'refusing';
+  await links.client(id, 'monitor').catch(() => undefined);
+  await screen.findByText("Login failed for user 'reader'.");
+  server.state = 'accepting';
+
+  await press('Reconnect');
+
+  await waitFor(() => expect(links.client(id, 'monitor')).resolves.toMatchObject({ isOpen: true }));
+  expect(screen.queryByText('Reconnect')).toBeNull();
 });

@@ -19,7 +19,7 @@ export function LinkNotice({ connectionId }: { connectionId: string }) {
 function useNotice(connectionId: string): ComponentProps<typeof Banner> | undefined {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isReconnecting, error } = useLinkStatus(connectionId);
+  const { state, isReconnecting, error } = useLinkStatus(connectionId);
   const reconnect = useReconnect(connectionId);
 
   if (!isOnline) return { tone: 'warning', title: t('common.error.offline'), message: t('connections.notice.offline') };
@@ -27,7 +27,7 @@ function useNotice(connectionId: string): ComponentProps<typeof Banner> | undefi
   if (!error) return undefined;
   return {
     tone: 'danger',
-    title: t('connections.notice.notConnected'),
+    title: t(state === 'connected' ? 'connections.notice.noNewSession' : 'connections.notice.notConnected'),
     // The network is back by now, so "No network" would mislead.
     message: error.code === 'offline' ? undefined : error.message,
     action: { label: t('connections.notice.reconnect'), onPress: reconnect.mutate },

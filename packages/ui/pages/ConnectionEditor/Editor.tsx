@@ -29,7 +29,8 @@ export function Editor({ saved }: { saved?: Connection }) {
   const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
   function toDraft(settings: ConnectionSettings): ConnectionDraft {
-    return { id: saved?.id, settings, passwords: form.getValues('passwords') };
+    const { passwords, passphrases } = form.getValues();
+    return { id: saved?.id, settings, passwords, passphrases };
   }
 
   function test(settings: ConnectionSettings) {

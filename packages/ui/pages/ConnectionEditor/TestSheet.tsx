@@ -1,5 +1,4 @@
 import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
-import { formatServerName } from '@core/services/connections/serverName';
 import { ProgressSheet } from '@ui/modules/ConnectProgress/ProgressSheet';
 import { useConnectionTest } from '@ui/service/links';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ export function TestSheet({ draft, onClose }: { draft: ConnectionDraft; onClose(
     <ProgressSheet
       {...progress}
       title={t('connections.test.title')}
-      serverName={formatServerName(draft.settings)}
+      settings={draft.settings}
       onEdit={onClose}
       onClose={onClose}
     />

@@ -1,4 +1,5 @@
 import { type ConnectionSettings, connectionRules } from '@core/services/connections/connection';
+import type { HopRole } from '@core/services/connections/hops';
 import type { PasswordKind } from '@core/services/connections/passwords';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,6 +13,7 @@ export interface ConnectionFields extends Omit<ConnectionSettings, 'port' | 'ins
   timeoutSec: string;
   ssh: SshForm;
   passwords: Record<PasswordKind, string>;
+  passphrases: Record<HopRole, string>;
 }
 
 export type ConnectionForm = UseFormReturn<ConnectionFields, unknown, ConnectionSettings>;
@@ -28,6 +30,7 @@ export function toFields(settings: ConnectionSettings): ConnectionFields {
     timeoutSec: toText(settings.timeoutSec),
     ssh: toSshForm(settings.ssh),
     passwords: { dbPassword: '', sshPassword: '', jumpPassword: '' },
+    passphrases: { bastion: '', jump: '' },
   };
 }
 

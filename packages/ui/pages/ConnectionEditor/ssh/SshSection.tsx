@@ -1,58 +1,40 @@
-import { DEFAULT_SSH_PORT } from '@core/services/connections/connection';
-import { Block } from '@ui/components/Block';
-import { FormField } from '@ui/components/Field/FormField';
+import type { HopRole } from '@core/services/connections/hops';
 import { Section } from '@ui/components/Section';
 import { SwitchRow } from '@ui/components/SwitchRow';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldPair } from '../FieldPair';
-import { PasswordField, type PasswordProps } from '../PasswordField';
+import type { SectionProps } from '../connectionForm';
+import type { PasswordProps } from '../PasswordField';
+import { HopFields } from './HopFields';
+import { HOP_PATHS } from './sshForm';
 
 export function SshSection({ control, savedKinds }: PasswordProps) {
   const { t } = useTranslation();
-  const { value: enabled, onChange } = useController({ control, name: 'ssh.enabled' }).field;
   return (
     <Section title={t('connections.tunnel')}>
-      <SwitchRow
-        title={t('connections.ssh.use')}
-        detail={t('connections.ssh.useDetail')}
-        value={enabled}
-        onChange={onChange}
-      />
-      {enabled && <BastionFields control={control} savedKinds={savedKinds} />}
+      <HopSwitch control={control} hop="bastion">
+        <HopFields control={control} savedKinds={savedKinds} hop="bastion" />
+        <HopSwitch control={control} hop="jump">
+          <HopFields control={control} savedKinds={savedKinds} hop="jump" />
+        </HopSwitch>
+      </HopSwitch>
     </Section>
   );
 }
 
-function BastionFields({ control, savedKinds }: PasswordProps) {
+function HopSwitch({ control, hop, children }: SectionProps & { hop: HopRole; children: ReactNode }) {
   const { t } = useTranslation();
+  const { value: enabled, onChange } = useController({ control, name: `${HOP_PATHS[hop]}.enabled` }).field;
   return (
-    <Block>
-      <FormField
-        control={control}
-        name="ssh.host"
-        label={t('connections.ssh.host')}
-        placeholder={t('connections.ssh.hostPlaceholder')}
-        inputMode="url"
+    <>
+      <SwitchRow
+        title={t(`connections.ssh.${hop}.use`)}
+        detail={t(`connections.ssh.${hop}.useDetail`)}
+        value={enabled}
+        onChange={onChange}
       />
-      <FieldPair
-        narrow={
-          <FormField
-            control={control}
-            name="ssh.port"
-            label={t('connections.ssh.port')}
-            placeholder={String(DEFAULT_SSH_PORT)}
-            inputMode="numeric"
-          />
-        }
-        wide={<FormField control={control} name="ssh.user" label={t('connections.ssh.user')} />}
-      />
-      <PasswordField
-        control={control}
-        savedKinds={savedKinds}
-        kind="sshPassword"
-        label={t('connections.ssh.password')}
-      />
-    </Block>
+      {enabled && children}
+    </>
   );
 }

@@ -1,0 +1,34 @@
+import { EmptyState } from '@ui/components/EmptyState';
+import { Loaded } from '@ui/components/Loaded';
+import { Screen } from '@ui/components/Screen/Screen';
+import { UnreadableNotice } from '@ui/components/UnreadableNotice';
+import { useTrustedHosts } from '@ui/service/hostKeys';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { TrustedHostRow } from './TrustedHostRow';
+
+export function TrustedHostsPage() {
+  const { t } = useTranslation();
+  const hosts = useTrustedHosts();
+  return (
+    <Screen title={t('tunnel.trustedHosts.title')}>
+      <Loaded query={hosts}>
+        {({ records, unreadable }) => (
+          <>
+            <UnreadableNotice count={unreadable} />
+            {records.length > 0 ? (
+              <FlatList data={records} renderItem={({ item }) => <TrustedHostRow host={item} />} />
+            ) : (
+              <EmptyState
+                icon={ShieldCheck}
+                title={t('tunnel.trustedHosts.empty.title')}
+                message={t('tunnel.trustedHosts.empty.message')}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
