@@ -1,5 +1,6 @@
 import { buildModel, type ChartInput } from '@core/chart/buildModel';
 import { type ChartDesign, DEFAULT_DESIGN } from '@core/chart/design';
+import type { ChartModel, ChartPlot } from '@core/chart/model';
 import type { SqlRow } from '@core/ports/sqlClient';
 import { parseSqlType } from '@core/ports/values/parseSqlType';
 
@@ -38,3 +39,20 @@ export function plotOf(declarations: Declarations, rows: SqlRow[], options?: Opt
 export function dayAt(offset: number) {
   return new Date(Date.UTC(2026, 0, 1 + offset)).toISOString().slice(0, 10);
 }
+
+/** A row for each of `count` days from then on. */
+export function dailyRows(count: number, valueAt: (index: number) => string | null): SqlRow[] {
+  return Array.from({ length: count }, (_, index) => [dayAt(index), valueAt(index)]);
+}
+
+/** Rows from `Mon, 40; Tue, NULL`. */
+export function rowsFrom(text: string): SqlRow[] {
+  return text.split('; ').map((row) => row.split(', ').map((cell) => (cell === 'NULL' ? null : cell)));
+}
+
+/** A series' points as `Mon: 40`. */
+export function pointsOf({ series }: ChartPlot, seriesIndex = 0) {
+  return series[seriesIndex].points.map(({ label, exact }) => `${label}: ${exact}`);
+}
+
+export const noteTexts = ({ notes }: ChartModel) => notes.map(({ text }) => text);

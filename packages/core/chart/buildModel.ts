@@ -1,5 +1,5 @@
 import type { ResultSet } from '@core/results/resultSet';
-import { arrangeCategories, maxCategories } from './build/arrange';
+import { arrangeCategories, arrangementOf } from './build/arrange';
 import { findColumns, valuesName } from './build/findColumns';
 import { finishPlot } from './build/finishPlot';
 import { headlineOf } from './build/headline';
@@ -42,12 +42,9 @@ function buildPlot(design: ChartDesign, input: ChartInput, warnings: ChartNote[]
   if (input.rows.length === 0) throw new NoPicture(warnings.length > 0 ? states.stoppedEarly() : states.empty());
 
   let draft = readRows(design.type, columns, input.rows);
-  const order = { sort: design.sort, type: columns.x?.type };
-  if (design.type === 'pie') {
-    draft = cutSlices(draft, order);
-  } else if (draft.axis.kind === 'category') {
-    draft = arrangeCategories(draft, { ...order, places: maxCategories(design, draft.tracks.length) });
-  }
+  const arrangement = arrangementOf(design, draft.axis, columns.x?.type);
+  if (design.type === 'pie') draft = cutSlices(draft, arrangement);
+  else if (draft.axis.kind === 'category') draft = arrangeCategories(draft, arrangement);
   const headline = headlineOf(design, draft, warnings.length > 0);
   return finishPlot(design, { ...draft, notes: [...warnings, ...draft.notes] }, valuesName(columns), headline);
 }

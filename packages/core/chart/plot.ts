@@ -17,14 +17,18 @@ export interface Bar {
   to: number;
 }
 
+/** In order of x. Where a series has several points at one x, as in a scatter, each gets a place. */
 export function placesOf({ series }: Pick<ChartPlot, 'series'>): Place[] {
-  const places = new Map<number, Place>();
+  const places = new Map<string, Place>();
   series.forEach(({ points }, seriesIndex) => {
-    for (const point of points) {
-      const place = places.get(point.x) ?? { x: point.x, label: point.label, points: series.map(() => undefined) };
+    let repeat = 0;
+    points.forEach((point, index) => {
+      repeat = point.x === points[index - 1]?.x ? repeat + 1 : 0;
+      const key = `${point.x} ${repeat}`;
+      const place = places.get(key) ?? { x: point.x, label: point.label, points: series.map(() => undefined) };
       place.points[seriesIndex] = point;
-      places.set(point.x, place);
-    }
+      places.set(key, place);
+    });
   });
   return [...places.values()].sort((a, b) => a.x - b.x);
 }

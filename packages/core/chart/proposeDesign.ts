@@ -2,6 +2,7 @@ import type { SqlRow } from '@core/ports/sqlClient';
 import { familyOf, isNumeric } from '@core/ports/sqlType';
 import type { ResultSet } from '@core/results/resultSet';
 import { max } from 'd3-array';
+import { holdsPeriods } from './build/categories';
 import {
   type ChartDesign,
   type ChartType,
@@ -29,7 +30,7 @@ export function proposeDesign({ columns, rows }: Result): ChartDesign {
   const sample = rows.slice(0, SAMPLE_ROWS);
   const measures = measuresAmong(choices);
   const others = choices.filter((column) => !measures.includes(column));
-  const time = others.find(isTemporal) ?? others.find((column) => isIntegerNamed(column, PERIOD_WORDS));
+  const time = others.find(isTemporal) ?? others.find((column) => isPeriod(column, sample));
   const categories = others.filter(({ type }) => ['text', 'bit', 'guid', 'variant'].includes(familyOf(type)));
   const x = time ?? categories.at(0) ?? others.find(({ type }) => isNumeric(type));
   const ys = ofLikeSize(measures, sample).map(({ ref }) => ref);
@@ -62,6 +63,11 @@ function measuresAmong(choices: ColumnChoice[]): ColumnChoice[] {
   const numbers = choices.filter(({ type }) => isNumeric(type));
   const measures = numbers.filter((column) => !isIntegerNamed(column, [...KEY_WORDS, ...PERIOD_WORDS]));
   return measures.length > 0 ? measures : numbers.slice(-1);
+}
+
+function isPeriod(column: ColumnChoice, rows: SqlRow[]): boolean {
+  if (familyOf(column.type) !== 'text') return isIntegerNamed(column, PERIOD_WORDS);
+  return rows.some((row) => row[column.index] !== null) && holdsPeriods(rows, column.index);
 }
 
 function isIntegerNamed({ name, type }: ColumnChoice, lastWords: string[]): boolean {

@@ -1,11 +1,14 @@
 // No font is at hand when a widget is laid out, so widths are estimates, in ems. Each is an upper bound for its class in
 // Sora, which is wider than the system fonts of both phones.
 const WIDTHS: [characters: RegExp, ems: number][] = [
-  [/[ .,:;'|!·ijlI]/, 0.34],
-  [/[frt1()]/, 0.45],
-  [/[mwMW@%…]/, 1.05],
-  [/[a-z\d$€£+−-]/, 0.68],
-  [/[ -~\u00a0-\u052f]/, 0.84],
+  [/[ .,:;'·]/, 0.28],
+  [/[!ijlI/]/, 0.34],
+  [/[frt()|]/, 0.44],
+  [/[acekszvxy17+−-]/, 0.61],
+  [/[mwMW@%æÆœŒ]/, 1.12],
+  [/[a-z2-9$€£]/, 0.7],
+  [/[0BEFJKLPRSTVXYZ]/, 0.74],
+  [/[ -~\u00a0-\u052f…’“”]/, 0.86],
   [/\p{Extended_Pictographic}/u, 1.35],
 ];
 const WIDE = 1.05;

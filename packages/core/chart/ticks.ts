@@ -15,6 +15,9 @@ export interface ValueAxis {
 
 /** Enough for any round number on a scale that needs no origin. */
 const TICK_DIGITS = 10;
+/** The share of an axis that its data should take up. */
+const MIN_FILL = 0.6;
+const FINE_STEPS = 8;
 /** Round numbers cannot be worked out for a smaller one. */
 const MIN_SPAN = 1e-290;
 /** Smaller whole numbers on x may be years, and 2026 must not read 2.026K. */
@@ -26,12 +29,21 @@ const EVEN_ENOUGH = 1.2;
 
 /** The y scale, widened to round numbers, with about `count` steps. */
 export function valueAxis(plot: ChartPlot, count: number): ValueAxis {
-  const [low, high] = spanOf(plot);
   const isWhole = plot.format.style !== 'percent' && everyPoint(plot, ({ y }) => Number.isInteger(y ?? 0));
-  const steps = Math.max(2, count);
-  const [min, max] = nice(low, high, steps);
-  const places = roundNumbers(min, max, steps).filter((at) => !isWhole || Number.isInteger(at));
-  return { min, max, ticks: places.map((at) => ({ at, label: numberLabel(at, plot.y.origin, plot.format) })) };
+  const places = placesAround(...spanOf(plot), Math.max(2, count));
+  const ticks = places
+    .filter((at) => !isWhole || Number.isInteger(at))
+    .map((at) => ({ at, label: numberLabel(at, plot.y.origin, plot.format) }));
+  return { min: places[0], max: places[places.length - 1], ticks };
+}
+
+/** Even steps or, where so few of them would squash the data, just a round number at each end, and zero. */
+function placesAround(low: number, high: number, count: number): number[] {
+  const even = roundNumbers(...nice(low, high, count), count);
+  const [first, last] = [even[0], even[even.length - 1]];
+  if (first <= low && last >= high && high - low >= MIN_FILL * (last - first)) return even;
+  const [min, max] = nice(low, high, FINE_STEPS);
+  return min < 0 && max > 0 ? [min, 0, max] : [min, max];
 }
 
 /** What y must span. A constant has no span of its own, so it goes halfway along an axis from zero. */
@@ -48,7 +60,8 @@ export function xTicks(plot: ChartPlot, count: number): Tick[] {
 /** `xTicks` for trying several counts on one plot. */
 export function xTicker(plot: ChartPlot): (count: number) => Tick[] {
   const { kind, min, max, origin } = plot.x;
-  const own = placesOf(plot).map(({ x, label }) => ({ at: x, label }));
+  const labels = new Map(placesOf(plot).map(({ x, label }) => [x, label]));
+  const own = Array.from(labels, ([at, label]) => ({ at, label }));
   const stride = (count: number) => Math.ceil(own.length / count);
   if (kind === 'category' || max - min < MIN_SPAN)
     return (count) => own.filter((_, index) => index % stride(count) === 0);

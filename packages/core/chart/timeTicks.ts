@@ -55,15 +55,16 @@ export function labelTimes(places: number[], { kind, min, max }: TimeScale): Tic
   const areWhole = (unit: number) => places.every((at) => at % unit === 0);
   const areDays = kind !== 'time' && areWhole(DAY);
   const areMonths = areDays && moments.length > 1 && moments.every((moment) => moment.date() === 1);
-  const areYears = areMonths && moments.every((moment) => moment.month() === 0);
+  const areYearsApart = places[1] - places[0] > YEAR - DAY;
   const seconds = areWhole(SECOND) ? ':ss' : ':ss.SSS';
   const clock = `HH:mm${areWhole(MINUTE) ? '' : seconds}`;
 
   function patternOf(moment: Dayjs, before?: Dayjs): string {
-    const isNewYear = moment.year() !== before?.year();
-    if (areYears) return 'YYYY';
-    if (areMonths) return isNewYear ? 'MMM YYYY' : 'MMM';
-    if (areDays) return moments.length === 1 || (isNewYear && max - min > YEAR / 2) ? 'D MMM YYYY' : 'D MMM';
+    const isNewYear = before ? moment.year() !== before.year() : moment.year() === moments.at(-1)?.year();
+    if (areMonths && moment.month() === 0) return 'YYYY';
+    if (areMonths) return isNewYear || areYearsApart ? 'MMM YYYY' : 'MMM';
+    if (areDays)
+      return moments.length === 1 || areYearsApart || (isNewYear && max - min > YEAR / 2) ? 'D MMM YYYY' : 'D MMM';
     if (kind === 'time' || before?.isSame(moment, 'day')) return clock;
     return before && moment.valueOf() % DAY === 0 ? 'D MMM' : `D MMM ${clock}`;
   }
@@ -78,7 +79,7 @@ export function labelTimes(places: number[], { kind, min, max }: TimeScale): Tic
 export function labelEnds({ min, max }: TimeScale): Tick[] {
   const patterns: [span: number, pattern: string][] = [
     [2 * YEAR, 'YYYY'],
-    [YEAR - DAY, 'MMM YYYY'],
+    [YEAR / 2, 'MMM ’YY'],
     [DAY, 'D MMM'],
     [10 * MINUTE, 'HH:mm'],
     [10 * SECOND, 'HH:mm:ss'],

@@ -9,12 +9,12 @@ function frameColors({ text, textMuted, divider, switchTrack }: Colors) {
 
 export const lightChartColors: ChartColors = {
   ...frameColors(lightColors),
-  series: ['#0B7F7C', '#D1700A', '#3B5BDB', '#9C1F4B', '#9479E0', '#5C4A08', '#1B2F73'],
-  other: '#879192',
+  series: ['#177C71', '#D9730B', '#4E3DBF', '#B673E2', '#7D1940', '#7B510D', '#1F2B75'],
+  other: '#7B949A',
 };
 
 export const darkChartColors: ChartColors = {
   ...frameColors(darkColors),
-  series: ['#52CFC4', '#F5A040', '#5B84F5', '#E0587E', '#C9B5FF', '#F2E88A', '#B4E4FF'],
-  other: '#707C7D',
+  series: ['#52CFC4', '#F5A040', '#5582F4', '#B79CFF', '#E1364C', '#F3E88B', '#C1E4FF'],
+  other: '#707E81',
 };

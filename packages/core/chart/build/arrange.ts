@@ -1,12 +1,9 @@
-import type { SqlType } from '@core/ports/sqlType';
-import type { ChartDesign } from '../design';
+import { isNumeric, type SqlType } from '@core/ports/sqlType';
+import { type ChartDesign, MAX_SERIES } from '../design';
+import { MAX_NAMED_BARS, MAX_NUMBERED_BARS } from '../model';
 import { compareCategories, otherLabel, unfolded } from './categories';
-import { compareValues, type Draft, type Sample, sumByX, sumOf } from './track';
+import { compareValues, type Draft, type Sample, sumByX, sumOf, type XAxis } from './track';
 import { notes } from './words';
-
-const MAX_BARS = 31;
-/** Across all the groups of a grouped chart. */
-const MAX_GROUPED_BARS = 60;
 
 interface Category {
   /** One for each series that has a row in it. */
@@ -16,9 +13,17 @@ interface Category {
   hasValue: boolean;
 }
 
-export function maxCategories({ type, stacked }: ChartDesign, seriesCount: number): number {
-  if (type !== 'bar') return Number.POSITIVE_INFINITY;
-  return stacked ? MAX_BARS : Math.min(MAX_BARS, Math.floor(MAX_GROUPED_BARS / seriesCount));
+export function isRanked({ sort }: ChartDesign): boolean {
+  return sort === 'largest' || sort === 'smallest';
+}
+
+/** Periods run in time order and never fold, unless the design ranks them by value. */
+export function arrangementOf(design: ChartDesign, axis: XAxis, type?: SqlType): Arrangement {
+  const inTimeOrder = axis.holdsPeriods && !isRanked(design);
+  const order = { sort: inTimeOrder ? 'label' : design.sort, type };
+  if (design.type === 'pie') return { ...order, places: MAX_SERIES };
+  if (design.type !== 'bar' || inTimeOrder) return { ...order, places: Number.POSITIVE_INFINITY };
+  return { ...order, places: !type || isNumeric(type) ? MAX_NUMBERED_BARS : MAX_NAMED_BARS };
 }
 
 export interface Arrangement {

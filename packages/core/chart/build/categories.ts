@@ -1,4 +1,4 @@
-import type { SqlValue } from '@core/ports/sqlClient';
+import type { SqlRow, SqlValue } from '@core/ports/sqlClient';
 import { familyOf, isNumeric, type SqlType } from '@core/ports/sqlType';
 import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
@@ -8,7 +8,13 @@ import { dateLabel } from './timeAxis';
 
 /** Text that reads like one of our own labels goes in quotes. */
 const OUR_LABELS = /^(NULL|\(blank\)|Other \([\d,]+\))$/;
+/** As queries often write months, weeks and quarters: `2026-02`, `2026/02/01`, `2026-W05`, `2026 Q1`. */
+const PERIOD = /^(19|20)\d\d([-/ ][QW]?|[QW])\d\d?\b/;
 const collator = new Intl.Collator('en', { numeric: true });
+
+export function holdsPeriods(rows: SqlRow[], columnIndex: number): boolean {
+  return rows.every((row) => row[columnIndex] === null || PERIOD.test(String(row[columnIndex])));
+}
 
 export function otherLabel(count: number): string {
   return `Other (${formatCount(count)})`;
@@ -22,11 +28,11 @@ export function categoryLabel(cell: SqlValue, type: SqlType): string {
   return OUR_LABELS.test(label) ? `“${label}”` : label;
 }
 
-/** Numbers each distinct value from 0, in the order of first sight. */
+/** Numbers each distinct value from 0, in the order of first sight. As in T-SQL, trailing spaces do not count. */
 export function numbering(): (cell: SqlValue) => number {
   const numbers = new Map<string | null, number>();
   return (cell) => {
-    const key = cell === null ? null : valueText(cell);
+    const key = cell === null ? null : valueText(cell).trimEnd();
     const known = numbers.get(key);
     if (known !== undefined) return known;
     numbers.set(key, numbers.size);

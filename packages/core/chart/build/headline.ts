@@ -4,7 +4,8 @@ import { Exact, subtractExactly } from '../exact';
 import { formatRounded, formatShort, PERCENT } from '../formatNumber';
 import type { ChartChange, ChartHeadline } from '../model';
 import { hasValue } from '../thin';
-import { compareValues, type Draft, type Sample, sumOf, type Track, type XAxis } from './track';
+import { isRanked } from './arrange';
+import { compareValues, countSamples, type Draft, type Sample, sumOf, type Track, type XAxis } from './track';
 
 const SMALLEST_RATIO = 0.0001;
 
@@ -27,18 +28,26 @@ export function headlineOf(design: ChartDesign, draft: Draft, isPartial: boolean
   return change && !isPartial ? { ...headline, change } : headline;
 }
 
-function leadOf({ type, stacked, sort, format, x }: ChartDesign, { axis, tracks }: Draft, isPartial: boolean): Lead {
+function leadOf(design: ChartDesign, { axis, tracks }: Draft, isPartial: boolean): Lead {
   const total = isPartial ? 'Partial total' : 'Total';
-  if (type === 'pie') return { label: total, exact: sumOf(tracks.flatMap(({ samples }) => samples)).exact };
+  if (design.type === 'pie') return { label: total, exact: sumOf(tracks.flatMap(({ samples }) => samples)).exact };
 
-  const lead = tracks.find(({ samples }) => samples.some(hasValue)) ?? tracks[0];
-  if (!x && lead.samples.length === 1 && !stacked) return { label: lead.name, exact: lead.samples[0].exact };
+  const first = tracks.find(({ samples }) => samples.some(hasValue)) ?? tracks[0];
+  if (countSamples(tracks) === 1) {
+    const [only] = first.samples;
+    return { label: design.x ? placeName(only, axis) : first.name, exact: only.exact };
+  }
+  if (!hasLatest(design, axis)) {
+    if (!design.stacked) return highest(tracks, axis);
+    return highest([{ name: total, samples: stacksOf(tracks.flatMap(({ samples }) => samples)).map(sumOf) }], axis);
+  }
+  if (design.stacked) return latest(total, tracks, axis, design);
+  return latest(tracks.length > 1 ? first.name : '', [first], axis, design);
+}
 
-  const seriesName = tracks.length > 1 ? lead.name : '';
-  const [name, parts] = stacked ? [total, tracks] : [seriesName, [lead]];
-  const isRanked = type === 'bar' || sort === 'largest' || sort === 'smallest';
-  const hasNoLatest = type === 'scatter' || (axis.kind === 'category' && isRanked);
-  return hasNoLatest ? highest(name, parts, axis) : latest(name, parts, axis, format);
+function hasLatest(design: ChartDesign, { kind, holdsPeriods = false }: XAxis): boolean {
+  if (design.type === 'scatter') return false;
+  return kind !== 'category' || (!isRanked(design) && (design.type !== 'bar' || holdsPeriods));
 }
 
 /** The samples that share each x, in order of x. */
@@ -48,22 +57,39 @@ function stacksOf(samples: Sample[]): Sample[][] {
     .map(([, stack]) => stack);
 }
 
-function highest(name: string, parts: Track[], axis: XAxis): Lead {
-  const all = parts.length > 1 ? stacksOf(parts.flatMap(({ samples }) => samples)).map(sumOf) : parts[0].samples;
-  const named = all.filter((sample) => hasValue(sample) && sample.x !== axis.otherAt);
-  const top = greatest(named, compareValues) ?? all[all.length - 1];
-  return { label: labelled(`Highest ${name}`.trim(), axis.label(top)), exact: top.exact };
+/** Other is many categories, so it is not a candidate. */
+function highest(tracks: Omit<Track, 'ink'>[], axis: XAxis): Lead {
+  const tops = tracks.flatMap(({ name, samples }) => {
+    const sample = greatest(
+      samples.filter(({ x, y }) => y !== null && x !== axis.otherAt),
+      compareValues,
+    );
+    return sample ? [{ name, sample }] : [];
+  });
+  const top = greatest(tops, (a, b) => compareValues(a.sample, b.sample));
+  if (!top) return { label: 'Highest', exact: null };
+  return {
+    label: labelled('Highest', tracks.length > 1 ? top.name : '', placeName(top.sample, axis)),
+    exact: top.sample.exact,
+  };
 }
 
-function latest(name: string, parts: Track[], axis: XAxis, format: NumberFormat): Lead {
-  const ends = parts.map(({ samples }) => samples.slice(-2));
+/** A bare number beside the value would read as a second value. */
+function placeName(sample: Sample, axis: XAxis): string {
+  return axis.kind === 'number' && sample.cell !== null ? `${axis.name} ${axis.label(sample)}` : axis.label(sample);
+}
+
+function latest(name: string, parts: Track[], axis: XAxis, { x, format }: ChartDesign): Lead {
+  const ends = parts.map(({ samples }) => samples.slice(-3));
   const stacks = parts.length > 1 ? stacksOf(ends.flat()) : ends[0].map((sample) => [sample]);
-  const lastTwo = stacks.slice(-2).reverse();
+  // The NULL category has no place in time.
+  const timed = x && stacks.length > 1 ? stacks.filter(([{ cell }]) => cell !== null) : stacks;
+  const lastTwo = timed.slice(-2).reverse();
   const [now, before] = lastTwo.map(sumOf);
-  const lead = { label: labelled(name, axis.label(now)), exact: now.exact };
+  const lead = { label: labelled(name, placeName(now, axis)), exact: now.exact };
   // A NULL anywhere in either stack would pass for a fall or a rise.
   if (!now.exact || !before?.exact || !lastTwo.flat().every(hasValue)) return lead;
-  return { ...lead, change: { ...changeBetween(before.exact, now.exact, format), since: axis.label(before) } };
+  return { ...lead, change: { ...changeBetween(before.exact, now.exact, format), since: placeName(before, axis) } };
 }
 
 function changeBetween(before: string, now: string, format: NumberFormat): Omit<ChartChange, 'since'> {

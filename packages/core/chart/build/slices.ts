@@ -1,11 +1,10 @@
-import { MAX_SERIES } from '../design';
 import { hasValue } from '../thin';
 import { type Arrangement, arrangeCategories } from './arrange';
 import type { Draft, Track } from './track';
 import { NoPicture, notes, states } from './words';
 
 /** A track of one sample for each slice of a pie. */
-export function cutSlices(draft: Draft, order: Omit<Arrangement, 'places'>): Draft {
+export function cutSlices(draft: Draft, arrangement: Arrangement): Draft {
   const [whole] = draft.tracks;
   const samples = whole.samples.filter(hasValue);
   const hasNegative = samples.some(({ y }) => y < 0);
@@ -13,7 +12,7 @@ export function cutSlices(draft: Draft, order: Omit<Arrangement, 'places'>): Dra
   if (hasNegative && hasPositive) throw new NoPicture(states.mixedSigns());
   if (!hasNegative && !hasPositive) throw new NoPicture(states.allZero());
 
-  const arranged = arrangeCategories({ ...draft, tracks: [{ ...whole, samples }] }, { ...order, places: MAX_SERIES });
+  const arranged = arrangeCategories({ ...draft, tracks: [{ ...whole, samples }] }, arrangement);
   const { axis } = arranged;
   const tracks = arranged.tracks[0].samples.map(
     (sample, ink): Track => ({

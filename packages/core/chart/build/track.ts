@@ -22,6 +22,8 @@ export interface XAxis {
   name: string;
   origin: string;
   otherAt?: number;
+  /** Its categories are text such as `2026-02`. */
+  holdsPeriods?: boolean;
   notes: ChartNote[];
   /** Only an axis of categories has a place for NULL. */
   place(cell: SqlValue, rowIndex: number): number;

@@ -4,7 +4,7 @@ import { formatCount } from '@core/values/formatCount';
 import { extent } from 'd3-array';
 import { type ChartType, type ColumnChoice, isTemporal } from '../design';
 import { Exact } from '../exact';
-import { categoryLabel, numbering } from './categories';
+import { categoryLabel, holdsPeriods, numbering } from './categories';
 import { distanceFrom, isNarrow, originAmong, readNumber } from './numbers';
 import { timeAxis } from './timeAxis';
 import type { XAxis } from './track';
@@ -15,7 +15,7 @@ export function xAxisFor(type: ChartType, column: ColumnChoice | undefined, rows
   if (!column) return rowAxis(takesCategories ? 'category' : 'number');
   if (isTemporal(column) && type !== 'pie') return timeAxis(column, rows);
   if (isNumeric(column.type) && !takesCategories) return numberAxis(column, rows);
-  return categoryAxis(column);
+  return categoryAxis(column, rows);
 }
 
 function rowAxis(kind: XAxis['kind']): XAxis {
@@ -31,9 +31,10 @@ function rowAxis(kind: XAxis['kind']): XAxis {
   };
 }
 
-function categoryAxis({ label, type }: ColumnChoice): XAxis {
+function categoryAxis({ label, type, index }: ColumnChoice, rows: SqlRow[]): XAxis {
   return {
     kind: 'category',
+    holdsPeriods: holdsPeriods(rows, index),
     name: label,
     origin: '0',
     notes: [],

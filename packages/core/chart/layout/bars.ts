@@ -1,6 +1,6 @@
 import { greatest, groups, min, pairs, range } from 'd3-array';
 import type { Domain, RectMark } from '../marks';
-import type { ChartPlot } from '../model';
+import { type ChartPlot, MAX_NUMBERED_BARS } from '../model';
 import { type Bar, barsOf, placesOf } from '../plot';
 import { bucketing } from '../thin';
 import { clamp, type Frame } from './frame';
@@ -10,15 +10,15 @@ const FILL = 0.76;
 // In pixels.
 const MAX_THICKNESS = 44;
 const MIN_PITCH = 1.5;
-const MAX_CROWDED_BAND = 6;
+const MAX_THINNED_BAND = 12;
 /** A zero keeps a sliver, which tells it from NULL. */
 const MIN_LENGTH = 1;
 const STACK_GAP = 1;
 
-/** The least distance between two bars, on the x scale. */
+/** The least distance between two bars on the x scale: one category, or a millisecond or more. */
 function stepOf(plot: ChartPlot): number {
   if (plot.x.kind === 'category') return 1;
-  return min(pairs(placesOf(plot), (left, right) => right.x - left.x)) ?? 1;
+  return Math.max(1, min(pairs(placesOf(plot), (left, right) => right.x - left.x)) ?? 1);
 }
 
 /** The x scale, with half a band of room at each end. */
@@ -56,12 +56,15 @@ function columnsOf(plot: ChartPlot, frame: Frame, abreast: number, maxShapes: nu
   const [first, last] = bandDomain(plot);
   const ownBand = (frame.length * stepOf(plot)) / (last - first);
   const bars = barsOf(plot).map((bar) => ({ ...bar, centre: frame.x(bar.point.x) }));
-  const affordable = bars.length > maxShapes ? (frame.length * plot.series.length) / maxShapes : 0;
+  const sides = plot.y.min < 0 && plot.y.max > 0 ? 2 : 1;
+  const affordable = bars.length > maxShapes ? (frame.length * plot.series.length * sides) / maxShapes : 0;
   const narrowest = Math.max(MIN_PITCH * abreast, affordable);
-  if (plot.x.kind === 'category' || ownBand >= narrowest) return { band: ownBand, bars };
+  const areFewNames = plot.x.kind === 'category' && last - first <= MAX_NUMBERED_BARS;
+  const isThinned = plot.notes.some(({ kind }) => kind === 'thinned');
+  if (areFewNames || (ownBand >= narrowest && !isThinned)) return { band: ownBand, bars };
 
-  // Two places to a band, so that no band is empty merely because the model was thinned.
-  const roomy = clamp((2 * frame.length) / placesOf(plot).length, narrowest, MAX_CROWDED_BAND);
+  // Several places to a band, so that none is empty merely because the model was thinned.
+  const roomy = isThinned ? clamp((4 * frame.length) / placesOf(plot).length, narrowest, MAX_THINNED_BAND) : narrowest;
   const count = Math.max(1, Math.floor(frame.length / roomy));
   const band = frame.length / count;
   const centres = range(count).map((index) => frame.x(first) + (index + 0.5) * band);

@@ -1,6 +1,6 @@
 import { max, pairs } from 'd3-array';
-import type { Ink, LabelMark, Position } from '../marks';
-import { textWidth } from '../text';
+import type { Box, Ink, LabelMark, Position } from '../marks';
+import { fitText, textWidth } from '../text';
 import type { Tick } from '../ticks';
 import { clamp, type LayoutSettings, type Scale } from './frame';
 
@@ -50,8 +50,19 @@ export function fittingFootLabels(
   settings: LayoutSettings,
 ): LabelMark[] {
   for (let count = Math.ceil(most); count > 0; count--) {
-    const labels = footLabels(ticksFor(count), scale, settings, settings.fontSize);
+    const labels = footLabels(ticksFor(count), scale, settings, 1.25 * settings.fontSize);
     if (labels.length > 0) return labels;
   }
   return [];
+}
+
+/** The first and the last label, flush with the area's sides. */
+export function endLabels(ticks: Tick[], area: Box, { height, fontSize }: LayoutSettings): LabelMark[] {
+  if (ticks.length < 2) return [];
+  const y = height - lineHeight(fontSize) / 2;
+  const shortened = (tick: Tick) => fitText(tick.label, (area.width - fontSize / 2) / 2, fontSize);
+  return [
+    label(shortened(ticks[0]), { x: area.x, y }, 'start', fontSize),
+    label(shortened(ticks[ticks.length - 1]), { x: area.x + area.width, y }, 'end', fontSize),
+  ];
 }

@@ -1,9 +1,10 @@
 import { cumsum } from 'd3-array';
+import { formatShort } from '../formatNumber';
 import type { Box, ChartLayout, Mark, SliceMark } from '../marks';
 import type { ChartPlot } from '../model';
 import { onRing } from '../paths';
 import { sharesOf } from '../plot';
-import { fitText, textWidth } from '../text';
+import { fitText } from '../text';
 import type { LayoutSettings } from './frame';
 import { label, lineHeight, widest } from './labels';
 import { SWATCH_ROOM, swatch } from './legend';
@@ -51,11 +52,20 @@ export function layOutPie(plot: ChartPlot, settings: LayoutSettings): ChartLayou
   };
 }
 
-function shareRoom(fontSize: number): number {
-  return textWidth(' >99%', fontSize);
+/** Each slice's share. A negative slice shows its value too, since its size has no sign. */
+function figuresOf(plot: ChartPlot): string[] {
+  return sharesOf(plot).map(({ text }, at) => {
+    const { exact } = plot.series[at].points[0];
+    return exact?.startsWith('-') ? `${formatShort(exact, plot.format)} · ${text}` : text;
+  });
 }
 
-function arrange({ series }: ChartPlot, { width, height, fontSize, legend }: LayoutSettings): { ring: Box; key?: Box } {
+function figureRoom(plot: ChartPlot, fontSize: number): number {
+  return widest(figuresOf(plot), fontSize) + fontSize / 2;
+}
+
+function arrange(plot: ChartPlot, { width, height, fontSize, legend }: LayoutSettings): { ring: Box; key?: Box } {
+  const { series } = plot;
   const square = (x: number, y: number, side: number) => ({ x, y, width: side, height: side });
   const gap = GAP * fontSize;
   const beside = Math.min(height, 0.45 * width);
@@ -71,7 +81,7 @@ function arrange({ series }: ChartPlot, { width, height, fontSize, legend }: Lay
     ),
     SHORTEST_NAME * fontSize,
   );
-  const wanted = nameWidth + (SWATCH_ROOM + 1) * fontSize + shareRoom(fontSize);
+  const wanted = nameWidth + (SWATCH_ROOM + 1) * fontSize + figureRoom(plot, fontSize);
   const keyHeight = series.length * ROW * fontSize;
   const above = Math.min(width, height - keyHeight - gap);
   const fitsBeside = beside + gap + wanted <= width;
@@ -94,7 +104,8 @@ function arrange({ series }: ChartPlot, { width, height, fontSize, legend }: Lay
 
 /** When there are too few rows, the largest slices get them, and the last row counts the rest. */
 function keyMarks(plot: ChartPlot, box: Box, fontSize: number): Mark[] {
-  const entries = sharesOf(plot).map((share, at) => ({ ...plot.series[at], ...share }));
+  const figures = figuresOf(plot);
+  const entries = sharesOf(plot).map(({ fraction }, at) => ({ ...plot.series[at], fraction, text: figures[at] }));
   const rows = Math.min(entries.length, Math.floor(box.height / lineHeight(fontSize)));
   if (rows === 0) return [];
   const largest = [...entries]
@@ -106,13 +117,13 @@ function keyMarks(plot: ChartPlot, box: Box, fontSize: number): Mark[] {
   const middleOf = (row: number) => box.y + box.height / 2 + (row - (rows - 1) / 2) * rowHeight;
   const nameX = box.x + SWATCH_ROOM * fontSize;
   const right = box.x + box.width;
-  const hasShares = right - nameX - shareRoom(fontSize) >= SHORTEST_NAME * fontSize;
-  const nameWidth = right - nameX - (hasShares ? shareRoom(fontSize) : 0);
+  const hasFigures = right - nameX - figureRoom(plot, fontSize) >= SHORTEST_NAME * fontSize;
+  const nameWidth = right - nameX - (hasFigures ? figureRoom(plot, fontSize) : 0);
 
   const marks = shown.flatMap(({ name, ink, text }, row): Mark[] => [
     swatch(ink, { x: box.x, y: middleOf(row) }, fontSize),
     label(fitText(name, nameWidth, fontSize), { x: nameX, y: middleOf(row) }, 'start', fontSize),
-    ...(hasShares ? [label(text, { x: right, y: middleOf(row) }, 'end', fontSize, 'text')] : []),
+    ...(hasFigures ? [label(text, { x: right, y: middleOf(row) }, 'end', fontSize, 'text')] : []),
   ]);
   if (shown.length === entries.length) return marks;
   const more = fitText(`+${entries.length - shown.length} more`, right - nameX, fontSize);

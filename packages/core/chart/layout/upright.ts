@@ -2,17 +2,17 @@ import { pairs } from 'd3-array';
 import type { Box, ChartLayout, Domain, LabelMark, Mark } from '../marks';
 import type { ChartPlot } from '../model';
 import { fitText } from '../text';
-import { endTicks, spanOf, type Tick, valueAxis, xTicker, xTicks } from '../ticks';
+import { endTicks, spanOf, type Tick, valueAxis, xTicker } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { clamp, type Frame, inset, type LayoutSettings, scaleOf } from './frame';
 import { gridLine, targetsOf } from './grid';
-import { fittingFootLabels, footLabels, label, lineHeight, widest } from './labels';
+import { endLabels, fittingFootLabels, footLabels, label, lineHeight, widest } from './labels';
 import { lineMarks, MAX_DOT_RADIUS, scatterMarks } from './lines';
 
 // In ems.
 const GUTTER_GAP = 0.6;
-const NAME_GAP = 0.2;
-const SHORTEST_NAME = 5;
+const NAME_GAP = 0.4;
+const SHORTEST_NAME = 4;
 const Y_TICK_SPACING = 4;
 const X_TICK_SPACING = 4;
 const MAX_GUTTER_SHARE = 0.45;
@@ -107,37 +107,17 @@ function xLabels(plot: ChartPlot, frame: Frame, settings: LayoutSettings): Label
   return ends.length > 0 ? ends : round;
 }
 
-/** Every name, shortened if need be. Where that would leave too little of them, every second or third. */
+/** Every name, shortened if need be. Where that would leave too little of them, some whole names, or the two ends. */
 function categoryLabels(plot: ChartPlot, frame: Frame, settings: LayoutSettings): LabelMark[] {
   const { fontSize } = settings;
-  const ticks = xTicks(plot, Number.MAX_SAFE_INTEGER);
-  const needed = Math.min(
-    widest(
-      ticks.map((tick) => tick.label),
-      fontSize,
-    ),
-    SHORTEST_NAME * fontSize,
-  );
-  for (let stride = 1; stride <= ticks.length; stride++) {
-    const room = (stride * frame.length) / ticks.length - NAME_GAP * fontSize;
-    if (room < needed) continue;
-    const shown = ticks.filter((_, index) => index % stride === 0);
-    const shortened = shown.map((tick) => ({
-      at: tick.at,
-      label: fitText(tick.label, Math.min(room, roomAround(frame.x(tick.at))), fontSize),
-    }));
-    const labels = footLabels(
-      shortened.filter((tick) => tick.label !== ''),
-      frame.x,
-      settings,
-      0,
-    );
-    if (labels.length > 0) return labels;
-  }
-  return [];
+  const ticksFor = xTicker(plot);
+  const count = plot.x.max - plot.x.min + 1;
+  const ticks = ticksFor(count);
+  const room = Math.max(frame.length / count - NAME_GAP * fontSize, SHORTEST_NAME * fontSize);
+  const shortened = ticks.map((tick) => ({ at: tick.at, label: fitText(tick.label, room, fontSize) }));
+  const all = footLabels(shortened, frame.x, settings, (NAME_GAP * fontSize) / 2);
+  if (all.length > 0) return all;
 
-  /** A name that was nudged off its centre would seem to belong to the next bar. */
-  function roomAround(x: number): number {
-    return 2 * Math.min(x, settings.width - x);
-  }
+  const some = fittingFootLabels(ticksFor, frame.length / (2 * fontSize), frame.x, settings);
+  return some.length > 2 ? some : endLabels(ticks, frame.area, settings);
 }

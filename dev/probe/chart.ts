@@ -1,0 +1,50 @@
+import { buildModel } from '@core/chart/buildModel';
+import { CHART_ROW_LIMIT, CHART_TYPES, columnChoices, DEFAULT_DESIGN, MAX_SERIES } from '@core/chart/design';
+import { layOutChart } from '@core/chart/layOutChart';
+import { toSvg } from '@core/chart/toSvg';
+import { parseSqlType } from '@core/ports/values/parseSqlType';
+import { lightChartColors } from '@ui/theme/chartColors';
+import { z } from 'zod';
+import type { Command } from './command';
+import { readJsonFile } from './readJsonFile';
+
+const MEDIUM_PLOT = { width: 310, height: 90 };
+
+const columnSchema = z.object({ name: z.string(), sqlType: z.string() }).transform(({ name, sqlType }, context) => {
+  const type = parseSqlType(sqlType);
+  if (type) return { name, type };
+  context.addIssue(`${sqlType} is not a SQL Server type.`);
+  return z.NEVER;
+});
+
+const chartFileSchema = z
+  .object({
+    type: z.enum(CHART_TYPES),
+    xColumn: z.string().nullish(),
+    yColumns: z.array(z.string()).max(MAX_SERIES),
+    columns: z.array(columnSchema),
+    rows: z.array(z.array(z.string().nullable())),
+  })
+  .refine(
+    ({ columns, rows }) => rows.every((row) => row.length === columns.length),
+    'Give each row a cell for each column.',
+  );
+
+export const chart: Command = {
+  parameters: ['CHART.json'],
+  async run(path) {
+    const { type, xColumn = null, yColumns, columns, rows } = await readJsonFile(path, chartFileSchema);
+    // A repeated or empty name goes by its label in the builder, such as `id (2)` or `Column 3`.
+    const refOf = (name: string) =>
+      columnChoices(columns).find(({ label }) => label === name)?.ref ?? { name, occurrence: 0 };
+    const model = buildModel(
+      { ...DEFAULT_DESIGN, type, x: xColumn === null ? null : refOf(xColumn), ys: yColumns.map(refOf) },
+      { columns, rows: rows.slice(0, CHART_ROW_LIMIT), truncated: rows.length > CHART_ROW_LIMIT },
+    );
+    const notes = model.notes.map(({ text }) => text);
+    return {
+      svg: toSvg(layOutChart(model, MEDIUM_PLOT), lightChartColors),
+      notes: model.kind === 'state' ? [`${model.message} ${model.hint}`, ...notes] : notes,
+    };
+  },
+};

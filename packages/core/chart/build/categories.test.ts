@@ -1,0 +1,77 @@
+import { columnRef, noteTexts, plotOf, pointsOf, rowsFrom } from '@test/support/charts';
+import { range } from 'd3-array';
+import { barsOf } from '../plot';
+
+const NAMED = { name: 'nvarchar(20)', total: 'int' };
+const SPLIT = { name: 'nvarchar(20)', city: 'nvarchar(20)', total: 'int' };
+const split = columnRef('city');
+const names = (count: number) => range(1, count + 1).map((number) => [`Name ${number}`, String(number)]);
+
+it.each([
+  ['query', ['b10: 5', 'NULL: 7', 'a: null', 'b9: 6']],
+  ['label', ['a: null', 'b9: 6', 'b10: 5', 'NULL: 7']],
+  ['largest', ['NULL: 7', 'b9: 6', 'b10: 5', 'a: null']],
+  ['smallest', ['b10: 5', 'b9: 6', 'NULL: 7', 'a: null']],
+] as const)('sorts by %s', (sort, expected) => {
+  expect(pointsOf(plotOf(NAMED, rowsFrom('b10, 5; NULL, 7; a, NULL; b9, 6'), { sort }))).toEqual(expected);
+});
+
+it('tells NULL from the text NULL and from empty text', () => {
+  const rows = [null, 'NULL', ''].map((name) => [name, '1']);
+  expect(pointsOf(plotOf(NAMED, rows))).toEqual(['NULL: 1', '“NULL”: 1', '(blank): 1']);
+});
+
+it('ignores trailing spaces, as the server does', () => {
+  expect(pointsOf(plotOf(NAMED, rowsFrom('Oslo, 1; Oslo  , 2')))).toEqual(['Oslo: 3']);
+});
+
+it('folds the smallest bars into a grey Other at the end', () => {
+  const plot = plotOf(NAMED, names(20));
+  expect(barsOf(plot).at(-1)).toMatchObject({ ink: 'other', point: { label: 'Other (5)', exact: '15' } });
+  expect(noteTexts(plot)).toEqual(['The 5 smallest categories are folded into “Other”.']);
+});
+
+it('does not fold a large negative bar', () => {
+  expect(pointsOf(plotOf(NAMED, [...names(20), ['Loss', '-500']]))).toContain('Loss: -500');
+});
+
+it('keeps a slice that is really named Other apart from the folded ones', () => {
+  const { series } = plotOf(NAMED, [...names(9), ['Other', '50']], { type: 'pie' });
+  expect(series.slice(-2)).toMatchObject([
+    { name: 'Other', ink: 5, points: [{ exact: '50' }] },
+    { name: 'Other (4)', ink: 'other', points: [{ exact: '10' }] },
+  ]);
+});
+
+it('draws every week of a year', () => {
+  const rows = range(1, 54).map((week) => [String(week), '1']);
+  expect(pointsOf(plotOf({ week: 'int', total: 'int' }, rows))).toHaveLength(53);
+});
+
+it('puts periods written as text in time order, and folds none', () => {
+  const quarters = range(2015, 2027).flatMap((year) => range(1, 5).map((quarter) => `${year}-Q${quarter}`));
+  const rows = quarters.map((quarter) => [quarter, '1']).reverse();
+  expect(pointsOf(plotOf(NAMED, rows))).toEqual(quarters.map((quarter) => `${quarter}: 1`));
+});
+
+describe('splitting by a column', () => {
+  it('gives each value a series whose colour does not depend on the order of the rows', () => {
+    const { series } = plotOf(SPLIT, rowsFrom('a, Oslo, 1; a, Bergen, 2'), { split });
+    expect(series).toMatchObject([
+      { name: 'Bergen', ink: 0 },
+      { name: 'Oslo', ink: 1 },
+    ]);
+  });
+
+  it('invents no zero where a series has no row', () => {
+    expect(pointsOf(plotOf(SPLIT, rowsFrom('a, Oslo, 1; a, Bergen, 2; b, Oslo, 3'), { split }))).toEqual(['a: 2']);
+  });
+
+  it('folds the smallest series into Other', () => {
+    const rows = names(10).map((row) => ['a', ...row]);
+    expect(plotOf(SPLIT, rows, { split }).series.at(-1)).toMatchObject({
+      name: 'Other (4)',
+      points: [{ exact: '10' }],
+    });
+  });
+});

@@ -1,0 +1,101 @@
+import { dailyRows, modelOf, plotOf, rowsFrom } from '@test/support/charts';
+import { pairs, sum } from 'd3-array';
+import { layOutChart } from './layOutChart';
+import { type Drawing, isSeriesInk } from './marks';
+import { nearestTarget } from './nearestTarget';
+
+const SIZE = { width: 320, height: 200 };
+const NAMED = { name: 'nvarchar(50)', total: 'int' };
+const DAILY = { day: 'date', total: 'int' };
+
+const textsOf = ({ marks }: Drawing) => marks.filter((mark) => mark.kind === 'label').map(({ text }) => text);
+const linesOf = ({ marks }: Drawing) => marks.filter((mark) => mark.kind === 'line');
+const barsIn = ({ marks }: Drawing) =>
+  marks.filter((mark) => mark.kind === 'rect').filter(({ ink }) => isSeriesInk(ink));
+
+it('breaks a line at NULL', () => {
+  const plot = plotOf(NAMED, rowsFrom('a, 1; b, 2; c, NULL; d, 3; e, 4'), { type: 'line' });
+  expect(linesOf(layOutChart(plot, SIZE)).map(({ points }) => points.length)).toEqual([2, 2]);
+});
+
+it('draws a value between two gaps as a dot', () => {
+  const plot = plotOf(NAMED, rowsFrom('a, NULL; b, 2; c, NULL'), { type: 'number' });
+  expect(layOutChart(plot, SIZE).marks).toMatchObject([{ kind: 'dot' }]);
+});
+
+it('draws all series on one scale', () => {
+  const plot = plotOf({ ...NAMED, other: 'int' }, rowsFrom('a, 5, 5; b, 900, 6'), { type: 'line' });
+  const [first, second] = linesOf(layOutChart(plot, SIZE));
+  expect(first.points[0]).toEqual(second.points[0]);
+});
+
+it('draws bars in proportion, on both sides of zero', () => {
+  const [up, down] = barsIn(layOutChart(plotOf(NAMED, rowsFrom('a, 100; b, -50')), SIZE));
+  expect(up.height).toBeCloseTo(2 * down.height);
+  expect(up.y + up.height).toBeCloseTo(down.y);
+});
+
+it('draws a sliver for zero and nothing for NULL', () => {
+  const bars = barsIn(layOutChart(plotOf(NAMED, rowsFrom('a, 0; b, NULL')), SIZE));
+  expect(bars).toMatchObject([{ height: 1 }]);
+});
+
+it('spaces bars by time', () => {
+  const plot = plotOf(DAILY, rowsFrom('2026-01-01, 1; 2026-01-02, 1; 2026-01-06, 1'));
+  const [first, second, third] = barsIn(layOutChart(plot, SIZE));
+  expect(third.x - second.x).toBeCloseTo(4 * (second.x - first.x));
+});
+
+it('leaves no false gap among thinned bars', () => {
+  const plot = plotOf(
+    DAILY,
+    dailyRows(20_000, (index) => String(1 + ((index * 7919) % 997))),
+  );
+  const steps = pairs(barsIn(layOutChart(plot, SIZE)), (left, right) => right.x - left.x);
+  expect(Math.max(...steps)).toBeCloseTo(Math.min(...steps));
+});
+
+it('lays bars on their side when their names are long', () => {
+  const plot = plotOf(
+    NAMED,
+    rowsFrom('Cast iron skillet, 1200; Merino wool throw, NULL; Ceramic dripper, -3; Linen apron, 4'),
+  );
+  expect(textsOf(layOutChart(plot, SIZE)).join(' | ')).toBe(
+    'Cast iron skillet | Merino wool throw | Ceramic dripper | Linen apron | 1.2K | NULL | −3 | 4',
+  );
+});
+
+it('labels negative slices with their signs', () => {
+  const plot = plotOf(NAMED, rowsFrom('a, -30; b, -70'), { type: 'pie' });
+  expect(textsOf(layOutChart(plot, SIZE))).toEqual(['a', '−30 · 30%', 'b', '−70 · 70%']);
+});
+
+it('draws a state as its words', () => {
+  expect(textsOf(layOutChart(modelOf(NAMED, []), { width: 100, height: 60 })).join(' ')).toBe(
+    'The query returned no rows.',
+  );
+});
+
+it.each(['line', 'bar', 'scatter'] as const)('draws a %s of 1,000 points within a budget of shapes', (type) => {
+  const plot = plotOf(
+    DAILY,
+    dailyRows(1000, (index) => String(((index * 7919) % 997) - 300)),
+    { type },
+  );
+  const shapes = layOutChart(plot, { ...SIZE, maxShapes: 100 }).marks.filter(
+    ({ kind, ink }) => isSeriesInk(ink) && kind !== 'area',
+  );
+  expect(sum(shapes, (mark) => (mark.kind === 'line' ? mark.points.length - 1 : 1))).toBeLessThanOrEqual(100);
+});
+
+describe('a touch', () => {
+  it('finds the bar that it is above, though a taller one is nearer', () => {
+    const layout = layOutChart(plotOf(NAMED, rowsFrom('a, 100; b, 1; c, 100')), SIZE);
+    expect(nearestTarget(layout, { x: layout.targets[1].x, y: 0 })?.point.label).toBe('b');
+  });
+
+  it('finds the slice that it is on, though the middle of another is nearer', () => {
+    const layout = layOutChart(plotOf(NAMED, rowsFrom('a, 95; b, 5'), { type: 'pie' }), { ...SIZE, legend: false });
+    expect(nearestTarget(layout, { x: SIZE.width / 2 + 5, y: 10 })?.point.label).toBe('a');
+  });
+});
