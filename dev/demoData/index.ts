@@ -1,8 +1,12 @@
 import type { Services } from '@core/services/createServices';
 import type { DevPorts } from '../addresses';
-import { saveDirectConnection } from './connections';
+import { saveDemoCharts } from './charts';
+import { saveDirectConnection, saveTunnelledConnections } from './connections';
 
 /** Saves, through the app's own services, what a user of the demo shop would have. */
 export async function loadDemoData(services: Services, ports: DevPorts): Promise<void> {
-  await saveDirectConnection(services, ports);
+  const shop = await saveDirectConnection(services, ports);
+  await saveTunnelledConnections(services, ports);
+  await saveDemoCharts(services, shop.id);
+  await services.charts.refreshAll();
 }

@@ -34,32 +34,27 @@ export class ChartStore {
   }
 
   async list(): Promise<RecordList<Chart>> {
-    const { records, unreadable } = await this.records.list();
-    const charts = await this.complete(records.sort((first, second) => first.position - second.position));
-    return { records: charts, unreadable };
+    const [{ records, unreadable }, queries, connections] = await Promise.all([
+      this.records.list(),
+      this.needs.queries.list(),
+      this.needs.connections.list(),
+    ]);
+    const queriesById = new Map(queries.records.map((query) => [query.id, query]));
+    const charts = records
+      .sort((first, second) => first.position - second.position)
+      .map((record) => this.toChart(record, queriesById.get(record.queryId), connections.records));
+    return { records: await Promise.all(charts), unreadable };
   }
 
   async find(id: string): Promise<Chart | undefined> {
+    const { queries, connections } = this.needs;
     const record = await this.records.find(id);
-    return record && (await this.complete([record]))[0];
+    return record && this.toChart(record, await queries.find(record.queryId), (await connections.list()).records);
   }
 
-  private async complete(records: ChartRecord[]): Promise<Chart[]> {
-    const [queries, connections] = await Promise.all([this.needs.queries.list(), this.needs.connections.list()]);
-    return Promise.all(
-      records.map((record) => {
-        const query = queries.records.find(({ id }) => id === record.queryId);
-        const connection = connections.records.find(({ id }) => id === query?.connectionId);
-        return this.toChart(record, query, connection);
-      }),
-    );
-  }
-
-  private async toChart(
-    { background, ...record }: ChartRecord,
-    query?: Query,
-    connection?: Connection,
-  ): Promise<Chart> {
+  private async toChart(stored: ChartRecord, query: Query | undefined, connections: Connection[]): Promise<Chart> {
+    const { background, ...record } = stored;
+    const connection = connections.find(({ id }) => id === query?.connectionId);
     const chart = {
       ...record,
       query,

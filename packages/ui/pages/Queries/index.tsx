@@ -5,8 +5,8 @@ import { Loaded } from '@ui/components/Loaded';
 import { Screen } from '@ui/components/Screen/Screen';
 import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useSavedQueries } from '@ui/service/queries';
-import FileCode from 'lucide-react-native/icons/file-code';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useTranslation } from 'react-i18next';
 import { QueryList } from './QueryList';
 
@@ -27,7 +27,7 @@ export function QueriesPage() {
               <QueryList queries={records} />
             ) : (
               <EmptyState
-                icon={FileCode}
+                icon={SquareTerminal}
                 title={t('queries.empty.title')}
                 message={t('queries.empty.message')}
                 action={add}

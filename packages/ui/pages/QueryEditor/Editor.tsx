@@ -19,6 +19,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ChartThisButton } from './ChartThisButton';
 import { RevertButton, SaveButton } from './DraftButtons';
 import { DraftNotice, FirstError, LossNotice, TransactionMark } from './notices';
 import { Pane } from './Pane';
@@ -121,7 +122,14 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
       </Pane>
       <Pane share={2.6} folded={isTyping || !(isBusy || state.run)}>
         {state.activity !== 'idle' && <Progress session={session} activity={state.activity} />}
-        {!isBusy && state.run && <Results run={state.run} corner={resizeButton} onPressLine={goToLine} />}
+        {!isBusy && state.run && (
+          <Results
+            run={state.run}
+            actions={(set) => <ChartThisButton set={set} state={state} draft={draft} />}
+            corner={resizeButton}
+            onPressLine={goToLine}
+          />
+        )}
       </Pane>
     </Screen>
   );
