@@ -26,6 +26,9 @@ jest.mock('react-native-reanimated', () => {
   return { __esModule: true, ...reanimated, useScrollOffset: () => reanimated.useSharedValue(0) };
 });
 
+// A library that finds Node's Buffer expects Node's TextDecoder too, and jest-expo swaps in one for UTF-8 alone.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Screens talk to real sockets, whose replies arrive between a test's steps and so outside any act().
