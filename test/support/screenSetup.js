@@ -29,6 +29,9 @@ jest.mock('react-native-reanimated', () => {
 // A library that finds Node's Buffer expects Node's TextDecoder too, and jest-expo swaps in one for UTF-8 alone.
 globalThis.TextDecoder = require('node:util').TextDecoder;
 
+// A toast starts its timer once it has slid in, which can be after the test has ended. Here it appears at once.
+require('react-native-flash-message').default.defaultProps.animated = false;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Screens talk to real sockets, whose replies arrive between a test's steps and so outside any act().
