@@ -89,6 +89,12 @@ it.each(['line', 'bar', 'scatter'] as const)('draws a %s of 1,000 points within 
 });
 
 describe('a touch', () => {
+  it.each([{ stacked: false }, { stacked: true }])('finds the series whose bar it is on with %j', (design) => {
+    const layout = layOutChart(plotOf({ ...NAMED, other: 'int' }, rowsFrom('a, 5, 90; b, 5, 90'), design), SIZE);
+    const { x, y, height } = barsIn(layout).filter(({ ink }) => ink === 1)[0];
+    expect(nearestTarget(layout, { x: x + 2, y: y + height - 2 })?.seriesIndex).toBe(1);
+  });
+
   it('finds the bar that it is above, though a taller one is nearer', () => {
     const layout = layOutChart(plotOf(NAMED, rowsFrom('a, 100; b, 1; c, 100')), SIZE);
     expect(nearestTarget(layout, { x: layout.targets[1].x, y: 0 })?.point.label).toBe('b');

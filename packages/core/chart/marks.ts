@@ -8,10 +8,11 @@ export interface ChartColors {
   grid: string;
   /** The zero line. */
   axis: string;
+  warning: string;
 }
 
 /** A mark names its colour by role, so one layout serves both themes. */
-export type Ink = ChartSeries['ink'] | 'text' | 'muted' | 'grid' | 'axis';
+export type Ink = ChartSeries['ink'] | 'text' | 'muted' | 'grid' | 'axis' | 'warning';
 
 export function isSeriesInk(ink: Ink): ink is ChartSeries['ink'] {
   return typeof ink === 'number' || ink === 'other';
@@ -75,6 +76,7 @@ export interface LabelMark extends Box {
   kind: 'label';
   text: string;
   fontSize: number;
+  isBold?: boolean;
   align: 'start' | 'middle' | 'end';
   ink: Ink;
 }
@@ -93,6 +95,8 @@ export interface Target extends Position {
   seriesIndex: number;
   ink: ChartSeries['ink'];
   point: ChartPoint;
+  /** Where its bar begins. */
+  foot?: Position;
 }
 
 export type Domain = [min: number, max: number];

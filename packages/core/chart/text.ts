@@ -38,6 +38,18 @@ export function fitText(text: string, width: number, fontSize: number): string {
   return kept && kept.trimEnd() + ELLIPSIS;
 }
 
+/** Breaks text between words. The last line takes what is left, cut short. */
+export function wrapText(text: string, width: number, fontSize: number, maxLines: number): string[] {
+  const lines: string[] = [];
+  for (const word of text.split(' ')) {
+    const longer = `${lines.at(-1)} ${word}`;
+    const joins = lines.length > 0 && (lines.length >= maxLines || textWidth(longer, fontSize) <= width);
+    if (joins) lines[lines.length - 1] = longer;
+    else lines.push(word);
+  }
+  return lines.slice(0, maxLines).map((line) => fitText(line, width, fontSize));
+}
+
 /** One short line, without the characters that XML forbids or that turn the text after them around. */
 export function tidyLabel(text: string): string {
   const start = text.trim().slice(0, 4 * MAX_LABEL_CHARACTERS);

@@ -42,12 +42,13 @@ function markToSvg(mark: Mark, fill: string): string {
         'stroke-linejoin': 'round',
       });
     case 'label':
-      return element(
-        'text',
-        { ...textAnchorOf(mark), 'font-size': mark.fontSize, 'text-anchor': mark.align, fill },
-        escaped(mark.text),
-      );
+      return labelToSvg(mark, fill);
   }
+}
+
+function labelToSvg(mark: LabelMark, fill: string): string {
+  const font = { 'font-size': mark.fontSize, 'font-weight': mark.isBold ? 600 : 400 };
+  return element('text', { ...textAnchorOf(mark), ...font, 'text-anchor': mark.align, fill }, escaped(mark.text));
 }
 
 function element(name: string, attributes: Record<string, string | number>, content = ''): string {

@@ -1,8 +1,8 @@
 import type { ChartColors } from '@core/chart/marks';
 import { type Colors, darkColors, lightColors } from './colors';
 
-function frameColors({ text, textMuted, divider, switchTrack }: Colors) {
-  return { text, muted: textMuted, grid: divider, axis: switchTrack };
+function frameColors({ text, textMuted, divider, switchTrack, warning }: Colors) {
+  return { text, muted: textMuted, grid: divider, axis: switchTrack, warning };
 }
 
 // A series keeps its hue in both themes. They differ in lightness too, which is what colour-blind readers go by.

@@ -27,6 +27,25 @@ export function bandDomain(plot: ChartPlot): Domain {
   return [plot.x.min - half, plot.x.max + half];
 }
 
+/** The pixels that each x has to itself. */
+export function bandOf(plot: ChartPlot, frame: Frame): number {
+  const step = stepOf(plot);
+  return (frame.length * step) / (plot.x.max - plot.x.min + step);
+}
+
+function abreastIn({ stacked, series }: ChartPlot): number {
+  return stacked ? 1 : series.length;
+}
+
+function pitchIn(band: number, plot: ChartPlot): number {
+  return Math.min((band * FILL) / abreastIn(plot), MAX_THICKNESS);
+}
+
+/** How far a series' bar is from the middle of its group. */
+export function shiftIn(band: number, plot: ChartPlot, seriesIndex: number): number {
+  return plot.stacked ? 0 : (seriesIndex - (plot.series.length - 1) / 2) * pitchIn(band, plot);
+}
+
 interface Columns {
   /** In pixels. */
   band: number;
@@ -35,13 +54,13 @@ interface Columns {
 
 /** Upright bars. For bars on their side, give the frame's scales and swap each mark's sides. */
 export function barMarks(plot: ChartPlot, frame: Frame, maxShapes: number): RectMark[] {
-  const abreast = plot.stacked ? 1 : plot.series.length;
+  const abreast = abreastIn(plot);
   const { band, bars } = columnsOf(plot, frame, abreast, maxShapes);
-  const pitch = Math.min((band * FILL) / abreast, MAX_THICKNESS);
+  const pitch = pitchIn(band, plot);
   const thickness = abreast > 1 && pitch > 4 ? pitch - 1 : pitch;
 
   return bars.map(({ centre, seriesIndex, ink, from, to }) => {
-    const shift = plot.stacked ? 0 : (seriesIndex - (abreast - 1) / 2) * pitch;
+    const shift = shiftIn(band, plot, seriesIndex);
     const [foot, tip] = [frame.y(from), frame.y(to)];
     const full = Math.abs(tip - foot);
     const length = from === 0 ? Math.max(full, MIN_LENGTH) : full - Math.min(STACK_GAP, full / 4, thickness / 8);
@@ -54,7 +73,7 @@ export function barMarks(plot: ChartPlot, frame: Frame, maxShapes: number): Rect
 /** Where more dates share a band than can be seen apart, those that reach furthest up and down stand for the rest. */
 function columnsOf(plot: ChartPlot, frame: Frame, abreast: number, maxShapes: number): Columns {
   const [first, last] = bandDomain(plot);
-  const ownBand = (frame.length * stepOf(plot)) / (last - first);
+  const ownBand = bandOf(plot, frame);
   const bars = barsOf(plot).map((bar) => ({ ...bar, centre: frame.x(bar.point.x) }));
   const sides = plot.y.min < 0 && plot.y.max > 0 ? 2 : 1;
   const affordable = bars.length > maxShapes ? (frame.length * plot.series.length * sides) / maxShapes : 0;
@@ -68,8 +87,8 @@ function columnsOf(plot: ChartPlot, frame: Frame, abreast: number, maxShapes: nu
   const count = Math.max(1, Math.floor(frame.length / roomy));
   const band = frame.length / count;
   const centres = range(count).map((index) => frame.x(first) + (index + 0.5) * band);
-  const bandOf = bucketing(first, last, count);
-  const banded = groups(bars, ({ point }) => bandOf(point.x));
+  const bandAt = bucketing(first, last, count);
+  const banded = groups(bars, ({ point }) => bandAt(point.x));
   return {
     band,
     bars: banded.flatMap(([index, crowd]) =>

@@ -1,13 +1,14 @@
 import { formatShort } from '../formatNumber';
-import type { Box, ChartLayout, Domain, Mark } from '../marks';
+import type { Box, ChartLayout, Domain, Mark, Position } from '../marks';
 import type { ChartPlot } from '../model';
 import { placesOf } from '../plot';
 import { fitText } from '../text';
 import { spanOf, type Tick, valueAxis } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { type Frame, inset, type LayoutSettings, scaleOf } from './frame';
-import { gridLine, targetsOf } from './grid';
+import { gridLine } from './grid';
 import { fittingFootLabels, label, lineHeight, widest } from './labels';
+import { targetsOf } from './targets';
 
 // In ems.
 const GAP = 0.6;
@@ -49,6 +50,10 @@ function widthOf(column: { label: string }[], fontSize: number): number {
   );
 }
 
+function turned({ x, y }: Position): Position {
+  return { x: y, y: x };
+}
+
 export function layOutSideways(plot: ChartPlot, box: Box, settings: LayoutSettings): ChartLayout {
   const { width, height, fontSize, maxShapes } = settings;
   const places = placesOf(plot);
@@ -83,12 +88,15 @@ export function layOutSideways(plot: ChartPlot, box: Box, settings: LayoutSettin
     ...values.map((value) => label(value.label, { x: width, y: frame.x(value.at) }, 'end', fontSize, 'text')),
     ...barMarks(plot, frame, maxShapes).map((bar) => ({
       ...bar,
-      x: bar.y,
-      y: bar.x,
+      ...turned(bar),
       width: bar.height,
       height: bar.width,
     })),
   ];
-  const targets = targetsOf(plot, frame, yDomain).map((target) => ({ ...target, x: target.y, y: target.x }));
+  const targets = targetsOf(plot, frame, yDomain).map((target) => ({
+    ...target,
+    ...turned(target),
+    foot: target.foot && turned(target.foot),
+  }));
   return { width, height, marks, area, xDomain, yDomain, isHorizontal: true, targets, touchBy: 'y' };
 }

@@ -5,9 +5,10 @@ import { fitText } from '../text';
 import { endTicks, spanOf, type Tick, valueAxis, xTicker } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { clamp, type Frame, inset, type LayoutSettings, scaleOf } from './frame';
-import { gridLine, targetsOf } from './grid';
+import { gridLine } from './grid';
 import { endLabels, fittingFootLabels, footLabels, label, lineHeight, widest } from './labels';
 import { lineMarks, MAX_DOT_RADIUS, scatterMarks } from './lines';
+import { targetsOf } from './targets';
 
 // In ems.
 const GUTTER_GAP = 0.6;
@@ -88,11 +89,14 @@ function xDomainOf(plot: ChartPlot, axes: boolean): Domain {
   return [min - margin, max + margin];
 }
 
-/** Every tick if they are a line apart, or else the two at the ends. */
+/** Every tick if they are a line apart, or else zero and the ends that are clear of it. */
 function yLabels(ticks: Tick[], { area, y }: Frame, fontSize: number): LabelMark[] {
   const areApart = (some: Tick[]) => pairs(some).every(([low, high]) => y(low.at) - y(high.at) >= lineHeight(fontSize));
   const ends = ticks.filter((_, index) => index === 0 || index === ticks.length - 1);
-  return ([ticks, ends].find(areApart) ?? ticks.slice(-1))
+  const isClearOfZero = ({ at }: Tick) => Math.abs(y(at) - y(0)) >= lineHeight(fontSize);
+  const hasZero = ticks.some(({ at }) => at === 0);
+  const few = hasZero ? ticks.filter((tick) => tick.at === 0 || (ends.includes(tick) && isClearOfZero(tick))) : ends;
+  return ([ticks, few].find(areApart) ?? ticks.slice(-1))
     .filter((tick) => tick.label !== '')
     .map((tick) => label(tick.label, { x: area.x - GUTTER_GAP * fontSize, y: y(tick.at) }, 'end', fontSize));
 }
@@ -119,5 +123,5 @@ function categoryLabels(plot: ChartPlot, frame: Frame, settings: LayoutSettings)
   if (all.length > 0) return all;
 
   const some = fittingFootLabels(ticksFor, frame.length / (2 * fontSize), frame.x, settings);
-  return some.length > 2 ? some : endLabels(ticks, frame.area, settings);
+  return some.length > 2 && plot.x.otherAt === undefined ? some : endLabels(ticks, frame.area, settings);
 }
