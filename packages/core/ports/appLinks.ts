@@ -1,0 +1,9 @@
+import type { Unsubscribe } from './watched';
+
+/** The `culvert:` links that open the app. Any app on the phone can send one. */
+export interface AppLinks {
+  /** The link that the app was started with, if any. */
+  initial(): Promise<string | null>;
+  /** Tells of links that arrive while it runs. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}

@@ -1,0 +1,1 @@
+export { createIosHomeScreen as createHomeScreen } from './ios/createIosHomeScreen';
