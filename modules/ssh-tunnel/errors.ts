@@ -7,9 +7,9 @@ const MAX_QUOTE_LENGTH = 200;
 /** Something that a hop did or would not do. Its message is the rest of a sentence that starts with the hop's name. */
 export class HopError extends CulvertError {}
 
-/** The server said goodbye, as opposed to a link that just broke. */
+/** The server hung up, with a reason or without, as opposed to a link that broke. */
 export class Disconnected extends HopError {
-  constructor(readonly description: string) {
+  constructor(readonly description = '') {
     super('linkLost', `ended the connection.${itSaid(description)}`, { hint: 'Connect again.' });
   }
 }

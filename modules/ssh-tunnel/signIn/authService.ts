@@ -4,8 +4,7 @@ import { type Message, Msg, message, outOfOrder, type Send } from '../wire/messa
 import { printable } from '../wire/printable';
 import type { SshReader } from '../wire/sshReader';
 import type { SshWriter } from '../wire/sshWriter';
-
-export type Method = 'publickey' | 'keyboard-interactive' | 'password';
+import type { Method } from './methods';
 
 /** The `ssh-userauth` service (RFC 4252) as requests and their replies, one at a time. */
 export class AuthService {

@@ -16,11 +16,15 @@ const METHOD_NAMES = new Map([
   ['keyboard-interactive', 'answers to its questions'],
 ]);
 
-export function secretsRefused(secrets: Secret[], user: string, serverWords = ''): HopError {
-  const what = [...new Set(secrets)].join(' or the ');
-  return new HopError('signInRefused', `refused the ${what} for ${user}.${itSaid(serverWords)}`, {
-    hint: HINTS[secrets[0]],
-  });
+const oneOf = (secrets: Secret[]) => [...new Set(secrets)].join(' or the ');
+
+export function secretsRefused(secrets: Secret[], user: string): HopError {
+  return new HopError('signInRefused', `refused the ${oneOf(secrets)} for ${user}.`, { hint: HINTS[secrets[0]] });
+}
+
+export function hungUpOn(secrets: Secret[], user: string, serverWords: string): HopError {
+  const problem = `hung up, and has probably refused the ${oneOf(secrets)} for ${user}.${itSaid(serverWords)}`;
+  return new HopError('signInRefused', problem, { hint: HINTS[secrets[0]] });
 }
 
 export function passwordExpired(user: string, serverWords: string): HopError {

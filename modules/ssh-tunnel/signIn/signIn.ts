@@ -1,21 +1,19 @@
 import type { SshSigner } from '@core/ports/sshSigner';
 import type { Challenge, TunnelHop } from '@core/ports/tunnelClient';
 import { Disconnected, type HopError } from '../errors';
-import { type Message, Msg, message, outOfOrder } from '../wire/messages';
+import { type Message, Msg, message } from '../wire/messages';
 import { SshWriter } from '../wire/sshWriter';
-import type { AuthService, Method } from './authService';
+import type { AuthService } from './authService';
 import { findPasswordPrompt, readChallenge } from './challenge';
-import { keyTypeRefused, noMethodLeft, passwordExpired, type Secret, secretsRefused } from './refusals';
-
-/** Questions come before `password`, as in OpenSSH: for that method, sshd feeds the password to every PAM prompt. */
-const METHODS: Method[] = ['publickey', 'keyboard-interactive', 'password'];
+import { isKeyRefusal, METHODS, type Method, readFailure } from './methods';
+import { hungUpOn, keyTypeRefused, noMethodLeft, passwordExpired, type Secret, secretsRefused } from './refusals';
 
 const PASSWORD_CHALLENGE: Challenge = { name: '', instruction: '', prompts: [{ text: 'Password:', echo: false }] };
 
 /** Runs a task that may wait for the user, and gives up on it when the connection ends. */
 type WhileOpen = <Result>(task: (signal: AbortSignal) => Promise<Result>) => Promise<Result>;
 
-/** Follows the chain of methods that the server demands (RFC 4252 section 5.1). No secret is sent twice. */
+/** Follows the chain of methods that the server demands (RFC 4252 section 5.1). No password is sent twice. */
 export class SignIn {
   private readonly spent = new Set<Method>();
   private unsentPassword?: string;
@@ -39,13 +37,11 @@ export class SignIn {
     let method: Method | 'none' = this.hop.signer && this.hop.password === undefined ? 'publickey' : 'none';
     for (;;) {
       this.sent = [];
-      const { type, body } = await this.attempt(method);
-      if (type === Msg.USERAUTH_SUCCESS) return;
-      if (type !== Msg.USERAUTH_FAILURE) throw outOfOrder(type);
+      const reply = await this.attempt(method);
+      if (reply.type === Msg.USERAUTH_SUCCESS) return;
 
-      const listed = body.nameList();
-      const offered = listed.length > 0 ? listed : METHODS;
-      if (method !== 'none') this.takeVerdict(method, offered, body.boolean());
+      const { offered, hasPassed } = readFailure(reply);
+      if (method !== 'none') this.takeVerdict(method, offered, hasPassed);
       method = this.chooseMethod(offered);
     }
   }
@@ -75,10 +71,10 @@ export class SignIn {
     return method;
   }
 
-  private refusal(serverWords?: string): HopError {
+  private refusal(): HopError {
     const { user } = this.hop;
     if (this.unlistedAlgorithm && this.sent.includes('key')) return keyTypeRefused(this.unlistedAlgorithm, user);
-    return secretsRefused(this.sent, user, serverWords);
+    return secretsRefused(this.sent, user);
   }
 
   private attempt(method: Method | 'none'): Promise<Message> {
@@ -88,18 +84,28 @@ export class SignIn {
     return this.ask(this.service.request('none'));
   }
 
-  /** A server that has run out of tries says goodbye in place of no. */
+  /** A server that has run out of tries hangs up in place of saying no, and that must not be retried either. */
   private async ask(request: SshWriter): Promise<Message> {
     try {
       return await this.service.ask(request);
     } catch (error) {
-      throw error instanceof Disconnected && this.sent.length > 0 ? this.refusal(error.description) : error;
+      if (!(error instanceof Disconnected) || this.sent.length === 0) throw error;
+      throw hungUpOn(this.sent, this.hop.user, error.description);
     }
   }
 
-  /** RFC 4252 section 7. It signs without first asking whether the key would do, which saves a round trip. */
+  /** OpenSSH before 9.6 lists RSA hashes that its settings forbid, so each listed hash gets its turn. */
   private async sendKey(signer: SshSigner): Promise<Message> {
-    const algorithm = await this.chooseAlgorithm(signer.algorithms);
+    const [best, ...others] = await this.chooseAlgorithms(signer.algorithms);
+    let reply = await this.sendSignature(signer, best);
+    for (const algorithm of others) {
+      if (isKeyRefusal(reply)) reply = await this.sendSignature(signer, algorithm);
+    }
+    return reply;
+  }
+
+  /** RFC 4252 section 7. It signs without first asking whether the key would do, which saves a round trip. */
+  private async sendSignature(signer: SshSigner, algorithm: string): Promise<Message> {
     const request = this.service.request('publickey').boolean(true).text(algorithm).string(signer.publicKey);
     const signed = new SshWriter().string(this.sessionId).raw(request.finish()).finish();
     request.string(await this.whileOpen((signal) => signer.sign(signed, algorithm, signal)));
@@ -107,14 +113,14 @@ export class SignIn {
     return this.ask(request);
   }
 
-  private async chooseAlgorithm(algorithms: readonly string[]): Promise<string> {
-    if (algorithms.length === 1) return algorithms[0];
+  private async chooseAlgorithms(algorithms: readonly string[]): Promise<readonly string[]> {
+    if (algorithms.length === 1) return algorithms;
     const accepted = await this.service.serverAlgorithms;
-    const listed = algorithms.find((algorithm) => accepted.includes(algorithm));
-    if (listed) return listed;
+    const listed = algorithms.filter((algorithm) => accepted.includes(algorithm));
+    if (listed.length > 0) return listed;
     // The last is the most widely known: RFC 8332 recommends rsa-sha2-256, and leaves rsa-sha2-512 optional.
     this.unlistedAlgorithm = algorithms[algorithms.length - 1];
-    return this.unlistedAlgorithm;
+    return [this.unlistedAlgorithm];
   }
 
   /** RFC 4252 section 8. */

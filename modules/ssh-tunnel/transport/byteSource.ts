@@ -1,7 +1,7 @@
 import type { Socket } from '@core/ports/network';
-import { linkLost } from '@core/ports/networkErrors';
+import { Disconnected } from '../errors';
 
-/** Cuts a socket's chunks into the lengths asked for. The end of the stream is a lost link. */
+/** Cuts a socket's chunks into the lengths asked for. It fails at the end of the stream. */
 export class ByteSource {
   private unread: Uint8Array = new Uint8Array(0);
 
@@ -32,7 +32,7 @@ export class ByteSource {
 
   private async refill(): Promise<void> {
     const chunk = await this.socket.read();
-    if (chunk === null) throw linkLost();
+    if (chunk === null) throw new Disconnected();
     this.unread = chunk;
     this.onBytes?.();
   }

@@ -102,15 +102,15 @@ export class Transport {
       const wasFirstPacket = this.reader.sequence === 1;
       if (!wasFirstPacket) throw outOfOrder(Msg.KEXINIT);
     }
-    if (agreement.guessedWrong) await this.read();
 
     const keys = await exchangeKeys(this.crypto, {
       agreement,
       identity: this.identity,
       client: { version: CLIENT_VERSION, offer },
       server: { version: this.serverVersion, offer: serverOffer },
-      ask: (request) => {
+      ask: async (request) => {
         this.writer.write(request);
+        if (agreement.guessedWrong) await this.read();
         return this.expect(Msg.KEXDH_REPLY);
       },
     });

@@ -11,19 +11,23 @@ export async function startInetd([program, ...options]: string[], env: Record<st
   const server = net.createServer({ pauseOnConnect: true, noDelay: true }, (socket) => {
     const child = spawn(program, options, { env, stdio: [socket, socket, 'pipe'], detached: true });
     socket.destroy();
-    running.add(child.once('exit', () => running.delete(child)));
+    running.add(child.once('close', () => running.delete(child)));
     child.stderr.on('data', (chunk) => {
       log += chunk;
     });
   });
 
+  /** Waits until every connection's program has ended, and so has said all that it will. */
+  const idle = () => Promise.all([...running].map((child) => once(child, 'close')));
+
   async function stop(): Promise<void> {
     server.close();
-    const exits = [...running].map((child) => once(child, 'exit'));
-    // A negative id takes in the processes that the child started.
-    for (const child of running) process.kill(-child.pid, 'SIGKILL');
-    await Promise.all(exits);
+    for (const { pid, exitCode, signalCode } of running) {
+      // A negative id takes in the processes that the child started.
+      if (exitCode === null && signalCode === null) process.kill(-pid, 'SIGKILL');
+    }
+    await idle();
   }
 
-  return { address: { host: LOOPBACK, port: await listenOnLoopback(server, port) }, log: () => log, stop };
+  return { address: { host: LOOPBACK, port: await listenOnLoopback(server, port) }, log: () => log, idle, stop };
 }

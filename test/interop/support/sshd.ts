@@ -19,7 +19,7 @@ export interface SshdOptions {
   port?: number;
 }
 
-export function describeKeyFile(publicFile: string): HostKey {
+function describeKeyFile(publicFile: string): HostKey {
   return {
     type: readFileSync(publicFile, 'utf8').split(' ')[0],
     fingerprint: execFileSync('ssh-keygen', ['-l', '-f', publicFile], { encoding: 'utf8' }).split(' ')[1],
@@ -57,15 +57,14 @@ export async function startSshd(options: SshdOptions = {}) {
     'PermitRootLogin yes', // the user has the id of whoever runs the tests
   ]);
   const env = { ...account.env, ...(pam && pamEnvironment(account, pam(account))) };
-  const { address, log, stop } = await startInetd(['/usr/sbin/sshd', '-i', '-e', '-f', configFile], env, options.port);
+  const server = await startInetd(['/usr/sbin/sshd', '-i', '-e', '-f', configFile], env, options.port);
 
   return {
-    address,
+    ...server,
     user,
     password: account.password,
     hostKeys: keyFiles.map((file) => describeKeyFile(`${file}.pub`)),
-    log,
-    stop: () => stop().then(account.remove),
+    stop: () => server.stop().then(account.remove),
   };
 }
 
