@@ -1,0 +1,36 @@
+import type { ChartType } from '@core/chart/design';
+import type { Chart } from '@core/services/charts/chart';
+import { Notes } from '@ui/modules/ChartView/Notes';
+import { Panel } from '@ui/modules/ChartView/Panel';
+import { StateMessage } from '@ui/modules/ChartView/StateMessage';
+import { FetchTime } from '@ui/modules/SavedChart/FetchTime';
+import { NoData } from '@ui/modules/SavedChart/NoData';
+import { useSaveAndDraw } from '@ui/modules/SavedChart/useSaveAndDraw';
+import { Explorer } from './Explorer';
+
+const MESSAGE_HEIGHT = 240;
+
+export function ChartPanel({ chart }: { chart: Chart }) {
+  const { id, title, queryId, design, data } = chart;
+  const { save } = useSaveAndDraw();
+  const changeType = (type: ChartType) => save({ id, title, queryId, design: { ...design, type } });
+
+  if (!data) {
+    return (
+      <Panel>
+        <NoData chart={chart} height={MESSAGE_HEIGHT} />
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      {data.model.kind === 'plot' ? (
+        <Explorer plot={data.model} />
+      ) : (
+        <StateMessage state={data.model} height={MESSAGE_HEIGHT} onChooseType={changeType} />
+      )}
+      <Notes notes={data.model.notes} />
+      <FetchTime fetchedAt={data.fetchedAt} />
+    </Panel>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ChartType } from '@core/chart/design';
+import type { ChartModel } from '@core/chart/model';
+import { hintOf, messageOf } from '@core/ports/errors';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { Banner } from '@ui/components/Banner';
+import { ChartView } from '@ui/modules/ChartView';
+import { ChartMessage } from '@ui/modules/ChartView/ChartMessage';
+import { Headline } from '@ui/modules/ChartView/Headline';
+import { StateMessage } from '@ui/modules/ChartView/StateMessage';
+import { space } from '@ui/theme/metrics';
+import { useColors } from '@ui/theme/useColors';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const SHARE_OF_SCREEN = 0.26;
+const HEADLINE_HEIGHT = 92;
+
+interface Props {
+  model?: ChartModel;
+  reading: UseQueryResult;
+  onChooseType(type: ChartType): void;
+}
+
+/** The chart as it would be saved. It gives its room to the keyboard. */
+export function Preview({ model, reading, onChooseType }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const height = Math.round(useSafeAreaFrame().height * SHARE_OF_SCREEN);
+  const { error, isFetching } = reading;
+  const retry = { label: t('common.tryAgain'), onPress: reading.refetch };
+  const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  return (
+    <View style={[styles.preview, ground, isTyping && styles.hidden]}>
+      {model && <Picture model={model} height={height} onChooseType={onChooseType} />}
+      {model && isFetching && <Banner tone="info" title={t('charts.builder.readingRest')} />}
+      {model && !isFetching && error && <Banner tone="warning" title={messageOf(error)} action={retry} />}
+      {!model && isFetching && <ChartMessage busy height={height} message={t('charts.noData.loading')} />}
+      {!model && !isFetching && error && (
+        <ChartMessage height={height} message={messageOf(error)} hint={hintOf(error)} action={retry} />
+      )}
+    </View>
+  );
+}
+
+function Picture({ model, height, onChooseType }: Pick<Props, 'onChooseType'> & { model: ChartModel; height: number }) {
+  if (model.kind === 'state') return <StateMessage state={model} height={height} onChooseType={onChooseType} />;
+  if (model.type !== 'number') return <ChartView plot={model} height={height} />;
+  return (
+    <View style={[styles.number, { minHeight: height }]}>
+      <Headline headline={model.headline} fontSize={34} />
+      <ChartView plot={model} height={height - HEADLINE_HEIGHT} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  hidden: { display: 'none' },
+  number: { justifyContent: 'center', gap: space.xs },
+});
