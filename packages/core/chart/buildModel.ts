@@ -42,7 +42,7 @@ function buildPlot(design: ChartDesign, input: ChartInput, warnings: ChartNote[]
   if (input.rows.length === 0) throw new NoPicture(warnings.length > 0 ? states.stoppedEarly() : states.empty());
 
   let draft = readRows(design.type, columns, input.rows);
-  const arrangement = arrangementOf(design, draft.axis, columns.x?.type);
+  const arrangement = arrangementOf(design, draft.axis, columns.x);
   if (design.type === 'pie') draft = cutSlices(draft, arrangement);
   else if (draft.axis.kind === 'category') draft = arrangeCategories(draft, arrangement);
   const headline = headlineOf(design, draft, warnings.length > 0);

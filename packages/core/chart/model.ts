@@ -4,7 +4,7 @@ import { CHART_TYPES, numberFormatSchema } from './design';
 /** As JSON in UTF-8, which leaves room for the rest of a 100 KB cache record. */
 export const MAX_MODEL_BYTES = 90_000;
 
-/** More than these fold into Other. Each name needs a row; numbers, such as the weeks of a year, need little room. */
+/** More than these fold into Other. Each name needs a row; numbers need little room. */
 export const MAX_NAMED_BARS = 16;
 export const MAX_NUMBERED_BARS = 60;
 

@@ -2,7 +2,7 @@ import type { SqlRow } from '@core/ports/sqlClient';
 import { familyOf, isNumeric } from '@core/ports/sqlType';
 import type { ResultSet } from '@core/results/resultSet';
 import { max } from 'd3-array';
-import { holdsPeriods } from './build/categories';
+import { holdsPeriods, isKeyNumber, isPeriodNumber } from './columnRoles';
 import {
   type ChartDesign,
   type ChartType,
@@ -19,8 +19,6 @@ import {
 const SAMPLE_ROWS = 1000;
 /** Beside a series this many times larger, another lies flat on the axis. */
 const MAX_SIZE_RATIO = 20;
-const KEY_WORDS = ['id', 'key', 'code', 'no'];
-const PERIOD_WORDS = ['year', 'quarter', 'month', 'week', 'day', 'hour'];
 
 type Result = Pick<ResultSet, 'columns' | 'rows'>;
 
@@ -30,7 +28,8 @@ export function proposeDesign({ columns, rows }: Result): ChartDesign {
   const sample = rows.slice(0, SAMPLE_ROWS);
   const measures = measuresAmong(choices);
   const others = choices.filter((column) => !measures.includes(column));
-  const time = others.find(isTemporal) ?? others.find((column) => isPeriod(column, sample));
+  const time =
+    others.find(isTemporal) ?? others.find((column) => isPeriodNumber(column) || holdsPeriods(sample, column.index));
   const categories = others.filter(({ type }) => ['text', 'bit', 'guid', 'variant'].includes(familyOf(type)));
   const x = time ?? categories.at(0) ?? others.find(({ type }) => isNumeric(type));
   const ys = ofLikeSize(measures, sample).map(({ ref }) => ref);
@@ -61,18 +60,8 @@ export function withType(design: ChartDesign, type: ChartType, result: Result): 
 /** Numbers that measure something, unlike `OrderId` or `Year`. */
 function measuresAmong(choices: ColumnChoice[]): ColumnChoice[] {
   const numbers = choices.filter(({ type }) => isNumeric(type));
-  const measures = numbers.filter((column) => !isIntegerNamed(column, [...KEY_WORDS, ...PERIOD_WORDS]));
+  const measures = numbers.filter((column) => !isKeyNumber(column) && !isPeriodNumber(column));
   return measures.length > 0 ? measures : numbers.slice(-1);
-}
-
-function isPeriod(column: ColumnChoice, rows: SqlRow[]): boolean {
-  if (familyOf(column.type) !== 'text') return isIntegerNamed(column, PERIOD_WORDS);
-  return rows.some((row) => row[column.index] !== null) && holdsPeriods(rows, column.index);
-}
-
-function isIntegerNamed({ name, type }: ColumnChoice, lastWords: string[]): boolean {
-  const words = name.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[ _]/);
-  return familyOf(type) === 'integer' && lastWords.includes(words[words.length - 1].toLowerCase());
 }
 
 function repeats({ index }: ColumnChoice, rows: SqlRow[]): boolean {

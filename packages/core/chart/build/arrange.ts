@@ -1,4 +1,6 @@
+import type { SqlColumn } from '@core/ports/sqlClient';
 import { isNumeric, type SqlType } from '@core/ports/sqlType';
+import { isPeriodNumber } from '../columnRoles';
 import { type ChartDesign, MAX_SERIES } from '../design';
 import { MAX_NAMED_BARS, MAX_NUMBERED_BARS } from '../model';
 import { compareCategories, otherLabel, unfolded } from './categories';
@@ -17,12 +19,14 @@ export function isRanked({ sort }: ChartDesign): boolean {
   return sort === 'largest' || sort === 'smallest';
 }
 
-/** Periods run in time order and never fold, unless the design ranks them by value. */
-export function arrangementOf(design: ChartDesign, axis: XAxis, type?: SqlType): Arrangement {
+/** Unless they are ranked by value, bars of periods never fold. Month numbers may wrap, so only text is put in order. */
+export function arrangementOf(design: ChartDesign, axis: XAxis, x?: SqlColumn): Arrangement {
+  const type = x?.type;
+  const countsPeriods = x && isPeriodNumber(x) && !isRanked(design);
   const inTimeOrder = axis.holdsPeriods && !isRanked(design);
   const order = { sort: inTimeOrder ? 'label' : design.sort, type };
   if (design.type === 'pie') return { ...order, places: MAX_SERIES };
-  if (design.type !== 'bar' || inTimeOrder) return { ...order, places: Number.POSITIVE_INFINITY };
+  if (design.type !== 'bar' || inTimeOrder || countsPeriods) return { ...order, places: Number.POSITIVE_INFINITY };
   return { ...order, places: !type || isNumeric(type) ? MAX_NUMBERED_BARS : MAX_NAMED_BARS };
 }
 

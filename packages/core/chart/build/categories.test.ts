@@ -43,9 +43,12 @@ it('keeps a slice that is really named Other apart from the folded ones', () => 
   ]);
 });
 
-it('draws every week of a year', () => {
-  const rows = range(1, 54).map((week) => [String(week), '1']);
-  expect(pointsOf(plotOf({ week: 'int', total: 'int' }, rows))).toHaveLength(53);
+it.each([
+  ['CustomerId', 60],
+  ['BirthYear', 100],
+])('draws 100 values of %s as %i bars', (name, bars) => {
+  const rows = range(1926, 2026).map((number) => [String(number), '1']);
+  expect(pointsOf(plotOf({ [name]: 'int', total: 'int' }, rows))).toHaveLength(bars);
 });
 
 it('puts periods written as text in time order, and folds none', () => {

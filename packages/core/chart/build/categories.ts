@@ -1,4 +1,4 @@
-import type { SqlRow, SqlValue } from '@core/ports/sqlClient';
+import type { SqlValue } from '@core/ports/sqlClient';
 import { familyOf, isNumeric, type SqlType } from '@core/ports/sqlType';
 import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
@@ -8,13 +8,7 @@ import { dateLabel } from './timeAxis';
 
 /** Text that reads like one of our own labels goes in quotes. */
 const OUR_LABELS = /^(NULL|\(blank\)|Other \([\d,]+\))$/;
-/** As queries often write months, weeks and quarters: `2026-02`, `2026/02/01`, `2026-W05`, `2026 Q1`. */
-const PERIOD = /^(19|20)\d\d([-/ ][QW]?|[QW])\d\d?\b/;
 const collator = new Intl.Collator('en', { numeric: true });
-
-export function holdsPeriods(rows: SqlRow[], columnIndex: number): boolean {
-  return rows.every((row) => row[columnIndex] === null || PERIOD.test(String(row[columnIndex])));
-}
 
 export function otherLabel(count: number): string {
   return `Other (${formatCount(count)})`;
