@@ -48,7 +48,7 @@ export class Link {
   }
 
   async open(requester: Requester, signal?: AbortSignal): Promise<Session> {
-    const attempt = this.beginAttempt();
+    const attempt = this.beginAttempt(requester);
     const stopListening = onAbort(signal, () => attempt.abort());
     try {
       const onProgress = (steps: ConnectStep[]) => this.showProgress(attempt, steps);
@@ -85,12 +85,12 @@ export class Link {
     this.publish();
   }
 
-  private beginAttempt(): AbortController {
+  private beginAttempt(requester: Requester): AbortController {
     const attempt = new AbortController();
     // Until the attempt has read its settings, the last one's steps are the best guess at its own.
     if (this.attempts.size === 0) this.steps = this.steps.map(({ stage, hop }) => ({ stage, hop, state: 'waiting' }));
     this.attempts.add(attempt);
-    this.failure = undefined;
+    if (requester === 'user' || !waitsForUser(this.failure)) this.failure = undefined;
     this.publish();
     return attempt;
   }

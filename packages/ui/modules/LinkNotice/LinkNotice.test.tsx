@@ -45,5 +45,5 @@ it('lets the user reconnect after one lane’s login was refused while another s
   await press('Reconnect');
 
   await waitFor(() => expect(links.client(id, 'monitor')).resolves.toMatchObject({ isOpen: true }));
-  expect(screen.queryByText('Reconnect')).toBeNull();
+  expect(screen.queryAllByText('Reconnect')).toHaveLength(0);
 });
