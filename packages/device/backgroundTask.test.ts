@@ -1,5 +1,6 @@
 import type { Ports } from '@core/ports/ports';
 import { createServices, type Services } from '@core/services/createServices';
+import { refreshInBackground } from '@core/services/widgets/refreshInBackground';
 import { setUpDemoBastion } from '@test/support/demoBastion';
 import { setUpDemoServer } from '@test/support/demoServer';
 import { saveChart, valuesOf } from '@test/support/saveChart';
@@ -38,8 +39,7 @@ async function setUpPhone(connect: (services: Services) => Promise<{ id: string 
 
 /** Starts the app anew, as the system does, and runs the task that was registered. */
 async function wakeUp(ports: Ports) {
-  const { charts } = createServices(ports);
-  defineBackgroundTask((signal) => charts.refreshDue(signal));
+  defineBackgroundTask((signal) => refreshInBackground(createServices(ports), signal));
   const [registeredName] = jest.mocked(registerTaskAsync).mock.lastCall;
   await new Map(jest.mocked(defineTask).mock.calls).get(registeredName)();
   return (await createServices(ports).charts.list()).records;

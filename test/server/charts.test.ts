@@ -1,3 +1,4 @@
+import { RowFetch } from '@core/services/charts/RowFetch';
 import type { Services } from '@core/services/createServices';
 import { saveConnectionFile } from '@dev/probe/connectionFile';
 import { createProbeServices } from '@dev/probe/probeServices';
@@ -73,6 +74,22 @@ it.each([
   const [first, second] = await refreshTogether(sql, 'SELECT 7 AS n');
   expect([first.data, first.failure.wasCostly, valuesOf(second)]).toEqual([undefined, true, ['7']]);
 });
+
+itExceptOn({ Babelfish: 'has no WAITFOR, and ignores NOWAIT' })(
+  'gets a chart’s few rows while the query behind it is still running',
+  async () => {
+    const stop = new AbortController();
+    const settle = jest.fn(() => stop.abort());
+    const jobs = ['SELECT 7', "WAITFOR DELAY '00:00:08'"].map((sql) => ({
+      sql,
+      setIndex: 0,
+      callsProcedure: false,
+      settle,
+    }));
+    await new RowFetch({ connect: () => schema.connect(), now: () => new Date() }, jobs).run(6000, stop.signal);
+    expect(settle.mock.calls).toMatchObject([[{ set: { rows: [['7']] } }], [{ error: { code: 'timeout' } }]]);
+  },
+);
 
 it('stops at 100,000 rows and goes on to the next chart', async () => {
   const [first, second] = await refreshTogether(

@@ -1,6 +1,6 @@
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
-import { group } from 'd3-array';
+import { group, sort } from 'd3-array';
 import type { ConnectionService } from '../connections/ConnectionService';
 import type { LinkService } from '../links/LinkService';
 import { noConnection } from '../queries/savedQuery';
@@ -77,7 +77,9 @@ export class ChartRefresher {
   /** Takes charts of one connection. Those that draw the same rows share one run of their query. */
   private async run(charts: Chart[], trigger: Trigger, signal?: AbortSignal): Promise<void> {
     const jobs: (Cleared & FetchJob)[] = [];
-    for (const alike of group(charts, ({ queryId, setIndex }) => `${queryId} ${setIndex}`).values()) {
+    // The last query gets all the time that is left, and holds no other up.
+    const failedLast = sort(charts, ({ failure }) => Number(failure !== undefined));
+    for (const alike of group(failedLast, ({ queryId, setIndex }) => `${queryId} ${setIndex}`).values()) {
       const [{ query, setIndex }] = alike;
       const settle = (outcome: Outcome) => this.keep(alike, outcome);
       try {

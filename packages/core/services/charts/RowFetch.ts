@@ -24,14 +24,14 @@ interface Needs {
 }
 
 /**
- * Runs queries of one connection with one login and one request. Only a query that has to be cut short, for its time or
- * its rows, costs another request, which carries the ones after it. A procedure call goes alone, so that it is never
- * sent twice.
+ * Runs queries of one connection with one login and one request. When a query has to be cut short, for its time or its
+ * rows, the ones after it are sent again. A procedure call goes alone, so that it is never sent twice.
  */
 export class RowFetch {
-  private readonly waiting: FetchJob[];
+  private waiting: FetchJob[];
   private readonly stop = new AbortController();
   private deadline = 0;
+  private goesOneByOne = false;
   private client?: SqlClient;
   private settling: unknown;
 
@@ -39,8 +39,7 @@ export class RowFetch {
     private readonly needs: Needs,
     jobs: FetchJob[],
   ) {
-    // A procedure can leave things in the session that no rollback takes back, such as its context.
-    this.waiting = [...jobs].sort((first, second) => Number(first.callsProcedure) - Number(second.callsProcedure));
+    this.waiting = withProceduresLast(jobs);
   }
 
   /** Resolves once every job is settled, which is no later than the budget or the signal. */
@@ -72,10 +71,9 @@ export class RowFetch {
     }
   }
 
-  /** Sends one request, and settles at least its first job. */
   private async send(client: SqlClient, database: string): Promise<void> {
     const cut = new AbortController();
-    const jobs = this.waiting.filter((job, at) => at === 0 || !job.callsProcedure);
+    const jobs = this.waiting.filter((job, at) => at === 0 || !(job.callsProcedure || this.goesOneByOne));
     const calls = jobs.map(({ sql }) => rolledBackCall(sql, database));
     let turn = this.startTurn(jobs.shift(), cut);
 
@@ -105,8 +103,18 @@ export class RowFetch {
       await client.query(calls, { onEvent, signal: cut.signal });
       if (turn) throw new StagedError('query', 'protocol', 'The server’s reply ended before the query did.');
     } catch (error) {
-      if (turn) await endTurn({ error: cut.signal.aborted ? outOfTime() : error });
+      if (!turn) return;
+      const ranOutOfTime = cut.signal.aborted;
+      if (ranOutOfTime && jobs.length > 0) this.splitUp();
+      else await endTurn({ error: ranOutOfTime ? outOfTime() : error });
     }
+  }
+
+  /** The slow query may be a later one, with the server holding back the rows before it. Sent singly, each shows. */
+  private splitUp(): void {
+    const suspect = this.waiting.splice(0, 1);
+    this.waiting = withProceduresLast([...this.waiting, ...suspect]);
+    this.goesOneByOne = true;
   }
 
   /** A query with others behind it gets half the time that is left, so that a slow one cannot starve them. */
@@ -116,6 +124,11 @@ export class RowFetch {
     const timer = this.waiting.length > 1 ? setTimeout(() => cut.abort(), halfTimeMs) : undefined;
     return { job, timer, collector: new SetCollector(job.setIndex) };
   }
+}
+
+/** A procedure can leave things in the session that no rollback takes back, such as its context. */
+function withProceduresLast(jobs: FetchJob[]): FetchJob[] {
+  return [...jobs].sort((first, second) => Number(first.callsProcedure) - Number(second.callsProcedure));
 }
 
 function outcomeOf({ setIndex }: FetchJob, { set }: SetCollector, serverFailure: unknown = null): Outcome {

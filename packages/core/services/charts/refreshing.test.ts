@@ -62,6 +62,19 @@ it('cuts a stalled query short in time for the next chart', async () => {
   expect([first.failure.message, valuesOf(second)]).toEqual(['The refresh ran out of time.', ['1', '2']]);
 });
 
+it('does not blame a chart whose rows the server held back behind a stalled query', async () => {
+  jest.useFakeTimers();
+  const stalled = new Promise<never>(() => undefined);
+  const { charts, addChart, replies } = await setUpChartPhone({ 'SELECT 1': stalled, 'SELECT 2': stalled });
+  await addChart('SELECT 1');
+  await addChart('SELECT 2');
+  const refresh = charts.refreshAll();
+  await jest.advanceTimersByTimeAsync(1);
+  replies['SELECT 1'] = numbers(1);
+  await Promise.all([refresh, jest.advanceTimersByTimeAsync(FOREGROUND_BUDGET_MS)]);
+  expect((await charts.list()).records.map(valuesOf)).toEqual([['1'], undefined]);
+});
+
 it('says Truncated past 100,000 rows, and goes on in the same session', async () => {
   const { first, second, server } = await refreshPair(numbers(CHART_ROW_LIMIT + 1));
   expect(first.data.model.notes).toContainEqual(expect.objectContaining({ kind: 'truncated' }));
@@ -97,6 +110,12 @@ it('forgets a failure with the next good refresh', async () => {
   replies['SELECT 1'] = numbers(1);
   await charts.refresh(first.id);
   expect((await charts.get(first.id)).failure).toBeUndefined();
+});
+
+it('runs a chart that failed behind the others next time', async () => {
+  const { charts, ran } = await refreshPair([serverError()]);
+  await charts.refreshAll();
+  expect(ran.slice(2)).toEqual(['SELECT 2', 'SELECT 1']);
 });
 
 it('refuses SQL that writes without dialling', async () => {

@@ -2,11 +2,13 @@ import type { SqlCall } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
 
 /**
+ * NOWAIT sends off the end of the call before, which would otherwise sit in the server's buffer while this one runs.
  * The inner `sp_executesql` ends the query's SET options, USE and temporary tables with it. XACT_ABORT makes a cancel
  * roll back. The rest is for procedures, which are not read: implicit transactions hold what one writes after a
  * ROLLBACK of its own, and the second BEGIN outlasts a stray COMMIT.
  */
 const RUN_AND_ROLL_BACK = `
+RAISERROR (N'', 0, 1) WITH NOWAIT;
 SET XACT_ABORT ON;
 BEGIN TRANSACTION;
 BEGIN TRANSACTION;

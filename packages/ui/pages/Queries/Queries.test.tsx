@@ -35,7 +35,7 @@ it('saves a new query with no connection and no network', async () => {
   await press('Save');
   await screen.findByRole('button', { name: 'Saved' });
   await press('Back');
-  expect(await screen.findByRole('button', { name: /^Sales.*No connection/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sales' })).toHaveTextContent(/No connection/);
 });
 
 it('asks for a connection when the query’s is not on this phone, and runs on it', async () => {
