@@ -21,6 +21,7 @@ it.each([
   [{ timeoutSec: 121 }, 'Enter a timeout from 5 to 120 seconds.'],
   [{ instance: 'LEDGER', ssh: bastion }, DYNAMIC_PORT],
   [{ host: 'db01\\LEDGER', port: 1433, ssh: bastion }, DYNAMIC_PORT],
+  [{ ssh: { ...bastion, method: 'keyFile' } }, 'Choose an SSH key.'],
   [{ ssh: { ...bastion, host: '' } }, 'Enter the host.'],
   [{ ssh: { ...bastion, jump: { ...bastion, port: 0 } } }, 'Enter a port from 1 to 65535.'],
 ])('refuses %j', (settings, message) => {
@@ -78,4 +79,13 @@ it('reads a connection in the first stored format whole', () => {
   };
 
   expect(storedConnectionSchema.parse(stored)).toEqual(stored);
+});
+
+it.each([
+  ['gate:2222', { host: 'gate', port: 2222, user: 'ops' }],
+  ['ssh ana@corp.test@gate', { host: 'gate', port: 22, user: 'ana@corp.test' }],
+  ['ssh://ana@[2001:db8::7]:2222', { host: '2001:db8::7', port: 2222, user: 'ana' }],
+  ['2001:db8::7', { host: '2001:db8::7', port: 22, user: 'ops' }],
+])('takes the SSH host %s apart', (host, parts) => {
+  expect(check({ ssh: { ...bastion, host, jump: { ...bastion, host } } }).ssh).toMatchObject({ ...parts, jump: parts });
 });

@@ -1,6 +1,6 @@
 import { StagedError } from '@core/ports/errors';
 import { z } from 'zod';
-import { splitServerName } from './serverName';
+import { splitServerName, splitSshHost } from './serverName';
 
 export const DEFAULT_SQL_PORT = 1433;
 export const DEFAULT_SSH_PORT = 22;
@@ -26,7 +26,7 @@ const sshHop = z
   .object({ host, port, user, method: z.enum(SSH_METHODS), keyRef: z.string().optional() })
   .refine(({ method, keyRef }) => method === 'password' || Boolean(keyRef), {
     path: ['keyRef'],
-    error: 'Choose a key.',
+    error: 'Choose an SSH key.',
   });
 
 /** All that decides which server a session reaches, and as whom. */
@@ -75,9 +75,14 @@ export const DEFAULT_CONNECTION: ConnectionSettings = {
   keychainScope: 'local',
 };
 
+function splitHosts({ ssh, ...typed }: ConnectionSettings): ConnectionSettings {
+  const tunnel = ssh && { ...splitSshHost(ssh), jump: ssh.jump && splitSshHost(ssh.jump) };
+  return { ...typed, ...splitServerName(typed.host), ssh: tunnel };
+}
+
 /** The rules that the form, Save and the connect path share. */
 export const connectionRules = z
-  .transform((typed: ConnectionSettings): ConnectionSettings => ({ ...typed, ...splitServerName(typed.host) }))
+  .transform(splitHosts)
   .pipe(
     settings
       .refine(({ instance, ssh }) => !(instance && ssh), {

@@ -40,9 +40,15 @@ export class Link {
     return session;
   }
 
-  /** If the `browse` lane outlived another session's refusal, it takes a new login to see whether that still holds. */
   async connectForUser(signal?: AbortSignal): Promise<Session> {
-    const session = await this.shared('browse', 'user', signal);
+    const browse = () => this.shared('browse', 'user', signal);
+    const mayJoinRebuild = this.attempts.size > 0;
+    const session = await browse().catch((error) => {
+      // A rebuild gives up at the first question, which this user can answer.
+      if (mayJoinRebuild && hasCode(error, 'needsUser')) return browse();
+      throw error;
+    });
+    // If the lane outlived another session's refusal, it takes a new login to see whether that still holds.
     if (waitsForUser(this.failure)) (await this.open('user', signal)).close();
     return session;
   }

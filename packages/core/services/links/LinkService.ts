@@ -96,7 +96,7 @@ export class LinkService {
   /** Closes all of a connection's sessions, its callers' own too, and stops those that are still connecting. */
   disconnect(connectionId: string): void {
     this.links.get(connectionId)?.close();
-    this.tunnels.of(connectionId).lockKeys();
+    this.tunnels.forget(connectionId);
   }
 
   private linkOf(connectionId: string): Link {

@@ -38,7 +38,6 @@ export function ChallengeSheet({ question: { server, user, name, instruction, pr
             // biome-ignore lint/suspicious/noArrayIndexKey: prompts may repeat, and never move
             key={place}
             mono
-            autoFocus={place === 0}
             autoComplete="one-time-code"
             secret={!echo}
             label={text.trim().replace(/:$/, '') || t('tunnel.challenge.answer')}

@@ -5,12 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@ui/components/Button';
 import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
+import { showError } from '@ui/components/Toast';
 import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
 import { useSaveConnection, useSavedPasswordKinds } from '@ui/service/connections';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
-import { useForm, useFormState } from 'react-hook-form';
+import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formRules, toFields } from './connectionForm';
+import { type ConnectionFields, formRules, toFields } from './connectionForm';
 import { LabelSection } from './LabelSection';
 import { LoginSection } from './LoginSection';
 import { SecuritySection } from './SecuritySection';
@@ -48,8 +49,19 @@ export function Editor({ saved }: { saved?: Connection }) {
 
   const footer = (
     <>
-      <Button grow icon={PlugZap} label={t('connections.test.action')} onPress={form.handleSubmit(test)} />
-      <Button grow kind="primary" label={t('common.save')} busy={saving.isPending} onPress={form.handleSubmit(save)} />
+      <Button
+        grow
+        icon={PlugZap}
+        label={t('connections.test.action')}
+        onPress={form.handleSubmit(test, reportMissingKey)}
+      />
+      <Button
+        grow
+        kind="primary"
+        label={t('common.save')}
+        busy={saving.isPending}
+        onPress={form.handleSubmit(save, reportMissingKey)}
+      />
     </>
   );
 
@@ -62,4 +74,10 @@ export function Editor({ saved }: { saved?: Connection }) {
       <SecuritySection control={control} />
     </ScrollScreen>
   );
+}
+
+/** A text field with an error takes the focus, which scrolls it into view. A key picker cannot. */
+function reportMissingKey({ ssh }: FieldErrors<ConnectionFields>) {
+  const error = ssh?.keyRef ?? ssh?.jump?.keyRef;
+  if (error) showError(error.message);
 }

@@ -29,7 +29,7 @@ export class Tunnels {
   carry(target: ConnectionDraft, attempt: ConnectAttempt, logIn: (way: Way) => Promise<Session>): Promise<Session> {
     const { id, settings } = target;
     const prompts = attempt.isUnattended ? undefined : this.prompts;
-    const tunnel = id === undefined ? new SharedTunnel() : this.of(id);
+    const tunnel = id === undefined ? new SharedTunnel() : this.tunnelOf(id);
     return tunnel.carry({
       attempt,
       openTunnel: (signers) => {
@@ -43,10 +43,9 @@ export class Tunnels {
     });
   }
 
-  of(connectionId: string): SharedTunnel {
-    const tunnel = this.byConnection.get(connectionId) ?? new SharedTunnel();
-    this.byConnection.set(connectionId, tunnel);
-    return tunnel;
+  /** The connection's next session shares nothing with those so far, not even an unlocked key. */
+  forget(connectionId: string): void {
+    this.byConnection.delete(connectionId);
   }
 
   checkAll(): void {
@@ -55,6 +54,12 @@ export class Tunnels {
 
   lockAllKeys(): void {
     for (const tunnel of this.byConnection.values()) tunnel.lockKeys();
+  }
+
+  private tunnelOf(connectionId: string): SharedTunnel {
+    const tunnel = this.byConnection.get(connectionId) ?? new SharedTunnel();
+    this.byConnection.set(connectionId, tunnel);
+    return tunnel;
   }
 }
 

@@ -244,6 +244,19 @@ describe('rebuilding', () => {
     expect(sshServer.tunnels).toMatchObject([{ isOpen: true }]);
   });
 
+  it('asks for the code when the user connects during a rebuild', async () => {
+    const { links, id, sshServer } = await setUp({}, { challenge: CODE_CHALLENGE });
+    await links.connect(id);
+    sshServer.state = 'slow';
+    sshServer.tunnels[0].loseLink();
+    await pass(1);
+
+    const outcome = outcomeOf(links.connect(id));
+    await pass(2 * SLOW_REACH_MS);
+
+    expect(await outcome).toBe('connected');
+  });
+
   it('does not repeat a sign-in that the bastion refused', async () => {
     const { links, id, sshServer, ports } = await setUp();
     await links.connect(id);
