@@ -14,7 +14,7 @@ export default defineConfig({
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { viewport: { width: 390, height: 844 }, launchOptions, screenshot: 'only-on-failure' },
+  use: { viewport: { width: 390, height: 844 }, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   webServer: {
     command: `npx expo ${METRO_ARGUMENTS.join(' ')}`,
     cwd: root,

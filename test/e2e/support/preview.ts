@@ -14,6 +14,8 @@ export const test = base.extend<{ ports: DevPorts }>({
       const servers = await startDevServers();
       const uncaught: Error[] = [];
       page.on('pageerror', (error) => uncaught.push(error));
+      // Metro would otherwise reload the page in the middle of a test when a file is saved.
+      await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
       await page.goto(previewUrl(servers.ports));
       await runTest(servers.ports);
       await servers.close();
