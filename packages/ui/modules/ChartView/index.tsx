@@ -33,6 +33,8 @@ export function ChartView({ plot, height, legend, maxShapes, touched, onTouch }:
   const target = layout?.targets.find(({ point }) => point === touched);
   const isPie = plot.type === 'pie';
 
+  // One value has no trend to draw.
+  if (plot.type === 'number' && plot.series[0].points.length < 2) return null;
   return (
     <View accessible role="img" aria-label={plot.summary} onLayout={onLayout} style={{ height }}>
       {layout && <Drawing layout={layout} touchedSlice={isPie ? target?.ink : undefined} />}

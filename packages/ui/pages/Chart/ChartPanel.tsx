@@ -10,6 +10,7 @@ import { Explorer } from './Explorer';
 
 const MESSAGE_HEIGHT = 240;
 
+/** A note without which the picture would mislead goes above it, where no legend can push it out of sight. */
 export function ChartPanel({ chart }: { chart: Chart }) {
   const { id, title, queryId, design, data } = chart;
   const { save } = useSaveAndDraw();
@@ -24,12 +25,13 @@ export function ChartPanel({ chart }: { chart: Chart }) {
   }
   return (
     <Panel>
+      <Notes notes={data.model.notes.filter(({ badge }) => badge)} />
       {data.model.kind === 'plot' ? (
         <Explorer plot={data.model} />
       ) : (
         <StateMessage state={data.model} height={MESSAGE_HEIGHT} onChooseType={changeType} />
       )}
-      <Notes notes={data.model.notes} />
+      <Notes notes={data.model.notes.filter(({ badge }) => !badge)} />
       <FetchTime fetchedAt={data.fetchedAt} />
     </Panel>
   );

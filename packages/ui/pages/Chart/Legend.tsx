@@ -48,7 +48,7 @@ export function Legend({ plot, shown, touched, onToggle }: Props) {
             style={[styles.row, { borderColor: colors.divider }]}
           >
             <Swatch ink={series.ink} hollow={!isShown} />
-            <Text variant="caption" color={isShown ? 'text' : 'textMuted'} numberOfLines={2} style={styles.name}>
+            <Text variant="caption" color={isShown ? 'text' : 'textMuted'} style={styles.name}>
               {series.name}
             </Text>
             <Text variant={isShown ? 'label' : 'caption'} color={isShown ? 'text' : 'textMuted'} style={styles.value}>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   name: { flex: 1 },

@@ -30,10 +30,10 @@ export function Readout({ plot, series, point }: Props) {
       </Figure>
     );
   }
-  if (headline.change) return <Headline headline={headline} fontSize={fontSize} />;
+  if (headline.change || headline.label === y.name) return <Headline headline={headline} fontSize={fontSize} />;
   return (
     <Figure label={headline.label} value={headline.text} fontSize={fontSize}>
-      <Caption text={t('charts.yByX', { x: x.name, y: y.name })} />
+      <Caption text={type === 'number' ? y.name : t('charts.yByX', { x: x.name, y: y.name })} />
     </Figure>
   );
 }

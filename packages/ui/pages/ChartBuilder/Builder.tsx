@@ -2,7 +2,6 @@ import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { Field } from '@ui/components/Field/Field';
 import { Screen } from '@ui/components/Screen/Screen';
-import { Notes } from '@ui/modules/ChartView/Notes';
 import { ReviewNotice } from '@ui/modules/SavedChart/ReviewNotice';
 import { space } from '@ui/theme/metrics';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +40,12 @@ export function Builder(start: BuilderStart) {
           <ReviewNotice query={query} />
         </Block>
       ) : (
-        <Preview model={model} reading={draft.reading} onChooseType={changeType} />
+        <Preview
+          model={model}
+          rowCount={draft.rows?.set.rows.length}
+          reading={draft.reading}
+          onChooseType={changeType}
+        />
       )}
       {(saved || columns.length > 0) && (
         <ScrollView
@@ -49,7 +53,6 @@ export function Builder(start: BuilderStart) {
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.form}
         >
-          {model && <Notes notes={model.notes} />}
           <TypePicker value={design.type} onChange={changeType} />
           <Field
             label={t('charts.builder.title')}

@@ -13,18 +13,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { PreviewNotes } from './PreviewNotes';
 
-const SHARE_OF_SCREEN = 0.26;
+const SHARE_OF_SCREEN = 0.23;
 const HEADLINE_HEIGHT = 92;
 
 interface Props {
   model?: ChartModel;
+  rowCount?: number;
   reading: UseQueryResult;
   onChooseType(type: ChartType): void;
 }
 
 /** The chart as it would be saved. It gives its room to the keyboard. */
-export function Preview({ model, reading, onChooseType }: Props) {
+export function Preview({ model, rowCount, reading, onChooseType }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -34,8 +36,9 @@ export function Preview({ model, reading, onChooseType }: Props) {
   const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
-    <View style={[styles.preview, ground, isTyping && styles.hidden]}>
+    <View style={[styles.preview, ground, model && styles.aboveNotes, isTyping && styles.hidden]}>
       {model && <Picture model={model} height={height} onChooseType={onChooseType} />}
+      {model && <PreviewNotes notes={model.notes} rowCount={rowCount} />}
       {model && isFetching && <Banner tone="info" title={t('charts.builder.readingRest')} />}
       {model && !isFetching && error && <Banner tone="warning" title={messageOf(error)} action={retry} />}
       {!model && isFetching && <ChartMessage busy height={height} message={t('charts.noData.loading')} />}
@@ -58,7 +61,8 @@ function Picture({ model, height, onChooseType }: Pick<Props, 'onChooseType'> & 
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  preview: { padding: space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  aboveNotes: { paddingBottom: space.xs },
   hidden: { display: 'none' },
   number: { justifyContent: 'center', gap: space.xs },
 });

@@ -58,7 +58,9 @@ function SmallChart({ chart }: { chart: Chart }) {
   const isNumber = model.type === 'number';
   return (
     <>
-      <Headline headline={model.headline} fontSize={isNumber ? 36 : 24} />
+      <View style={styles.headline}>
+        <Headline headline={model.headline} fontSize={isNumber ? 36 : 24} />
+      </View>
       <ChartView plot={model} height={isNumber ? SPARKLINE_HEIGHT : CHART_HEIGHT} maxShapes={MAX_SHAPES} />
     </>
   );
@@ -67,6 +69,7 @@ function SmallChart({ chart }: { chart: Chart }) {
 const styles = StyleSheet.create({
   panel: { padding: 0 },
   content: { gap: space.md, padding: space.lg },
-  title: { marginRight: 2 * TOUCH_TARGET - space.sm, marginBottom: -space.sm },
+  title: { marginRight: 2 * TOUCH_TARGET - space.sm },
+  headline: { marginTop: -space.sm },
   buttons: { position: 'absolute', top: space.xs, right: space.xs, flexDirection: 'row' },
 });

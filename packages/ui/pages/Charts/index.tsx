@@ -34,7 +34,7 @@ export function ChartsPage() {
     : {
         icon: Plus,
         label: t('charts.empty.writeQuery'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Queries' }),
+        onPress: () => navigation.navigate('QueryEditor', {}),
       };
 
   const actions = hasCharts && (

@@ -18,6 +18,8 @@ export function Ring({ slices, touched }: { slices: SliceMark[]; touched?: Ink }
   const { x, y, radius, innerRadius } = slices[0];
   const width = 2 * (radius + KIT_MARGIN);
   const height = Math.max(width, KIT_MIN_HEIGHT);
+  // A separator would paint over a slice that is hardly wider than itself.
+  const hasSliver = slices.some(({ start, end }) => (end - start) * 2 * Math.PI * radius < 2 * SEPARATOR_WIDTH);
   const touchedIndex = slices.findIndex(({ ink }) => ink === touched);
 
   return (
@@ -30,7 +32,7 @@ export function Ring({ slices, touched }: { slices: SliceMark[]; touched?: Ink }
         innerRadius={innerRadius}
         selectedIndex={touchedIndex < 0 ? undefined : touchedIndex}
         activeSlice={FADE_THE_REST}
-        sliceSeparator={{ color: surface, width: SEPARATOR_WIDTH, opacity: slices.length > 1 ? 1 : 0 }}
+        sliceSeparator={{ color: surface, width: SEPARATOR_WIDTH, opacity: slices.length === 1 || hasSliver ? 0 : 1 }}
         legend={false}
         theme={CLEAR_THEME}
       />

@@ -1,0 +1,27 @@
+import * as model from '@core/chart/buildModel';
+import { setUpDemoServer } from '@test/support/demoServer';
+import { renderApp } from '@test/support/renderApp';
+import { saveChart } from '@test/support/saveChart';
+import { fill, openTab, press } from '@test/support/user';
+import { screen } from '@testing-library/react-native';
+
+const demo = setUpDemoServer();
+
+it('models the rows once for a changed choice, and never for the title', async () => {
+  await renderApp({
+    ports: demo.createPorts(),
+    arrange: async (services) => saveChart(services, (await demo.saveConnection(services)).id, 'SELECT 7 AS n'),
+  });
+  await openTab('Charts');
+  await press('More for Sales');
+  await press('Edit');
+  await screen.findByRole('img', { name: /^Bar chart/ });
+  const buildModel = jest.spyOn(model, 'buildModel');
+
+  await fill('Title', 'S');
+  await press('Line', 'radio');
+  await screen.findByRole('img', { name: /^Line chart/ });
+  await fill('Title', 'Seven');
+
+  expect(buildModel).toHaveBeenCalledTimes(1);
+});
