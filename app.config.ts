@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import widgetNames from './packages/widgets/names.json';
 
 /** The two install side by side. */
 const VARIANTS: Record<string, { name: string; id: string } | undefined> = {
@@ -22,6 +23,32 @@ const UNUSED_PERMISSIONS = [
 const appEnv = process.env.APP_ENV ?? 'dev';
 const variant = VARIANTS[appEnv];
 if (!variant) throw new Error(`APP_ENV must be dev or prod, not ${appEnv}.`);
+
+const iosWidgets = {
+  bundleIdentifier: `${variant.id}.widgets`,
+  groupIdentifier: `group.${variant.id}`,
+  widgets: widgetNames.iosSlots.map((name, index) => ({
+    name,
+    displayName: `Chart ${index + 1}`,
+    description: `The chart that you pinned as Chart ${index + 1} in Culvert.`,
+    ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'], contentMarginsDisabled: true },
+  })),
+};
+
+const androidWidget = {
+  name: widgetNames.android,
+  label: 'Chart',
+  description: 'One of your charts, with its latest value.',
+  previewImage: './assets/widget-preview.png',
+  minWidth: '110dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  widgetFeatures: 'reconfigurable',
+  // As often as Android allows. An update fetches nothing: it lets the widget mark itself stale.
+  updatePeriodMillis: 30 * 60_000,
+};
 
 const config: ExpoConfig = {
   name: variant.name,
@@ -51,6 +78,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    'expo-background-task',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }], // as device-net needs
     ['expo-dev-client', { addGeneratedScheme: appEnv === 'dev' }],
     // Prebuild applies the next two even when they are not listed, and then with every permission.
@@ -68,6 +96,10 @@ const config: ExpoConfig = {
     ],
     'react-native-quick-crypto',
     './plugins/withUserCertificates',
+    './plugins/withoutPush',
+    ['expo-widgets', iosWidgets],
+    ['react-native-android-widget', { widgets: [androidWidget] }],
+    './plugins/withPrivateWidgetImages',
   ],
 };
 

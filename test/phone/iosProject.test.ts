@@ -28,3 +28,10 @@ it('says in its own words why it wants the local network', () => {
 it('claims no push entitlement', () => {
   expect(Object.keys(readPlist('Culvert/Culvert.entitlements'))).not.toContain('aps-environment');
 });
+
+it('may refresh in the background, and do nothing else there', () => {
+  expect(info).toMatchObject({
+    UIBackgroundModes: ['fetch', 'processing'],
+    BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+  });
+});
