@@ -1,6 +1,7 @@
 import { createServices } from '@core/services/createServices';
 import { refreshInBackground } from '@core/services/widgets/refreshInBackground';
 import { createApp } from '@ui/App';
+import { createWidgetSetup } from '@ui/pages/WidgetSetup';
 import { registerRootComponent } from 'expo';
 import { useState } from 'react';
 import { BarButton } from './preview/BarButton';
@@ -16,6 +17,7 @@ const homeScreen = new MemoryHomeScreen();
 const appLinks = new MemoryAppLinks();
 const services = createServices({ ...createPreviewPorts(), homeScreen, appLinks });
 const App = createApp(services);
+const WidgetSetup = createWidgetSetup(services);
 
 definePreviewBackgroundTask((signal) => refreshInBackground(services, signal));
 services.widgets.keepPublished();
@@ -37,7 +39,7 @@ function Preview() {
   return (
     <PhoneFrame bar={bar}>
       <App />
-      {isHome && <WidgetPage homeScreen={homeScreen} onOpenApp={openApp} />}
+      {isHome && <WidgetPage homeScreen={homeScreen} Setup={WidgetSetup} onOpenApp={openApp} />}
     </PhoneFrame>
   );
 }

@@ -1,14 +1,13 @@
 import { buildModel } from '@core/chart/buildModel';
 import { CHART_ROW_LIMIT, CHART_TYPES, columnChoices, DEFAULT_DESIGN, MAX_SERIES } from '@core/chart/design';
-import { layOutChart } from '@core/chart/layOutChart';
 import { toSvg } from '@core/chart/toSvg';
 import { parseSqlType } from '@core/ports/values/parseSqlType';
+import { USUAL_SIZES } from '@core/services/widgets/face/face';
+import { layOutPlotAlone } from '@core/services/widgets/face/layOutFace';
 import { lightChartColors } from '@ui/theme/chartColors';
 import { z } from 'zod';
 import type { Command } from './command';
 import { readJsonFile } from './readJsonFile';
-
-const MEDIUM_PLOT = { width: 310, height: 90 };
 
 const columnSchema = z.object({ name: z.string(), sqlType: z.string() }).transform(({ name, sqlType }, context) => {
   const type = parseSqlType(sqlType);
@@ -43,7 +42,7 @@ export const chart: Command = {
     );
     const notes = model.notes.map(({ text }) => text);
     return {
-      svg: toSvg(layOutChart(model, MEDIUM_PLOT), lightChartColors),
+      svg: toSvg(layOutPlotAlone(model, USUAL_SIZES.medium), lightChartColors),
       notes: model.kind === 'state' ? [`${model.message} ${model.hint}`, ...notes] : notes,
     };
   },

@@ -2,11 +2,13 @@ import { type SizeName, USUAL_SIZES } from '@core/services/widgets/face/face';
 import { linkOf } from '@core/services/widgets/widgetContent';
 import { useWatched } from '@ui/hooks/useWatched';
 import { WidgetPreview } from '@ui/modules/WidgetPreview';
+import type { ChooserProps } from '@ui/pages/WidgetSetup/ChartChooser';
 import { lightColors } from '@ui/theme/colors';
 import dayjs from 'dayjs';
 import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { useState } from 'react';
+import { type ComponentType, useState } from 'react';
 import { Image, Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 import type { MemoryHomeScreen } from '../standIns/MemoryHomeScreen';
 import { Dock } from './Dock';
@@ -15,15 +17,18 @@ import { Wallpaper } from './Wallpaper';
 
 interface Props {
   homeScreen: MemoryHomeScreen;
+  /** Android's configuration screen. */
+  Setup: ComponentType<ChooserProps>;
   onOpenApp(link?: string): void;
 }
 
 /** A home screen that draws what the app has published for a slot, in each size. */
-export function WidgetPage({ homeScreen, onOpenApp }: Props) {
+export function WidgetPage({ homeScreen, Setup, onOpenApp }: Props) {
   const shown = useWatched(homeScreen.shown);
   const [slot, setSlot] = useState(1);
   const [isDark, setIsDark] = useState(useColorScheme() === 'dark');
   const [isLater, setIsLater] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
   const now = dayjs()
     .add(isLater ? 2 : 0, 'day')
     .toDate();
@@ -50,12 +55,20 @@ export function WidgetPage({ homeScreen, onOpenApp }: Props) {
             <Tile label={isLater ? 'Back to now' : 'In two days'} onPress={() => setIsLater(!isLater)}>
               <Clock color={lightColors.accent} size={28} />
             </Tile>
+            <Tile label="Choose" onPress={() => setIsChoosing(true)}>
+              <Pencil color={lightColors.accent} size={26} />
+            </Tile>
           </View>
         </View>
         {widget('medium')}
         {widget('large')}
       </ScrollView>
       <Dock slots={Object.keys(shown).map(Number)} chosen={slot} onChoose={setSlot} />
+      {isChoosing && (
+        <View style={StyleSheet.absoluteFill}>
+          <Setup widgetId={slot} onDone={() => setIsChoosing(false)} />
+        </View>
+      )}
     </View>
   );
 }

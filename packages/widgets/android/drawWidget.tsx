@@ -5,7 +5,9 @@ import { layOutFace } from '@core/services/widgets/face/layOutFace';
 import { describeWidget } from '@core/services/widgets/face/words';
 import { linkOf } from '@core/services/widgets/widgetContent';
 import { darkWidgetColors, lightWidgetColors, type WidgetColors } from '@ui/theme/widgetColors';
-import { FlexWidget, SvgWidget, type WidgetRepresentation } from 'react-native-android-widget';
+import { FlexWidget, type HexColor, SvgWidget, type WidgetRepresentation } from 'react-native-android-widget';
+
+const FILL = { width: 'match_parent', height: 'match_parent' } as const;
 
 /** The launcher picks between the two themes by itself. */
 export function drawWidget(content: WidgetContent, { width, height }: Size, now: Date): WidgetRepresentation {
@@ -15,7 +17,7 @@ export function drawWidget(content: WidgetContent, { width, height }: Size, now:
       clickAction="OPEN_URI"
       clickActionData={{ uri: linkOf(content) }}
       accessibilityLabel={describeWidget(content, now)}
-      style={{ ...FILL, borderRadius: CORNER_RADIUS, backgroundColor: `#${colors.ground.slice(1)}` }}
+      style={{ ...FILL, borderRadius: CORNER_RADIUS, backgroundColor: asHex(colors.ground) }}
     >
       <SvgWidget svg={toSvg(drawing, colors)} style={FILL} />
     </FlexWidget>
@@ -23,4 +25,7 @@ export function drawWidget(content: WidgetContent, { width, height }: Size, now:
   return { light: inTheme(lightWidgetColors), dark: inTheme(darkWidgetColors) };
 }
 
-const FILL = { width: 'match_parent', height: 'match_parent' } as const;
+/** The library's types want to see the `#`. */
+function asHex(color: string): HexColor {
+  return `#${color.slice(1)}`;
+}

@@ -1,14 +1,12 @@
 import { colorOf, type LabelMark } from '@core/chart/marks';
-import { toSvg } from '@core/chart/toSvg';
+import { textAnchorOf, toSvg } from '@core/chart/toSvg';
 import type { WidgetContent } from '@core/ports/homeScreen';
 import { CORNER_RADIUS, drawingOf, type Size } from '@core/services/widgets/face/face';
 import { layOutFace } from '@core/services/widgets/face/layOutFace';
 import { describeWidget } from '@core/services/widgets/face/words';
 import { darkWidgetColors, lightWidgetColors } from '@ui/theme/widgetColors';
-import { StyleSheet, Text, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
-
-const ALIGNMENTS = { start: 'flex-start', middle: 'center', end: 'flex-end' } as const;
+import { StyleSheet, View } from 'react-native';
+import Svg, { SvgXml, Text } from 'react-native-svg';
 
 interface Props {
   content: WidgetContent;
@@ -32,24 +30,21 @@ export function WidgetPreview({ content, size, isDark, now }: Props) {
       style={{ width, height, borderRadius: CORNER_RADIUS, backgroundColor: colors.ground }}
     >
       <SvgXml xml={toSvg({ width, height, marks: shapes }, colors)} />
-      {labels.map((label) => (
-        <Label key={`${label.x} ${label.y}`} label={label} color={colorOf(label.ink, colors)} />
-      ))}
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        {labels.map((label) => (
+          <Label key={`${label.x} ${label.y}`} label={label} color={colorOf(label.ink, colors)} />
+        ))}
+      </Svg>
     </View>
   );
 }
 
 function Label({ label, color }: { label: LabelMark; color: string }) {
-  const { text, x, y, width, height, fontSize, align, isBold } = label;
+  const { text, fontSize, align, isBold } = label;
+  const font = { fontFamily: 'sans-serif', fontSize, fontWeight: isBold ? 600 : 400 };
   return (
-    <View style={[styles.label, { left: x, top: y, width, height, alignItems: ALIGNMENTS[align] }]}>
-      <Text allowFontScaling={false} numberOfLines={1} style={{ color, fontSize, fontWeight: isBold ? '600' : '400' }}>
-        {text}
-      </Text>
-    </View>
+    <Text {...textAnchorOf(label)} {...font} textAnchor={align} fill={color}>
+      {text}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { position: 'absolute', justifyContent: 'center' },
-});

@@ -5,16 +5,23 @@ import { above, lastRows, linesIn } from './lines';
 
 const SEPARATOR = ' · ';
 
-/** The time of the fetch at the foot of the box, and the warnings beside or above it. None is ever cut short. */
-export function layOutFooter(time: string, warnings: string[], box: Box, largest: number): LabelMark[] {
-  const fontSize = Math.min(largest, box.width / widest([time, ...warnings], 1));
+export interface Footer {
+  /** Wordings of the time of the fetch, longest first. There are none when it stands elsewhere. */
+  times: string[];
+  warnings: string[];
+}
+
+/** The time at the foot of the box, and the warnings beside or above it. None is ever cut short. */
+export function layOutFooter({ times, warnings }: Footer, box: Box, largest: number): LabelMark[] {
+  const shortestTime = times.slice(-1);
+  const fontSize = Math.min(largest, box.width / widest([...shortestTime, ...warnings], 1));
   const fits = (text: string) => textWidth(text, fontSize) <= box.width;
   const style = { fontSize, ink: 'warning', isBold: true } as const;
 
-  const wordings = [`Fetched ${time}`, time];
-  const besideWarnings = wordings.find((wording) => fits([wording, ...warnings].join(SEPARATOR)));
+  const besideWarnings = times.find((time) => fits([time, ...warnings].join(SEPARATOR)));
+  const time = besideWarnings ?? times.find(fits);
   const row = lastRows(box, 1, fontSize);
-  const fetched = linesIn(row, [besideWarnings ?? wordings.find(fits) ?? time], { fontSize, ink: 'muted' });
+  const fetched = linesIn(row, time ? [time] : shortestTime, { fontSize, ink: 'muted' });
 
   const lines: string[] = [];
   for (const warning of warnings) {

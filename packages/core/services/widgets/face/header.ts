@@ -3,11 +3,12 @@ import { widest } from '@core/chart/layout/labels';
 import type { Box, LabelMark } from '@core/chart/marks';
 import type { ChartHeadline, ChartPlot } from '@core/chart/model';
 import { fitText, textWidth, wrapText } from '@core/chart/text';
+import { greatest } from 'd3-array';
 import { above, beneath, fittingSize, lastRows, linesIn, type TextStyle } from './lines';
 import type { Measures } from './measures';
 
 /** A value shrinks to this share of its size before it is abbreviated. It is never cut short. */
-const LEAST_SHRINK = 0.7;
+const LEAST_SHRINK = 0.6;
 /** Beside the title, the value and its caption may take this share of the width. */
 const VALUE_COLUMN = 0.55;
 const COLUMN_GAP = 4;
@@ -15,6 +16,8 @@ const COLUMN_GAP = 4;
 export interface Header {
   title: LabelMark[];
   headline: LabelMark[];
+  /** A free row beneath the title, level with the value's caption. */
+  spare?: Box;
 }
 
 export function layOutTitle(title: string, box: Box, { title: fontSize }: Measures, maxLines: number): LabelMark[] {
@@ -30,7 +33,11 @@ export function layOutHeader(title: string, plot: ChartPlot, box: Box, measures:
   if (measures.name === 'medium' && !isNumber) {
     const headline = besideTitle(plot, inset(box, { left: (1 - VALUE_COLUMN) * box.width }), style, measures);
     const width = Math.min(...headline.map(({ x }) => x)) - COLUMN_GAP - box.x;
-    return { title: layOutTitle(title, { ...box, width }, measures, 2), headline };
+    const lines = layOutTitle(title, { ...box, width }, measures, 2);
+    if (lines.length > 1) return { title: lines, headline };
+    const spare = { ...beneath(headline.slice(0, 1), box), width };
+    const row = lastRows({ ...box, width, height: spare.y - box.y - 2 }, 1, measures.title);
+    return { title: layOutTitle(title, row, measures, 1), headline, spare };
   }
   const lines = layOutTitle(title, box, measures, measures.name === 'large' ? 2 : 1);
   const layOut = measures.name === 'small' ? inOneColumn : inTwoColumns;
@@ -86,7 +93,15 @@ function valueIn(box: Box, { text, short }: ChartHeadline, style: TextStyle): La
 }
 
 function captionIn(box: Box, text: string, fontSize: number, align?: TextStyle['align']): LabelMark[] {
-  return linesIn(box, [fitText(text, box.width, fontSize)], { fontSize, ink: 'muted', align });
+  return linesIn(box, [fitCaption(text, box.width, fontSize)], { fontSize, ink: 'muted', align });
+}
+
+/** Shortens the longest part first, so that a series' long name does not push out the value's date. */
+function fitCaption(text: string, width: number, fontSize: number): string {
+  const longest = greatest(text.split(' · '), (part) => textWidth(part, fontSize)) ?? text;
+  const room = width - textWidth(text, fontSize) + textWidth(longest, fontSize);
+  const shortened = fitText(longest, room, fontSize);
+  return shortened ? text.replace(longest, () => shortened) : fitText(text, width, fontSize);
 }
 
 /** Neither green nor red: a rise is good news of revenue and bad news of errors. */

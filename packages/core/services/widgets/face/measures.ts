@@ -26,10 +26,10 @@ const SMALL: Measures = {
 const MEDIUM: Measures = {
   name: 'medium',
   margin: 14,
-  gap: 4,
+  gap: 7,
   title: 13,
   value: 20,
-  loneValue: 34,
+  loneValue: 30,
   caption: 10,
   chart: 9,
 };

@@ -9,7 +9,7 @@ export interface Message {
 
 const MESSAGES = {
   nothingPinned: { heading: 'Nothing pinned', hint: 'Pin a chart in Culvert to show it here.' },
-  chartDeleted: { heading: 'Chart deleted', hint: 'Pin another in Culvert to show it here.' },
+  chartDeleted: { heading: 'Chart deleted', hint: 'Pin a chart in Culvert to show it here.' },
   unreadable: { heading: 'Cannot be read', hint: 'Pin a chart in Culvert to show it here.' },
   noData: { heading: 'No data yet', hint: 'Tap to fetch it.' },
   needsUser: { heading: 'No data yet', hint: 'Open Culvert to refresh.' },
@@ -33,9 +33,10 @@ export function warningsFor(chart: WidgetChart, now: Date): string[] {
   ];
 }
 
-/** Never "today" or "an hour ago", which would go wrong while the widget stands still. */
-export function fetchTime(fetchedAt: string): string {
-  return dayjs(fetchedAt).format('ddd D MMM, HH:mm');
+/** Longest first. Never "today" or "an hour ago", which would go wrong while the widget stands still. */
+export function fetchTimes(fetchedAt: string): string[] {
+  const time = dayjs(fetchedAt).format('ddd D MMM, HH:mm');
+  return [`Fetched ${time}`, `As of ${time}`, time];
 }
 
 /** What a screen reader says. */
@@ -46,5 +47,5 @@ export function describeWidget(content: WidgetContent, now: Date): string {
     return [...title, heading, hint].join('. ');
   }
   const { model, fetchedAt } = content.data;
-  return [...title, ...warningsFor(content, now), `Fetched ${fetchTime(fetchedAt)}`, model.summary].join('. ');
+  return [...title, ...warningsFor(content, now), fetchTimes(fetchedAt)[0], model.summary].join('. ');
 }
