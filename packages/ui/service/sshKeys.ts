@@ -1,6 +1,6 @@
 import type { UnlockOptions } from '@core/ports/keyFiles';
+import { keyIdsOf } from '@core/services/connections/hops';
 import type { ImportOptions } from '@core/services/sshKeys/SshKeyService';
-import { usesKey } from '@core/services/sshKeys/sshKey';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useConnections } from './connections';
@@ -14,7 +14,7 @@ export function useSshKeys() {
 
 export function useConnectionsUsingKey(keyId: string) {
   const connections = useConnections().data?.records ?? [];
-  return connections.filter((connection) => usesKey(connection, keyId));
+  return connections.filter((connection) => keyIdsOf(connection).includes(keyId));
 }
 
 export function usePickKeyFile() {

@@ -1,6 +1,8 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { damaged } from '../errors';
 
+const SPACE_BEFORE_FIELD = /\s(?=(Encryption|Comment|Key-Derivation|(Argon2|Public|Private)-\w+):)/g;
+
 /** The `Name: value` lines of a PuTTY key file, and the blocks of base64 among them. */
 export class PuttyText {
   private readonly lines: string[];
@@ -9,7 +11,9 @@ export class PuttyText {
     readonly text: string,
     readonly version: string,
   ) {
-    this.lines = text
+    // A password manager's one-line field turns line ends into spaces.
+    const lined = /[\r\n]/.test(text) ? text : text.replace(SPACE_BEFORE_FIELD, '\n');
+    this.lines = lined
       .split(/[\r\n]/)
       .map((line) => line.trimStart())
       .filter((line) => line !== '');
@@ -25,16 +29,15 @@ export class PuttyText {
   }
 
   count(name: string): number {
-    const digits = this.field(name);
+    const [digits] = this.field(name).split(/\s/);
     if (!/^\d+$/.test(digits)) throw damaged();
     return Number(digits);
   }
 
   /** The bytes after a field that counts their lines. */
   block(name: string): Uint8Array {
-    const start = this.indexOf(name) + 1;
-    const lines = this.lines.slice(start, start + this.count(name));
-    return fromBase64(lines.map((line) => line.trimEnd()).join(''));
+    const [_name, _count, ...words] = this.lines.slice(this.indexOf(name)).join(' ').split(/\s+/);
+    return fromBase64(words.slice(0, this.count(name)).join(''));
   }
 
   private indexOf(name: string): number {

@@ -113,6 +113,13 @@ describe('importing', () => {
     expect(ports.secrets.items.size).toBe(0);
   });
 
+  it('mends a key whose record is damaged', async () => {
+    const { id } = await keys.importText(plain);
+    ports.storage.items.set(`sshKey:${id}`, '{');
+    await keys.importText(plain);
+    expect(await signsAs(id)).toBe(publicKey);
+  });
+
   it('keeps the old key when importing it again fails', async () => {
     const { id } = await keys.importText(plain);
     ports.storage.isFull = true;

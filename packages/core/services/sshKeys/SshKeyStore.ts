@@ -61,7 +61,7 @@ export class SshKeyStore {
   add(info: PublicKeyInfo, name: string, texts: KeyTexts): Promise<SshKey> {
     return this.turns.run(async () => {
       const id = idOfKey(info);
-      const before = await this.records.find(id);
+      const before = await this.findReadable(id);
       const key = before ?? { ...info, id, name, kind: 'keyFile', createdAt: this.ports.now().toISOString() };
       const after = await this.write({ ...key, plain: undefined, encrypted: undefined }, texts);
       if (before) await this.removeEntries(before);
@@ -72,7 +72,7 @@ export class SshKeyStore {
   /** The key with this public half, if the phone has its private half too. */
   findWhole(info: PublicKeyInfo): Promise<SshKey | undefined> {
     return this.turns.run(async () => {
-      const key = await this.records.find(idOfKey(info));
+      const key = await this.findReadable(idOfKey(info));
       return key && (await this.textOf(key)) ? key : undefined;
     });
   }
@@ -80,7 +80,8 @@ export class SshKeyStore {
   addPlain(id: string, plain: string): Promise<void> {
     return this.turns.run(async () => {
       const key = await this.get(id);
-      if (!key.plain) await this.write(key, { plain });
+      await this.write(key, { plain });
+      await this.removeEntries({ plain: key.plain });
     });
   }
 
@@ -120,8 +121,13 @@ export class SshKeyStore {
     });
   }
 
+  /** A damaged record counts as none, so that importing the key again mends it. */
+  private async findReadable(id: string): Promise<SshKey | undefined> {
+    return (await this.records.list()).records.find((key) => key.id === id);
+  }
+
   private async setAccess(id: string, access: SecretAccess): Promise<void> {
-    const entry = (await this.records.find(id))?.plain;
+    const entry = (await this.findReadable(id))?.plain;
     const text = entry && (await this.keychain.read(entry));
     if (text) await this.keychain.write(entry, text, access);
   }

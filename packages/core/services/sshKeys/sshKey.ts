@@ -2,7 +2,6 @@ import type { PublicKeyInfo } from '@core/ports/keyFiles';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import type { ConnectionSettings } from '../connections/connection';
 
 /** Where the keychain holds a text. */
 const keychainEntry = z.object({ id: z.string(), parts: z.int().positive() });
@@ -56,10 +55,6 @@ export function authorizedKeysLine({ type, publicKey, name }: SshKey): string {
 export function formatKeyType({ type, bits }: PublicKeyInfo): string {
   if (type === 'ssh-ed25519') return 'Ed25519';
   return type === 'ssh-rsa' ? `RSA ${bits}` : `ECDSA P-${bits}`;
-}
-
-export function usesKey({ ssh }: ConnectionSettings, keyId: string): boolean {
-  return [ssh, ssh?.jump].some((hop) => hop?.keyRef === keyId && hop.method !== 'password');
 }
 
 export function asksForPassphrase(key: SshKey): boolean {
