@@ -63,7 +63,7 @@ export function useDeleteKey(keyId: string, onDeleted: () => void) {
 }
 
 /** A mutation that unlocks a key. It reports its progress, and stops on `cancel` or when its sheet closes. */
-function useUnlocking<Input, Result>(unlock: (input: Input, options: UnlockOptions) => Promise<Result>) {
+export function useUnlocking<Input, Result>(unlock: (input: Input, options: UnlockOptions) => Promise<Result>) {
   const [fraction, setFraction] = useState<number>();
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
