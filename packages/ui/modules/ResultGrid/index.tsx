@@ -52,6 +52,8 @@ export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPre
     pinned,
   };
   const fullWidth = placed.reduce((sum, { width }) => sum + width, frame.gutterWidth);
+  // In a hidden grid every row measures nothing, so the list would mount them all to fill its height.
+  const isHidden = viewWidth === 0;
 
   return (
     <Animated.ScrollView
@@ -68,7 +70,7 @@ export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPre
       <View style={{ width: Math.max(fullWidth, viewWidth) }}>
         <GridHeader frame={frame} sort={sort} onPress={onPressHeader} />
         <FlashList
-          data={rows}
+          data={isHidden ? [] : rows}
           drawDistance={ROWS_OFF_SCREEN * frame.rowHeight}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
