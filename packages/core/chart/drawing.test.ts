@@ -1,14 +1,14 @@
 import { anyLayoutOptions, anyModel } from '@test/support/anyChart';
+import { collidingLabels, labelsOf, strayMarks } from '@test/support/drawings';
 import { lightChartColors } from '@ui/theme/chartColors';
 import fc from 'fast-check';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { layOutChart } from './layOutChart';
-import type { Box, Drawing, Mark } from './marks';
+import type { Drawing } from './marks';
 import { chartModelSchema } from './model';
 import { toSvg } from './toSvg';
 
 const SEEDED = { seed: 2026, numRuns: 300, endOnFailure: true };
-const TOLERANCE = 0.01;
 
 function inEveryDrawing(check: (drawing: Drawing) => void) {
   fc.assert(
@@ -16,26 +16,6 @@ function inEveryDrawing(check: (drawing: Drawing) => void) {
     SEEDED,
   );
 }
-
-function boxesOf(mark: Mark): Box[] {
-  const around = ({ x, y }: { x: number; y: number }, reach: number) => ({
-    x: x - reach,
-    y: y - reach,
-    width: 2 * reach,
-    height: 2 * reach,
-  });
-  if (mark.kind === 'line') return mark.points.map((point) => around(point, mark.thickness / 2));
-  if (mark.kind === 'area') return mark.points.map((point) => around(point, 0));
-  return mark.kind === 'dot' || mark.kind === 'slice' ? [around(mark, mark.radius)] : [mark];
-}
-
-function overlap(a: Box, b: Box) {
-  const across = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  const down = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return across > TOLERANCE && down > TOLERANCE;
-}
-
-const labelsOf = ({ marks }: Drawing) => marks.filter((mark) => mark.kind === 'label');
 
 it('reads any model back from JSON', () => {
   const property = fc.property(anyModel, (model) => {
@@ -52,24 +32,11 @@ it('puts no NaN in a drawing', () => {
 });
 
 it('keeps every mark inside the frame', () => {
-  inEveryDrawing(({ width, height, marks }) => {
-    const margins = (box: Box) => [
-      box.x,
-      box.y,
-      box.width,
-      box.height,
-      width - box.x - box.width,
-      height - box.y - box.height,
-    ];
-    expect(marks.filter((mark) => !(Math.min(...boxesOf(mark).flatMap(margins)) >= -TOLERANCE))).toEqual([]);
-  });
+  inEveryDrawing((drawing) => expect(strayMarks(drawing)).toEqual([]));
 });
 
 it('lets no two labels collide', () => {
-  inEveryDrawing((drawing) => {
-    const labels = labelsOf(drawing);
-    expect(labels.filter((label) => labels.some((other) => other !== label && overlap(label, other)))).toEqual([]);
-  });
+  inEveryDrawing((drawing) => expect(collidingLabels(drawing)).toEqual([]));
 });
 
 it('keeps a label that holds markup as text', () => {

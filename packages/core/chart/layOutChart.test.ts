@@ -65,6 +65,15 @@ it('lays bars on their side when their names are long', () => {
   );
 });
 
+it.each(['bar', 'pie', 'line'] as const)('keeps apart long names that begin alike in a %s', (type) => {
+  const rows = ['North', 'South'].map((side) => [
+    `Regional distribution and returns centre for the district ${side}`,
+    '1',
+  ]);
+  const names = textsOf(layOutChart(plotOf(NAMED, rows, { type }), SIZE)).filter((text) => text.startsWith('Reg'));
+  expect(names).toEqual([expect.stringMatching(/….*North$/), expect.stringMatching(/….*South$/)]);
+});
+
 it('labels negative slices with their signs', () => {
   const plot = plotOf(NAMED, rowsFrom('a, -30; b, -70'), { type: 'pie' });
   expect(textsOf(layOutChart(plot, SIZE))).toEqual(['a', '−30 · 30%', 'b', '−70 · 70%']);

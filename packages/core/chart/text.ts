@@ -13,7 +13,8 @@ const WIDTHS: [characters: RegExp, ems: number][] = [
 ];
 const WIDE = 1.05;
 const ELLIPSIS = '…';
-const MAX_LABEL_CHARACTERS = 60;
+const LABEL_START = 60;
+const LABEL_END = 20;
 
 function characterWidth(character: string): number {
   return WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? WIDE;
@@ -25,17 +26,34 @@ export function textWidth(text: string, fontSize: number): number {
   return ems * fontSize;
 }
 
+/** The first of the characters, as many as fit. */
+function fitting(characters: string[], width: number, fontSize: number): string[] {
+  let room = width;
+  return characters.filter((character) => {
+    room -= textWidth(character, fontSize);
+    return room >= 0;
+  });
+}
+
 /** The text, cut short with an ellipsis if need be. It is empty when not even a letter fits. */
 export function fitText(text: string, width: number, fontSize: number): string {
   if (textWidth(text, fontSize) <= width) return text;
-  let room = width - textWidth(ELLIPSIS, fontSize);
-  let kept = '';
-  for (const character of text) {
-    room -= textWidth(character, fontSize);
-    if (room < 0) break;
-    kept += character;
-  }
+  const kept = fitting([...text], width - textWidth(ELLIPSIS, fontSize), fontSize).join('');
   return kept && kept.trimEnd() + ELLIPSIS;
+}
+
+/** Like `fitText` for each, but names that would then read alike lose their middle instead. */
+export function fitNames(names: string[], width: number, fontSize: number): string[] {
+  const starts = names.map((name) => fitText(name, width, fontSize));
+  return starts.map((start, at) => {
+    if (start === names[at] || starts.indexOf(start) === starts.lastIndexOf(start)) return start;
+    const end = fitting([...names[at]].reverse(), width / 2, fontSize)
+      .reverse()
+      .join('')
+      .trimStart();
+    const shorterStart = fitText(names[at], width - textWidth(end, fontSize), fontSize);
+    return shorterStart ? shorterStart + end : start;
+  });
 }
 
 /** Breaks text between words. The last line takes what is left, cut short. */
@@ -50,10 +68,13 @@ export function wrapText(text: string, width: number, fontSize: number, maxLines
   return lines.slice(0, maxLines).map((line) => fitText(line, width, fontSize));
 }
 
-/** One short line, without the characters that XML forbids or that turn the text after them around. */
+/**
+ * One short line that keeps both ends of a long text. It has no character that XML forbids, half of a pair included,
+ * and none that turns the text after it around.
+ */
 export function tidyLabel(text: string): string {
-  const start = text.trim().slice(0, 4 * MAX_LABEL_CHARACTERS);
-  const characters = [...start.replace(/[\s\p{Cc}\p{Cs}\p{Bidi_Control}\ufffe\uffff]+/gu, ' ').trim()];
-  const isLong = characters.length > MAX_LABEL_CHARACTERS;
-  return characters.slice(0, MAX_LABEL_CHARACTERS).join('') + (isLong ? ELLIPSIS : '');
+  const whole = text.trim();
+  const isLong = whole.length > LABEL_START + LABEL_END;
+  const short = isLong ? whole.slice(0, LABEL_START) + ELLIPSIS + whole.slice(-LABEL_END) : whole;
+  return short.replace(/[\s\p{Cc}\p{Cs}\p{Bidi_Control}\ufffe\uffff]+/gu, ' ').trim();
 }

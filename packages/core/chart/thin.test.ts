@@ -20,9 +20,9 @@ it('leaves 1,000 days whole', () => {
   expect(plotOf(DAILY, dailyRows(1000, String), { type: 'line' }).series[0].points).toHaveLength(1000);
 });
 
-it('thins stacks over time whole, and folds none into Other', () => {
+it.each(['bar', 'line'] as const)('keeps every series of a %s at each date that stays, and folds none', (type) => {
   const rows = range(6000).map((index) => [dayAt(Math.floor(index / 3)), String(index % 11), `City ${index % 3}`]);
-  const plot = plotOf({ ...DAILY, city: 'char(6)' }, rows, { split: columnRef('city'), stacked: true });
+  const plot = plotOf({ ...DAILY, city: 'char(6)' }, rows, { type, split: columnRef('city'), stacked: true });
   expect(plot.notes.map(({ kind }) => kind)).toEqual(['thinned']);
   expect(placesOf(plot).flatMap(({ points }) => points)).not.toContain(undefined);
 });

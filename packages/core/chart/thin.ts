@@ -1,4 +1,4 @@
-import { extent, greatest, least } from 'd3-array';
+import { extent, greatest, least, sum } from 'd3-array';
 
 export interface Spot {
   x: number;
@@ -19,18 +19,26 @@ export function bucketing(min: number, max: number, count: number): (at: number)
   return (at) => (at === max ? count - 1 : (((at - min) / span) * count) | 0);
 }
 
-/** About `limit` points of a line, with its ends and peaks. It never joins two points that had a gap between them. */
-export function thinLine<Point extends Spot>(points: Point[], limit: number): Point[] {
-  let kept = points;
-  let buckets = Math.max(1, Math.floor(limit / 2) - 1);
-  while (kept.length > limit && buckets > 0) {
-    kept = withGaps(kept, peakIndexes(kept, buckets));
+/**
+ * About `limit` points in all, with each line's ends and peaks. Where one line has a peak the others keep their points
+ * too, so that they can be read together. Two points that had a gap between them are never joined.
+ */
+export function thinLines<Point extends Spot>(lines: Point[][], limit: number): Point[][] {
+  let kept = lines;
+  let buckets = Math.max(1, Math.floor(limit / lines.length / 2) - 1);
+  while (sum(kept, ({ length }) => length) > limit && buckets > 0) {
+    const places = new Set(kept.flatMap((points) => peakIndexes(points, buckets).map((index) => points[index].x)));
+    kept = kept.map((points) => withGaps(points, places));
     buckets = Math.floor(buckets * COARSER);
   }
   return kept;
 }
 
-/** Both ends, and the lowest and highest point of each stretch of x, in order. */
+export function thinLine<Point extends Spot>(points: Point[], limit: number): Point[] {
+  return thinLines([points], limit)[0];
+}
+
+/** Both ends, and the lowest and highest point of each stretch of x. */
 function peakIndexes(points: Spot[], buckets: number): number[] {
   const last = points.length - 1;
   const bucketOf = bucketing(points[0].x, points[last].x, buckets);
@@ -49,14 +57,15 @@ function peakIndexes(points: Spot[], buckets: number): number[] {
       peak.highAt = index;
     }
   });
-  return [...new Set([0, ...peaks.flatMap(({ lowAt, highAt }) => [lowAt, highAt]), last])].sort((a, b) => a - b);
+  return [0, ...peaks.flatMap(({ lowAt, highAt }) => [lowAt, highAt]), last];
 }
 
-/** The points at `indexes`. Where NULLs lie between two of them, one NULL and the points at its edges stay too. */
-function withGaps<Point extends Spot>(points: Point[], indexes: number[]): Point[] {
+/** The points at `places`. Where NULLs lie between two of them, one NULL and the points at its edges stay too. */
+function withGaps<Point extends Spot>(points: Point[], places: Set<number>): Point[] {
   const kept = new Set([0]);
   let from = 0;
-  for (const to of indexes) {
+  for (let to = 0; to < points.length; to++) {
+    if (!places.has(points[to].x)) continue;
     let firstGap = from;
     while (firstGap <= to && points[firstGap].y !== null) firstGap++;
     if (firstGap <= to) {

@@ -1,6 +1,6 @@
 import { greatest, least } from 'd3-array';
 import type { ChartDesign } from '../design';
-import { hasValue, type Spot, thinLine, thinScatter } from '../thin';
+import { hasValue, type Spot, thinLine, thinLines, thinScatter } from '../thin';
 import { countSamples, type Track } from './track';
 
 /** About `limit` samples in all. */
@@ -8,8 +8,9 @@ export function thinTracks({ type, stacked }: ChartDesign, tracks: Track[], limi
   if (countSamples(tracks) <= limit) return tracks;
   const share = Math.floor(limit / tracks.length);
   if (type === 'bar') return thinBars(tracks, stacked, share);
-  const thin = type === 'scatter' ? thinScatter : thinLine;
-  return tracks.map((track) => ({ ...track, samples: thin(track.samples, share) }));
+  const whole = tracks.map(({ samples }) => samples);
+  const thinned = type === 'scatter' ? whole.map((samples) => thinScatter(samples, share)) : thinLines(whole, limit);
+  return tracks.map((track, at) => ({ ...track, samples: thinned[at] }));
 }
 
 /** A stack or a group stays whole or goes whole. Those stay that reach furthest, or that hold a series' own extremes. */

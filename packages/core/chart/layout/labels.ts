@@ -1,6 +1,6 @@
 import { max, pairs } from 'd3-array';
 import type { Box, Ink, LabelMark, Position } from '../marks';
-import { fitText, textWidth } from '../text';
+import { fitNames, textWidth } from '../text';
 import type { Tick } from '../ticks';
 import { clamp, type LayoutSettings, type Scale } from './frame';
 
@@ -60,9 +60,10 @@ export function fittingFootLabels(
 export function endLabels(ticks: Tick[], area: Box, { height, fontSize }: LayoutSettings): LabelMark[] {
   if (ticks.length < 2) return [];
   const y = height - lineHeight(fontSize) / 2;
-  const shortened = (tick: Tick) => fitText(tick.label, (area.width - fontSize / 2) / 2, fontSize);
+  const ends = [ticks[0].label, ticks[ticks.length - 1].label];
+  const [first, last] = fitNames(ends, (area.width - fontSize / 2) / 2, fontSize);
   return [
-    label(shortened(ticks[0]), { x: area.x, y }, 'start', fontSize),
-    label(shortened(ticks[ticks.length - 1]), { x: area.x + area.width, y }, 'end', fontSize),
+    label(first, { x: area.x, y }, 'start', fontSize),
+    label(last, { x: area.x + area.width, y }, 'end', fontSize),
   ];
 }

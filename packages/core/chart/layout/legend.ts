@@ -1,6 +1,6 @@
 import type { DotMark, Mark, Position } from '../marks';
 import type { ChartSeries } from '../model';
-import { fitText, textWidth } from '../text';
+import { fitNames, textWidth } from '../text';
 import type { LayoutSettings } from './frame';
 import { label, lineHeight } from './labels';
 
@@ -22,11 +22,11 @@ export function layOutLegend(series: ChartSeries[], settings: LayoutSettings): {
   const maxRows = Math.round(height / (HEIGHT_PER_ROW * fontSize));
   if (!settings.legend || series.length < 2) return { marks: [], height: 0 };
 
+  const names = series.map(({ name }) => name);
   for (let shown = series.length; shown > 0; shown--) {
     for (let nameWidth = width - SWATCH_ROOM * fontSize; nameWidth >= SHORTEST_NAME * fontSize; nameWidth *= 0.85) {
-      const entries: Entry[] = series
-        .slice(0, shown)
-        .map(({ name, ink }) => ({ text: fitText(name, nameWidth, fontSize), ink }));
+      const texts = fitNames(names, nameWidth, fontSize);
+      const entries: Entry[] = series.slice(0, shown).map(({ ink }, at) => ({ text: texts[at], ink }));
       if (shown < series.length) entries.push({ text: `+${series.length - shown}` });
       const { marks, rows } = flow(entries, settings);
       if (rows <= maxRows) return { marks, height: rows * rowHeight(fontSize) + fontSize / 4 };

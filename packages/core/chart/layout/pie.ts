@@ -4,7 +4,7 @@ import type { Box, ChartLayout, Mark, SliceMark } from '../marks';
 import type { ChartPlot } from '../model';
 import { onRing } from '../paths';
 import { sharesOf } from '../plot';
-import { fitText } from '../text';
+import { fitNames, fitText } from '../text';
 import type { LayoutSettings } from './frame';
 import { label, lineHeight, widest } from './labels';
 import { SWATCH_ROOM, swatch } from './legend';
@@ -120,9 +120,14 @@ function keyMarks(plot: ChartPlot, box: Box, fontSize: number): Mark[] {
   const hasFigures = right - nameX - figureRoom(plot, fontSize) >= SHORTEST_NAME * fontSize;
   const nameWidth = right - nameX - (hasFigures ? figureRoom(plot, fontSize) : 0);
 
-  const marks = shown.flatMap(({ name, ink, text }, row): Mark[] => [
+  const names = fitNames(
+    shown.map(({ name }) => name),
+    nameWidth,
+    fontSize,
+  );
+  const marks = shown.flatMap(({ ink, text }, row): Mark[] => [
     swatch(ink, { x: box.x, y: middleOf(row) }, fontSize),
-    label(fitText(name, nameWidth, fontSize), { x: nameX, y: middleOf(row) }, 'start', fontSize),
+    label(names[row], { x: nameX, y: middleOf(row) }, 'start', fontSize),
     ...(hasFigures ? [label(text, { x: right, y: middleOf(row) }, 'end', fontSize, 'text')] : []),
   ]);
   if (shown.length === entries.length) return marks;

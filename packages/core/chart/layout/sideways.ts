@@ -2,7 +2,7 @@ import { formatShort } from '../formatNumber';
 import type { Box, ChartLayout, Domain, Mark, Position } from '../marks';
 import type { ChartPlot } from '../model';
 import { placesOf } from '../plot';
-import { fitText } from '../text';
+import { fitNames } from '../text';
 import { spanOf, type Tick, valueAxis } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { type Frame, inset, type LayoutSettings, scaleOf } from './frame';
@@ -79,12 +79,15 @@ export function layOutSideways(plot: ChartPlot, box: Box, settings: LayoutSettin
   };
   const ticks = axis?.ticks ?? [];
   const everyNth = (count: number) => ticks.filter((_, index) => index % Math.ceil(ticks.length / count) === 0);
+  const names = fitNames(
+    places.map((place) => place.label),
+    nameWidth,
+    fontSize,
+  );
   const marks: Mark[] = [
     ...(axis?.ticks ?? [{ at: 0 }]).map(({ at }) => gridLine(plot, at, { ...area, x: frame.y(at) - 0.5, width: 1 })),
     ...fittingFootLabels(everyNth, ticks.length, frame.y, settings),
-    ...places.map((place) =>
-      label(fitText(place.label, nameWidth, fontSize), { x: 0, y: frame.x(place.x) }, 'start', fontSize),
-    ),
+    ...places.map((place, at) => label(names[at], { x: 0, y: frame.x(place.x) }, 'start', fontSize)),
     ...values.map((value) => label(value.label, { x: width, y: frame.x(value.at) }, 'end', fontSize, 'text')),
     ...barMarks(plot, frame, maxShapes).map((bar) => ({
       ...bar,

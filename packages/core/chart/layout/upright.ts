@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 import type { Box, ChartLayout, Domain, LabelMark, Mark } from '../marks';
 import type { ChartPlot } from '../model';
-import { fitText } from '../text';
+import { fitNames } from '../text';
 import { endTicks, spanOf, type Tick, valueAxis, xTicker } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { clamp, type Frame, inset, type LayoutSettings, scaleOf } from './frame';
@@ -117,11 +117,22 @@ function categoryLabels(plot: ChartPlot, frame: Frame, settings: LayoutSettings)
   const ticksFor = xTicker(plot);
   const count = plot.x.max - plot.x.min + 1;
   const ticks = ticksFor(count);
-  const room = Math.max(frame.length / count - NAME_GAP * fontSize, SHORTEST_NAME * fontSize);
-  const shortened = ticks.map((tick) => ({ at: tick.at, label: fitText(tick.label, room, fontSize) }));
-  const all = footLabels(shortened, frame.x, settings, (NAME_GAP * fontSize) / 2);
+  const all = everyName(ticks, frame.length / count, frame, settings);
   if (all.length > 0) return all;
 
   const some = fittingFootLabels(ticksFor, frame.length / (2 * fontSize), frame.x, settings);
   return some.length > 2 && plot.x.otherAt === undefined ? some : endLabels(ticks, frame.area, settings);
+}
+
+function everyName(ticks: Tick[], band: number, frame: Frame, settings: LayoutSettings): LabelMark[] {
+  const { fontSize } = settings;
+  if (band < fontSize / 2) return [];
+  const room = Math.max(band - NAME_GAP * fontSize, SHORTEST_NAME * fontSize);
+  const names = fitNames(
+    ticks.map((tick) => tick.label),
+    room,
+    fontSize,
+  );
+  const shortened = ticks.map(({ at }, index) => ({ at, label: names[index] }));
+  return footLabels(shortened, frame.x, settings, (NAME_GAP * fontSize) / 2);
 }
