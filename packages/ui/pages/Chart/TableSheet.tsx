@@ -7,9 +7,10 @@ import { Notes } from '@ui/modules/ChartView/Notes';
 import { space } from '@ui/theme/metrics';
 import { textStyles } from '@ui/theme/typography';
 import { useColors } from '@ui/theme/useColors';
-import { greatest } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { tableRows } from './tableRows';
 
 /** In ems. A longer name wraps; a value never does. */
@@ -20,6 +21,7 @@ const MONO_CHARACTER = 0.61;
 export function TableSheet({ plot }: { plot: ChartPlot }) {
   const { t } = useTranslation();
   const em = textStyles.mono.fontSize * useWindowDimensions().fontScale;
+  const screen = useSafeAreaFrame();
   const names = plot.type === 'pie' ? [plot.y.name, t('charts.table.share')] : plot.series.map(({ name }) => name);
   const headings = [plot.x.name, ...names];
   const rows = tableRows(plot);
@@ -31,10 +33,17 @@ export function TableSheet({ plot }: { plot: ChartPlot }) {
     return Math.ceil(Math.max(nameWidth(heading), cellWidth) * em) + space.xs;
   });
 
+  const tableWidth = sum(widths) + (widths.length - 1) * space.md + 2 * space.lg;
+
   return (
     <Sheet tall title={t('charts.table.title')}>
       <Block>
         <Notes notes={plot.notes} />
+        {tableWidth > screen.width && (
+          <Text variant="caption" color="textMuted">
+            {t('charts.table.scroll')}
+          </Text>
+        )}
       </Block>
       <ScrollView horizontal persistentScrollbar bounces={false} contentContainerStyle={styles.table}>
         <FlatList

@@ -2,9 +2,10 @@ import type { ChartPlot } from '@core/chart/model';
 
 const HEIGHTS = { line: 240, bar: 240, scatter: 260, pie: 200, number: 120 };
 const ROW_HEIGHT = 22;
+const TALLEST = 360;
 
-/** Many named bars get the room to lie on their side, a row each, so that none goes without its name. */
+/** Named bars get the room to lie on their side, a row each, as long as they then fit a small screen. */
 export function chartHeight({ type, x }: ChartPlot): number {
-  const rows = type === 'bar' && x.kind === 'category' ? x.max - x.min + 1 : 0;
-  return Math.max(HEIGHTS[type], rows * ROW_HEIGHT);
+  const rowsHeight = type === 'bar' && x.kind === 'category' ? (x.max - x.min + 1) * ROW_HEIGHT : 0;
+  return rowsHeight > TALLEST ? HEIGHTS[type] : Math.max(HEIGHTS[type], rowsHeight);
 }

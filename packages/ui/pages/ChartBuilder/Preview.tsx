@@ -36,7 +36,9 @@ export function Preview({ model, rowCount, reading, onChooseType }: Props) {
   const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
-    <View style={[styles.preview, ground, model && styles.aboveNotes, isTyping && styles.hidden]}>
+    <View
+      style={[styles.preview, ground, model && !isFetching && !error && styles.aboveNotes, isTyping && styles.hidden]}
+    >
       {model && <Picture model={model} height={height} onChooseType={onChooseType} />}
       {model && <PreviewNotes notes={model.notes} rowCount={rowCount} />}
       {model && isFetching && <Banner tone="info" title={t('charts.builder.readingRest')} />}

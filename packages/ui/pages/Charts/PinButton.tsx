@@ -14,10 +14,10 @@ export function PinButton({ chart }: { chart: Chart }) {
   const { title, isPinned } = chart;
   return (
     <View>
-      {isPinned && <View style={[styles.ground, { backgroundColor: colors.accent }]} />}
+      {isPinned && <View style={[styles.ground, { backgroundColor: colors.accentSoft }]} />}
       <IconButton
         icon={Pin}
-        color={isPinned ? 'onAccent' : 'textMuted'}
+        color={isPinned ? 'accent' : 'textMuted'}
         label={t(isPinned ? 'charts.titleIsPinned' : 'charts.pinTitle', { title })}
         onPress={() => openPin(chart)}
       />
@@ -26,5 +26,5 @@ export function PinButton({ chart }: { chart: Chart }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { position: 'absolute', inset: 7, borderRadius: radius.control },
+  ground: { position: 'absolute', inset: 6, borderRadius: radius.control },
 });
