@@ -1,4 +1,4 @@
-import { extent, greatest, least, sum } from 'd3-array';
+import { bisector, extent, greatest, least, range, sort, sum } from 'd3-array';
 
 export interface Spot {
   x: number;
@@ -27,8 +27,9 @@ export function thinLines<Point extends Spot>(lines: Point[][], limit: number): 
   let kept = lines;
   let buckets = Math.max(1, Math.floor(limit / lines.length / 2) - 1);
   while (sum(kept, ({ length }) => length) > limit && buckets > 0) {
-    const places = new Set(kept.flatMap((points) => peakIndexes(points, buckets).map((index) => points[index].x)));
-    kept = kept.map((points) => withGaps(points, places));
+    const peaks = kept.flatMap((points) => peakIndexes(points, buckets).map((index) => points[index].x));
+    const places = sort(new Set(peaks));
+    kept = kept.map((points) => withGaps(points, indexesAt(places, points)));
     buckets = Math.floor(buckets * COARSER);
   }
   return kept;
@@ -36,6 +37,11 @@ export function thinLines<Point extends Spot>(lines: Point[][], limit: number): 
 
 export function thinLine<Point extends Spot>(points: Point[], limit: number): Point[] {
   return thinLines([points], limit)[0];
+}
+
+function indexesAt(places: number[], points: Spot[]): number[] {
+  const { left, right } = bisector(({ x }: Spot) => x);
+  return places.flatMap((x) => range(left(points, x), right(points, x)));
 }
 
 /** Both ends, and the lowest and highest point of each stretch of x. */
@@ -60,12 +66,11 @@ function peakIndexes(points: Spot[], buckets: number): number[] {
   return [0, ...peaks.flatMap(({ lowAt, highAt }) => [lowAt, highAt]), last];
 }
 
-/** The points at `places`. Where NULLs lie between two of them, one NULL and the points at its edges stay too. */
-function withGaps<Point extends Spot>(points: Point[], places: Set<number>): Point[] {
+/** The points at `indexes`. Where NULLs lie between two of them, one NULL and the points at its edges stay too. */
+function withGaps<Point extends Spot>(points: Point[], indexes: number[]): Point[] {
   const kept = new Set([0]);
   let from = 0;
-  for (let to = 0; to < points.length; to++) {
-    if (!places.has(points[to].x)) continue;
+  for (const to of indexes) {
     let firstGap = from;
     while (firstGap <= to && points[firstGap].y !== null) firstGap++;
     if (firstGap <= to) {

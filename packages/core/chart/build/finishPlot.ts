@@ -3,7 +3,8 @@ import type { ChartDesign } from '../design';
 import { formatExact } from '../formatNumber';
 import { type ChartHeadline, type ChartPlot, MAX_MODEL_BYTES } from '../model';
 import { valueRange } from '../plot';
-import { distanceFrom, isNarrow, originAmong } from './numbers';
+import { hasValue } from '../thin';
+import { areClose, distanceFrom, originAmong } from './numbers';
 import { summaryOf } from './summary';
 import { thinTracks } from './thinTracks';
 import { countSamples, type Draft, type Track } from './track';
@@ -30,12 +31,9 @@ export function finishPlot(design: ChartDesign, draft: Draft, name: string, head
 }
 
 function originOf(tracks: Track[]): string {
-  const [min = 0, max = 0] = extent(
-    tracks.flatMap(({ samples }) => extent(samples, ({ y }) => y)),
-    (y) => y,
-  );
-  if (!isNarrow(min, max)) return '0';
-  return originAmong(tracks.flatMap(({ samples }) => samples.flatMap(({ exact }) => exact ?? [])));
+  const first = tracks.map(({ samples }) => samples.find(hasValue)).find(Boolean)?.y ?? 0;
+  const areAllClose = tracks.every(({ samples }) => samples.every(({ y }) => y === null || areClose(first, y)));
+  return areAllClose ? originAmong(tracks.flatMap(({ samples }) => samples.flatMap(({ exact }) => exact ?? []))) : '0';
 }
 
 function measuredFrom(origin: string, tracks: Track[]): Track[] {

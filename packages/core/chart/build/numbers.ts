@@ -21,8 +21,8 @@ export function readNumber(cell: NonNullable<SqlValue>, columnName: string): num
   return value;
 }
 
-export function isNarrow(min: number, max: number): boolean {
-  return max - min < Math.abs(max) * MIN_RELATIVE_SPREAD;
+export function areClose(first: number, second: number): boolean {
+  return Math.abs(first - second) < Math.abs(first) * MIN_RELATIVE_SPREAD;
 }
 
 /** What to measure narrowly spread values from: the least of them, or zero if they are all the same. */

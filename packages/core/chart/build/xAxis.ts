@@ -6,7 +6,7 @@ import { holdsPeriods } from '../columnRoles';
 import { type ChartType, type ColumnChoice, isTemporal } from '../design';
 import { Exact } from '../exact';
 import { categoryLabel, numbering } from './categories';
-import { distanceFrom, isNarrow, originAmong, readNumber } from './numbers';
+import { areClose, distanceFrom, originAmong, readNumber } from './numbers';
 import { timeAxis } from './timeAxis';
 import type { XAxis } from './track';
 import { notes } from './words';
@@ -48,7 +48,7 @@ function categoryAxis({ label, type, index }: ColumnChoice, rows: SqlRow[]): XAx
 function numberAxis({ label, index }: ColumnChoice, rows: SqlRow[]): XAxis {
   const exacts = rows.map((row) => row[index]).filter((cell) => typeof cell === 'string');
   const [min = 0, max = 0] = extent(exacts, (exact) => readNumber(exact, label));
-  const origin = isNarrow(min, max) ? originAmong(exacts) : '0';
+  const origin = areClose(min, max) ? originAmong(exacts) : '0';
   const read = origin === '0' ? Number : (exact: string) => distanceFrom(origin, exact);
   return {
     kind: 'number',
