@@ -23,7 +23,7 @@ export function aesGcm(crypto: SshCrypto, key: Uint8Array, iv: Uint8Array): Pack
     headSize: LENGTH_SIZE,
     tagSize: GCM_TAG_LENGTH,
     seal(packet) {
-      const length = packet.subarray(0, LENGTH_SIZE);
+      const length = packet.slice(0, LENGTH_SIZE);
       const { encrypted, tag } = crypto.sealAesGcm(key, nextNonce(), length, packet.subarray(LENGTH_SIZE));
       return [length, encrypted, tag];
     },

@@ -3,7 +3,10 @@ import { MalformedError } from '../wire/sshReader';
 export const LENGTH_SIZE = 4;
 export const AES_BLOCK_SIZE = 16;
 
-/** Protects the packets of one direction (RFC 4253 section 6). It keeps state, so each packet passes once, in order. */
+/**
+ * Protects the packets of one direction (RFC 4253 section 6). It keeps state, so each packet passes once, in order.
+ * What `seal` and `open` give shares no memory with what they take, which the caller reuses.
+ */
 export interface PacketCipher {
   readonly blockSize: number;
   /** Whether the length field counts towards a packet's whole blocks. It does unless it is left out of encryption. */
@@ -24,9 +27,9 @@ export const NO_CIPHER: PacketCipher = {
   alignsLength: true,
   headSize: LENGTH_SIZE,
   tagSize: 0,
-  seal: (packet) => [packet],
+  seal: (packet) => [packet.slice()],
   openHead: (head) => head,
-  open: (_head, rest) => rest,
+  open: (_head, rest) => rest.slice(),
 };
 
 export function notAuthentic(cause?: unknown): MalformedError {

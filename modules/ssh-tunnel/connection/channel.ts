@@ -7,7 +7,10 @@ import { MalformedError } from '../wire/sshReader';
 
 /** The most that the server may send ahead of the reader, which bounds a channel's memory. */
 export const WINDOW_SIZE = 2 * 1024 * 1024;
-export const MAX_DATA_SIZE = 32 * 1024;
+/** What we take in one packet. Larger packets mean fewer calls into native code. */
+export const MAX_DATA_SIZE = 64 * 1024;
+/** All that a server must take in one packet, whatever it says of a channel (RFC 4253 section 6.1). */
+const MAX_SENT_SIZE = 32 * 1024;
 const GRANT_SIZE = WINDOW_SIZE / 4;
 const MAX_CHUNKS_A_READ = 64;
 
@@ -109,7 +112,7 @@ export class Channel implements Socket {
     for (let rest = bytes; rest.length > 0;) {
       while (this.sendWindow === 0 && this.canSend) await this.nextChange();
       if (!this.canSend) throw linkLost();
-      const data = rest.subarray(0, Math.min(this.sendWindow, this.peer.maxDataSize, MAX_DATA_SIZE));
+      const data = rest.subarray(0, Math.min(this.sendWindow, this.peer.maxDataSize, MAX_SENT_SIZE));
       sent = this.send(this.start(Msg.CHANNEL_DATA).string(data));
       this.sendWindow -= data.length;
       this.onDataSent(data.length);

@@ -1,5 +1,6 @@
 import type { Socket } from '@core/ports/network';
 import { Disconnected } from '../errors';
+import type { Scratch } from './scratch';
 
 /** Cuts a socket's chunks into the lengths asked for. It fails at the end of the stream. */
 export class ByteSource {
@@ -10,11 +11,12 @@ export class ByteSource {
     private readonly onBytes?: () => void,
   ) {}
 
-  async read(length: number): Promise<Uint8Array> {
+  /** Bytes that span chunks are joined in `scratch`, if one is given. */
+  async read(length: number, scratch?: Scratch): Promise<Uint8Array> {
     if (this.unread.length === 0) await this.refill();
     if (this.unread.length >= length) return this.take(length);
 
-    const bytes = new Uint8Array(length);
+    const bytes = scratch?.claim(length) ?? new Uint8Array(length);
     for (let filled = 0; filled < length;) {
       if (this.unread.length === 0) await this.refill();
       const part = this.take(length - filled);

@@ -6,6 +6,7 @@ import type { Message } from '../wire/messages';
 import { MalformedError, SshReader } from '../wire/sshReader';
 import { type SshWriter, uint32Bytes } from '../wire/sshWriter';
 import type { ByteSource } from './byteSource';
+import { Scratch } from './scratch';
 
 // RFC 4253 section 6. A packet is its length, the padding's length, the payload and the padding.
 
@@ -16,9 +17,12 @@ const MIN_PADDING = 4;
 const MIN_PACKET_LENGTH = 2 + MIN_PADDING;
 /** The most parts to join in one write. */
 const MAX_BATCH = 96;
+/** Padding is drawn for many packets at once, since each draw is a call into native code. */
+const RANDOM_DRAW = 4096;
 
 /** One direction of the connection. */
 class PacketStream {
+  protected readonly scratch = new Scratch();
   protected cipher = NO_CIPHER;
   /** The number of the next packet. */
   sequence = 0;
@@ -56,7 +60,7 @@ export class PacketReader extends PacketStream {
       throw new MalformedError('a packet has an impossible length');
     }
 
-    const rest = await source.read(LENGTH_SIZE + length + cipher.tagSize - cipher.headSize);
+    const rest = await source.read(LENGTH_SIZE + length + cipher.tagSize - cipher.headSize, this.scratch);
     const content = cipher.open(head, rest, this.sequence);
     const padding = content[0];
     if (padding < MIN_PADDING || padding >= length - 1) throw new MalformedError('a packet has impossible padding');
@@ -70,6 +74,7 @@ export class PacketReader extends PacketStream {
 
 export class PacketWriter extends PacketStream {
   private batch: Uint8Array[] = [];
+  private random: Uint8Array = new Uint8Array(0);
   private written?: Promise<void>;
 
   constructor(
@@ -82,19 +87,36 @@ export class PacketWriter extends PacketStream {
   /** Packets written in one turn share one write to the socket. It never rejects: reading reports a lost link. */
   write({ parts }: SshWriter): Promise<void> {
     if (this.batch.length >= MAX_BATCH) this.flush();
-    const unpadded = parts.reduce((sum, part) => sum + part.length, 1);
-    const toNextBlock = this.cipher.blockSize - this.overhang(unpadded);
-    const padding = toNextBlock < MIN_PADDING ? toNextBlock + this.cipher.blockSize : toNextBlock;
-    const length = unpadded + padding;
-    const packet = concatBytes(uint32Bytes(length), Uint8Array.of(padding), ...parts, this.crypto.randomBytes(padding));
+    const packet = this.frame(parts);
     this.batch.push(...this.cipher.seal(packet, this.sequence));
-    this.count(length);
+    this.count(packet.length);
 
     this.written ??= Promise.resolve().then(() => {
       this.written = undefined;
       return this.flush();
     });
     return this.written;
+  }
+
+  private frame(payload: Uint8Array[]): Uint8Array {
+    const unpadded = payload.reduce((sum, part) => sum + part.length, 1);
+    const toNextBlock = this.cipher.blockSize - this.overhang(unpadded);
+    const padding = toNextBlock < MIN_PADDING ? toNextBlock + this.cipher.blockSize : toNextBlock;
+    const length = unpadded + padding;
+    const packet = this.scratch.claim(LENGTH_SIZE + length);
+    let position = 0;
+    for (const part of [uint32Bytes(length), Uint8Array.of(padding), ...payload, this.takeRandom(padding)]) {
+      packet.set(part, position);
+      position += part.length;
+    }
+    return packet;
+  }
+
+  private takeRandom(length: number): Uint8Array {
+    if (this.random.length < length) this.random = this.crypto.randomBytes(RANDOM_DRAW);
+    const taken = this.random.subarray(0, length);
+    this.random = this.random.subarray(length);
+    return taken;
   }
 
   private flush(): Promise<void> {
