@@ -1,4 +1,3 @@
-import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
@@ -23,11 +22,6 @@ export function useSavedPasswordKinds(id: string | undefined) {
 
 export function useCanSyncKeychain(): boolean {
   return useServices().connections.canSync;
-}
-
-export function useSaveConnection() {
-  const { connections } = useServices();
-  return useMutation({ mutationFn: (draft: ConnectionDraft) => connections.save(draft) });
 }
 
 export function useDuplicateConnection() {

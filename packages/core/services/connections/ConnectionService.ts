@@ -1,5 +1,6 @@
 import { TaskQueue } from '@core/async/TaskQueue';
 import { StagedError } from '@core/ports/errors';
+import type { UnlockOptions } from '@core/ports/keyFiles';
 import type { Ports } from '@core/ports/ports';
 import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
@@ -68,14 +69,14 @@ export class ConnectionService {
     return PASSWORD_KINDS.filter((kind) => kind in passwords);
   }
 
-  async save(draft: ConnectionDraft): Promise<Connection> {
+  async save(draft: ConnectionDraft, unlocking?: UnlockOptions): Promise<Connection> {
     const settings = checkSettings(draft.settings);
     if (settings.keychainScope === 'synced' && !this.canSync) {
       throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
     }
     for (const { role, keyRef } of hopsOf(settings)) {
       const passphrase = draft.passphrases?.[role];
-      if (keyRef && passphrase) await this.needs.sshKeys.rememberPassphrase(keyRef, passphrase);
+      if (keyRef && passphrase) await this.needs.sshKeys.rememberPassphrase(keyRef, passphrase, unlocking);
     }
 
     return this.turns.run(async () => {

@@ -7,10 +7,12 @@ import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { showError } from '@ui/components/Toast';
 import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
-import { useSaveConnection, useSavedPasswordKinds } from '@ui/service/connections';
+import { UnlockProgress } from '@ui/modules/KeyPicker/UnlockProgress';
+import { useSavedPasswordKinds } from '@ui/service/connections';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { type ConnectionFields, formRules, toFields } from './connectionForm';
 import { LabelSection } from './LabelSection';
 import { LoginSection } from './LoginSection';
@@ -18,6 +20,7 @@ import { SecuritySection } from './SecuritySection';
 import { ServerSection } from './ServerSection';
 import { SshSection } from './ssh/SshSection';
 import { TestSheet } from './TestSheet';
+import { useSaveConnection } from './useSaveConnection';
 
 export function Editor({ saved }: { saved?: Connection }) {
   const { t } = useTranslation();
@@ -44,11 +47,17 @@ export function Editor({ saved }: { saved?: Connection }) {
         allowLeaving();
         navigation.goBack();
       },
+      onError: showError,
     });
   }
 
   const footer = (
     <>
+      {saving.fraction !== undefined && (
+        <View style={styles.progress}>
+          <UnlockProgress fraction={saving.fraction} />
+        </View>
+      )}
       <Button
         grow
         icon={PlugZap}
@@ -81,3 +90,7 @@ function reportMissingKey({ ssh }: FieldErrors<ConnectionFields>) {
   const error = ssh?.keyRef ?? ssh?.jump?.keyRef;
   if (error) showError(error.message);
 }
+
+const styles = StyleSheet.create({
+  progress: { width: '100%' },
+});
