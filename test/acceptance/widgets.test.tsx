@@ -42,7 +42,7 @@ async function setUp<Home>(install: () => Home) {
     clock.now = at;
     return require('expo-task-manager').defineTask.mock.lastCall[1]();
   }
-  return { ...phone, charts, widgets, home, chart, clock, start, wakeUp, look: () => home.look(clock.now) };
+  return { ...phone, ports, charts, widgets, home, chart, clock, start, wakeUp, look: () => home.look(clock.now) };
 }
 
 describe.each([
@@ -100,13 +100,15 @@ describe.each([
   });
 });
 
-it('asks iOS for no reload when nothing has changed', async () => {
+it('asks iOS for no reload when a restart finds nothing changed', async () => {
   const { start, ports, clock, home } = await setUp(installIos);
   await start();
   const before = home.storage();
   clock.now = new Date(MONDAY.getTime() + 60_000);
-  ports.inForeground.set(true);
-  await pendingWork();
+  const homeScreen = require('@widgets/createHomeScreen').createHomeScreen(ports.now);
+  await require('@core/services/createServices')
+    .createServices({ ...ports, homeScreen })
+    .widgets.publish();
   expect(home.storage()).toBe(before);
 });
 

@@ -118,6 +118,13 @@ describe('a widget', () => {
     expect(await next).toMatchObject({ 1: { title: 'Takings' } });
   });
 
+  it('is not laid out again while nothing has changed', async () => {
+    const { widgets, ports } = await withPinnedChart();
+    const show = jest.spyOn(ports.homeScreen, 'show');
+    await widgets.publish();
+    expect(show).not.toHaveBeenCalled();
+  });
+
   it('is written again after a write that failed', async () => {
     const { widgets, chart, ports, slot } = await withPinnedChart();
     jest.spyOn(ports.homeScreen, 'show').mockRejectedValueOnce(new Error('No space'));

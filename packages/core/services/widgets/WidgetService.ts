@@ -11,7 +11,7 @@ import { widgetChartOf } from './widgetContent';
 /** Which chart a widget was given. */
 const choiceSchema = z.object({ id: z.string(), chartId: z.string() });
 
-interface Needs extends Pick<Ports, 'homeScreen' | 'storage' | 'inForeground'> {
+interface Needs extends Pick<Ports, 'homeScreen' | 'storage' | 'inForeground' | 'now'> {
   charts: ChartService;
 }
 
@@ -114,11 +114,7 @@ export class WidgetService {
   keepPublished(): void {
     const publishQuietly = () => Promise.allSettled([this.publish()]);
     this.revision.subscribe(publishQuietly);
-    this.needs.inForeground.subscribe((isOpen) => {
-      // The phone may be in another time zone by now.
-      if (isOpen) this.published.clear();
-      publishQuietly();
-    });
+    this.needs.inForeground.subscribe(publishQuietly);
     publishQuietly();
   }
 
@@ -132,7 +128,8 @@ export class WidgetService {
   }
 
   private async show({ id, content }: Widget): Promise<void> {
-    const json = JSON.stringify(content);
+    // The time of the fetch reads differently in another time zone.
+    const json = JSON.stringify([content, this.needs.now().getTimezoneOffset()]);
     if (this.published.get(id) === json) return;
     await this.needs.homeScreen.show(id, content);
     this.published.set(id, json);

@@ -14,7 +14,7 @@ const MESSAGES = {
   noData: { heading: 'No data yet', hint: 'Tap to fetch it.' },
   needsUser: { heading: 'No data yet', hint: 'Open Culvert to refresh.' },
   failed: { heading: 'Refresh failed', hint: 'Tap to see why.' },
-  queryDeleted: { heading: 'Query deleted', hint: 'Tap to choose another.' },
+  queryDeleted: { heading: 'Query deleted', hint: 'Tap to open the chart.' },
 } satisfies Record<string, Message>;
 
 const TROUBLES = { failed: 'Refresh failed', needsUser: 'Open Culvert to refresh', queryDeleted: 'Query deleted' };
