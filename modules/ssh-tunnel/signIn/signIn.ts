@@ -94,7 +94,7 @@ export class SignIn {
     }
   }
 
-  /** OpenSSH before 9.6 lists RSA hashes that its settings forbid, so each listed hash gets its turn. */
+  /** OpenSSH 9.2 lists even RSA hashes that its settings forbid, so each listed hash gets its turn. */
   private async sendKey(signer: SshSigner): Promise<Message> {
     const [best, ...others] = await this.chooseAlgorithms(signer.algorithms);
     let reply = await this.sendSignature(signer, best);
