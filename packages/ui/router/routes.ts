@@ -18,6 +18,7 @@ export type Routes = {
   TrustedHosts: undefined;
   SshKeys: undefined;
   SshKey: { keyId: string };
+  Table: { connectionId: string; schema: string; name: string };
   About: undefined;
 };
 

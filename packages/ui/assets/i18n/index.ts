@@ -8,10 +8,25 @@ import grid from './en/grid.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
+import table from './en/table.json';
 import tunnel from './en/tunnel.json';
+import valueField from './en/valueField.json';
 import widgets from './en/widgets.json';
 
-const english = { charts, common, connections, editor, grid, queries, settings, sshKeys, tunnel, widgets };
+const english = {
+  charts,
+  common,
+  connections,
+  editor,
+  grid,
+  queries,
+  settings,
+  sshKeys,
+  table,
+  tunnel,
+  valueField,
+  widgets,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
