@@ -1,0 +1,75 @@
+import type { SqlType } from '@core/ports/sqlType';
+import { type Lists, NONE, readSections } from './readSections';
+import { damagedShape, type Figure, isCollection, type Shape, type Spatial, type Stretch } from './spatial';
+
+/** Far more than real data nests, and few enough for the call stack. */
+const MAX_DEPTH = 200;
+
+/** Reads a geometry or geography value in the server's own format, [MS-SSCLRT] 2.1. Fails with `damaged`. */
+export function decodeSpatial(type: SqlType, bytes: Uint8Array): Spatial {
+  const isGeography = type.name === 'geography';
+  const { lists, ...value } = readSections(bytes, isGeography);
+  return { ...value, isGeography, root: nestShapes(lists.shapes, joinPoints(lists, value.pointCount)) };
+}
+
+function joinPoints({ figures, segments }: Lists, pointCount: number): Figure[] {
+  const unusedSegments = segments.values();
+  const starts = figures.map(({ firstPoint }) => firstPoint);
+  return partition(starts, pointCount).map(({ start, end }, index) => {
+    const { kind } = figures[index];
+    if (kind === 'compound') return { kind, stretches: followSegments(unusedSegments, start, end) };
+    if (kind === 'arcs' && (end - start) % 2 === 0) throw damagedShape();
+    return { kind, start, end };
+  });
+}
+
+/** A line leads on by one point, and an arc by two. */
+function followSegments(segments: Iterator<Lists['segments'][number]>, start: number, end: number): Stretch[] {
+  const stretches: Stretch[] = [];
+  let reached = start;
+  while (reached < end - 1) {
+    const { done, value: segment } = segments.next();
+    if (done) throw damagedShape();
+    if (segment.isFirst) stretches.push({ kind: segment.kind, start: reached, end: reached });
+    const stretch = stretches[stretches.length - 1];
+    reached += segment.kind === 'arcs' ? 2 : 1;
+    if (stretch?.kind !== segment.kind || reached >= end) throw damagedShape();
+    stretch.end = reached + 1;
+  }
+  if (stretches.length === 0) throw damagedShape();
+  return stretches;
+}
+
+function nestShapes(entries: Lists['shapes'], figures: Figure[]): Shape {
+  const nodes = entries.map((entry) => {
+    const shape: Shape = { type: entry.type, figures: [], members: [] };
+    return { ...entry, shape, depth: 0 };
+  });
+  if (nodes[0]?.parent !== NONE) throw damagedShape();
+
+  const owners = nodes.filter(({ type, firstFigure }) => !isCollection(type) && firstFigure !== NONE);
+  const starts = owners.map(({ firstFigure }) => firstFigure);
+  for (const [index, { start, end }] of partition(starts, figures.length).entries()) {
+    owners[index].shape.figures = figures.slice(start, end);
+  }
+
+  for (let index = 1; index < nodes.length; index++) {
+    const node = nodes[index];
+    const parent = node.parent < index ? nodes[node.parent] : undefined;
+    if (!parent || !mayHold(parent.shape, node.shape) || parent.depth === MAX_DEPTH) throw damagedShape();
+    node.depth = parent.depth + 1;
+    parent.shape.members.push(node.shape);
+  }
+  return nodes[0].shape;
+}
+
+function mayHold(parent: Shape, member: Shape): boolean {
+  return parent.type === 'GEOMETRYCOLLECTION' || parent.type === `MULTI${member.type}`;
+}
+
+/** Each part ends where the next one starts. None may be empty, and together they must cover all the items. */
+function partition(starts: number[], itemCount: number): { start: number; end: number }[] {
+  const parts = starts.map((start, index) => ({ start, end: starts[index + 1] ?? itemCount }));
+  if ((starts[0] ?? itemCount) !== 0 || parts.some(({ start, end }) => start >= end)) throw damagedShape();
+  return parts;
+}
