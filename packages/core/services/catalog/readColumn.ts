@@ -1,0 +1,62 @@
+import { familyOf, formatSqlType, isSqlTypeName, type SqlType } from '@core/ports/sqlType';
+import { parseSqlType } from '@core/ports/values/parseSqlType';
+import { isUnicode } from '@core/ports/values/typeSizes';
+import type { Fields } from './readRecords';
+import type { Generation, TableColumn } from './tableDescription';
+
+const MAX_LENGTH = -1;
+/** The catalog's name for rowversion. */
+const TIMESTAMP = 'timestamp';
+
+export function readColumn(fields: Fields): TableColumn {
+  const type = readType(fields);
+  const generated = readGeneration(fields);
+  const hasCodePage = familyOf(type) === 'text' && !isUnicode(type);
+  return {
+    name: fields.text('name'),
+    type,
+    declaredType: fields.optionalText('user_type') ?? (generated === 'rowversion' ? generated : formatSqlType(type)),
+    isNullable: fields.flag('is_nullable'),
+    hasDefault: fields.number('default_object_id') !== 0,
+    default: fields.optionalText('default_definition'),
+    collation: fields.optionalText('collation_name'),
+    codePage: hasCodePage ? fields.optionalNumber('code_page') : undefined,
+    generated,
+    isHidden: fields.flag('is_hidden'),
+    isMasked: fields.flag('is_masked'),
+  };
+}
+
+function readGeneration(fields: Fields): Generation | undefined {
+  if (fields.flag('is_identity')) return 'identity';
+  if (fields.flag('is_computed')) return 'computed';
+  if (fields.optionalText('system_type') === TIMESTAMP) return 'rowversion';
+  return fields.number('generated_always_type') === 0 ? undefined : 'period';
+}
+
+function readType(fields: Fields): SqlType {
+  const name = fields.optionalText('system_type') ?? 'udt';
+  // Types that are newer than TDS 7.4, such as json and vector, travel as text.
+  if (!isSqlTypeName(name)) return parseSqlType(name) ?? { name: 'nvarchar', length: 'max' };
+
+  const bytes = fields.number('max_length');
+  switch (name) {
+    case 'char':
+    case 'varchar':
+    case 'binary':
+    case 'varbinary':
+      return { name, length: bytes === MAX_LENGTH ? 'max' : bytes };
+    case 'nchar':
+    case 'nvarchar':
+      return { name, length: bytes === MAX_LENGTH ? 'max' : bytes / 2 };
+    case 'decimal':
+    case 'numeric':
+      return { name, precision: fields.number('precision'), scale: fields.number('scale') };
+    case 'time':
+    case 'datetime2':
+    case 'datetimeoffset':
+      return { name, scale: fields.number('scale') };
+    default:
+      return { name };
+  }
+}

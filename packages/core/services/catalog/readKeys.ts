@@ -1,0 +1,30 @@
+import type { ResultSet } from '@core/results/resultSet';
+import { type Fields, readRecords } from './readRecords';
+import type { ForeignKey, UniqueKey } from './tableDescription';
+
+export function readUniqueKeys(resultSet: ResultSet): UniqueKey[] {
+  return rowsOfEachKey(resultSet).map((rows) => ({
+    name: rows[0].text('name'),
+    isPrimary: rows[0].flag('is_primary_key'),
+    columns: rows.map((fields) => fields.text('column_name')),
+  }));
+}
+
+export function readForeignKeys(resultSet: ResultSet): ForeignKey[] {
+  return rowsOfEachKey(resultSet).map((rows) => ({
+    name: rows[0].text('name'),
+    columns: rows.map((fields) => fields.text('column_name')),
+    referenced: { schema: rows[0].text('referenced_schema'), name: rows[0].text('referenced_table') },
+    referencedColumns: rows.map((fields) => fields.text('referenced_column')),
+  }));
+}
+
+/** A key has one row for each of its columns. */
+function rowsOfEachKey(resultSet: ResultSet): Fields[][] {
+  const keys = new Map<string, Fields[]>();
+  for (const row of readRecords(resultSet, (fields) => fields)) {
+    const name = row.text('name');
+    keys.set(name, [...(keys.get(name) ?? []), row]);
+  }
+  return [...keys.values()];
+}

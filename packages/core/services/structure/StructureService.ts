@@ -1,0 +1,62 @@
+import { hasCode, StagedError } from '@core/ports/errors';
+import type { SqlCall } from '@core/ports/sqlClient';
+import { fetchReply, ServerError } from '@core/results/fetchReply';
+import type { ObjectName } from '../catalog/databaseObject';
+import type { LinkService } from '../links/LinkService';
+import { NotSentError } from '../links/linkErrors';
+import { checkNewName } from './checkNewName';
+import { dropColumn, dropTable, LOCK_WAIT_SECONDS, renameColumn, renameTable } from './statements';
+
+const LOCK_TIMEOUT_ERROR = 1222;
+
+/** Renames and drops tables and columns. Each change is one round trip, and happens whole or not at all. */
+export class StructureService {
+  constructor(private readonly needs: { links: LinkService }) {}
+
+  async renameTable(connectionId: string, table: ObjectName, newName: string): Promise<void> {
+    refuseIf(checkNewName('table', newName));
+    await this.run(connectionId, renameTable(table, newName));
+  }
+
+  async renameColumn(connectionId: string, table: ObjectName, column: string, newName: string): Promise<void> {
+    refuseIf(checkNewName('column', newName));
+    await this.run(connectionId, renameColumn(table, column, newName));
+  }
+
+  dropColumn(connectionId: string, table: ObjectName, column: string): Promise<void> {
+    return this.run(connectionId, dropColumn(table, column));
+  }
+
+  dropTable(connectionId: string, table: ObjectName): Promise<void> {
+    return this.run(connectionId, dropTable(table));
+  }
+
+  private async run(connectionId: string, call: SqlCall): Promise<void> {
+    const session = await this.needs.links.client(connectionId, 'browse');
+    try {
+      await fetchReply(session, [call]);
+    } catch (error) {
+      throw explained(error);
+    }
+  }
+}
+
+function refuseIf(problem: string | undefined): void {
+  if (problem) throw new StagedError('validate', 'invalid', problem);
+}
+
+function explained(error: unknown): unknown {
+  if (error instanceof ServerError && error.errors.some(({ number }) => number === LOCK_TIMEOUT_ERROR)) {
+    return new StagedError('query', 'timeout', `Another session held the table for ${LOCK_WAIT_SECONDS} seconds.`, {
+      hint: 'Nothing was changed. Try again when the table is less busy.',
+      cause: error,
+    });
+  }
+  if (hasCode(error, 'linkLost') && !(error instanceof NotSentError)) {
+    return new StagedError('query', 'linkLost', 'The connection was lost before the server answered.', {
+      hint: 'The change may have been made. Look at the table before you try again.',
+      cause: error,
+    });
+  }
+  return error;
+}
