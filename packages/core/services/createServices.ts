@@ -1,4 +1,5 @@
 import type { Ports } from '@core/ports/ports';
+import { CatalogService } from './catalog/CatalogService';
 import { ChartService } from './charts/ChartService';
 import { ConnectionService } from './connections/ConnectionService';
 import { EditorService } from './editor/EditorService';
@@ -7,6 +8,7 @@ import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { SettingsService } from './settings/SettingsService';
 import { SshKeyService } from './sshKeys/SshKeyService';
+import { StructureService } from './structure/StructureService';
 import { WidgetService } from './widgets/WidgetService';
 
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
@@ -20,8 +22,23 @@ export function createServices(ports: Ports) {
   const editor = new EditorService({ ...ports, connections, links, queries, settings });
   const charts = new ChartService({ ...ports, connections, links, queries });
   const widgets = new WidgetService({ ...ports, charts });
+  const catalog = new CatalogService({ links });
+  const structure = new StructureService({ links });
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
-  return { ...portsForScreens, settings, hostKeys, sshKeys, connections, links, queries, editor, charts, widgets };
+  return {
+    ...portsForScreens,
+    settings,
+    hostKeys,
+    sshKeys,
+    connections,
+    links,
+    queries,
+    editor,
+    charts,
+    widgets,
+    catalog,
+    structure,
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;
