@@ -4,6 +4,7 @@ import { createServices } from '@core/services/createServices';
 import { refreshInBackground } from '@core/services/widgets/refreshInBackground';
 import { defineBackgroundTask } from '@device/backgroundTask';
 import { createDevicePorts } from '@device/createDevicePorts';
+import { deviceViews } from '@device/deviceViews';
 import { createApp } from '@ui/App';
 import { createWidgetSetup } from '@ui/pages/WidgetSetup';
 import { registerAndroidWidget } from '@widgets/android/registerAndroidWidget';
@@ -22,4 +23,4 @@ defineBackgroundTask((signal) => refreshInBackground(services, signal));
 registerAndroidWidget(services.widgets, createWidgetSetup(services));
 services.widgets.keepPublished();
 
-registerRootComponent(createApp(services));
+registerRootComponent(createApp(services, deviceViews));

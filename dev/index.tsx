@@ -11,12 +11,13 @@ import { MemoryAppLinks } from './standIns/MemoryAppLinks';
 import { MemoryHomeScreen } from './standIns/MemoryHomeScreen';
 import { definePreviewBackgroundTask } from './standIns/previewBackgroundTask';
 import { createPreviewPorts } from './standIns/previewPorts';
+import { previewViews } from './standIns/previewViews';
 import { WidgetPage } from './widgets/WidgetPage';
 
 const homeScreen = new MemoryHomeScreen();
 const appLinks = new MemoryAppLinks();
 const services = createServices({ ...createPreviewPorts(), homeScreen, appLinks });
-const App = createApp(services);
+const App = createApp(services, previewViews);
 const WidgetSetup = createWidgetSetup(services);
 
 definePreviewBackgroundTask((signal) => refreshInBackground(services, signal));

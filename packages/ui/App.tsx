@@ -1,12 +1,15 @@
 import type { Services } from '@core/services/createServices';
+import { type NativeViews, NativeViewsContext } from './nativeViews';
 import { Providers } from './Providers';
 import { Shell } from './Shell';
 
-/** Makes the root component over the services that an entry has built. */
-export function createApp(services: Services) {
+/** Makes the root component over the services and the native views that an entry has built. */
+export function createApp(services: Services, views: NativeViews) {
   return () => (
-    <Providers services={services}>
-      <Shell />
-    </Providers>
+    <NativeViewsContext value={views}>
+      <Providers services={services}>
+        <Shell />
+      </Providers>
+    </NativeViewsContext>
   );
 }
