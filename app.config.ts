@@ -17,12 +17,17 @@ const UNUSED_PERMISSIONS = [
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
   'VIBRATE',
-  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const appEnv = process.env.APP_ENV ?? 'dev';
 const variant = VARIANTS[appEnv];
 if (!variant) throw new Error(`APP_ENV must be dev or prod, not ${appEnv}.`);
+
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+/** The App Store wants this from any app that links the photo library, though Culvert never asks to read it. */
+const photosPermission = 'Culvert reads only the photo that you pick to store in a database.';
+const savePhotosPermission = 'Culvert adds an image from your database when you tap Save to Photos.';
 
 const iosWidgets = {
   bundleIdentifier: `${variant.id}.widgets`,
@@ -59,6 +64,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   ios: {
     bundleIdentifier: variant.id,
     supportsTablet: true,
@@ -82,8 +88,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }], // as device-net needs
     ['expo-dev-client', { addGeneratedScheme: appEnv === 'dev' }],
     // Prebuild applies the next two even when they are not listed, and then with every permission.
-    ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
-    ['expo-media-library', { photosPermission: false, savePhotosPermission: false, granularPermissions: [] }],
+    ['expo-image-picker', { photosPermission, cameraPermission: false, microphonePermission: false }],
+    ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -94,6 +100,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#111718' },
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     'react-native-quick-crypto',
     './plugins/withUserCertificates',
     './plugins/withoutPush',

@@ -1,5 +1,5 @@
 import type { Run } from '@core/results/run';
-import { valueText } from '@core/values/valueText';
+import { exactText } from '@core/values/exactText';
 import type { Command } from './command';
 import { createProbeServices } from './probeServices';
 import { runSql } from './runSql';
@@ -10,7 +10,9 @@ export const query: Command = {
     const run = await runSql(createProbeServices(), connectionPath, sql);
     const resultSets = run.resultSets.map(({ columns, rows, truncated }) => ({
       columns: columns.map(({ name }) => name),
-      rows: rows.map((row) => row.map((value) => (value === null ? null : valueText(value)))),
+      rows: rows.map((row) =>
+        row.map((value, index) => (value === null ? null : exactText(columns[index].type, value))),
+      ),
       truncated,
     }));
     return { resultSets, messages: messagesOf(run) };

@@ -10,6 +10,7 @@ import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
+import { browserPhotos } from './browserPhotos';
 import { previewBackgroundTask } from './previewBackgroundTask';
 
 /** The ports as a browser can provide them. Driver and tunnel are the real ones, over the relay's sockets. */
@@ -23,6 +24,7 @@ export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
     files: browserFiles,
     backgroundTask: previewBackgroundTask,
     keyFiles: createKeyFiles(nobleCrypto, nobleKeyDerivations),
+    photos: browserPhotos,
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

@@ -14,6 +14,7 @@ import { createDeviceFiles } from './files/createDeviceFiles';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
 import { localKeychain } from './keychain/localKeychain';
+import { devicePhotos } from './photos/devicePhotos';
 import { watchForeground } from './watchForeground';
 import { watchNetworkId } from './watchNetworkId';
 
@@ -29,6 +30,7 @@ export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
     backgroundTask: deviceBackgroundTask,
     keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations),
     appLinks: deviceAppLinks,
+    photos: devicePhotos,
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

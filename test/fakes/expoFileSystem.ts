@@ -33,6 +33,14 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  get size() {
+    return fs.statSync(this.uri).size;
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.uri));
+  }
+
   create({ intermediates = false } = {}) {
     if (intermediates) fs.mkdirSync(path.dirname(this.uri), { recursive: true });
     fs.writeFileSync(this.uri, '', { flag: 'wx' });

@@ -33,6 +33,7 @@ it('asks for no permission that Culvert does not use', async () => {
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
     'android.permission.INTERNET',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

@@ -18,7 +18,11 @@ it('opens culvert: links', () => {
 it('asks for no permission that Culvert does not use', () => {
   const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
 
-  expect(asked.sort()).toEqual(['NSLocalNetworkUsageDescription']);
+  expect(asked.sort()).toEqual([
+    'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 it('says in its own words why it wants the local network', () => {

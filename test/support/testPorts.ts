@@ -9,6 +9,7 @@ import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
 import { FakeFiles } from '@test/fakes/FakeFiles';
+import { FakePhotos } from '@test/fakes/FakePhotos';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
 import { MemoryStorage } from '@test/fakes/MemoryStorage';
@@ -25,6 +26,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     keyFiles: createKeyFiles(nodeCrypto, nobleKeyDerivations),
     homeScreen: new MemoryHomeScreen(),
     appLinks: new MemoryAppLinks(),
+    photos: new FakePhotos(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

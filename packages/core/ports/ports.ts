@@ -4,6 +4,7 @@ import type { Files } from './files';
 import type { HomeScreen } from './homeScreen';
 import type { KeyFiles } from './keyFiles';
 import type { KeyValueStore } from './keyValueStore';
+import type { Photos } from './photos';
 import type { SecretStore } from './secretStore';
 import type { SqlClient } from './sqlClient';
 import type { TunnelClient } from './tunnelClient';
@@ -20,6 +21,7 @@ export interface Ports {
   keyFiles: KeyFiles;
   homeScreen: HomeScreen;
   appLinks: AppLinks;
+  photos: Photos;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

@@ -13,13 +13,14 @@ let lastNumber = 0;
 const outbox = () => new Directory(Paths.cache, 'outgoing');
 
 /** Each file has a folder of its own, whose name starts with the time, so two may share a name. */
-export function createOutgoingFile(name: string, mimeType: string): OutgoingFile {
+export function createOutgoingFile(name: string, mimeType: string): OutgoingFile & { uri: string } {
   const folder = new Directory(outbox(), `${Date.now()}-${++lastNumber}`);
   const file = new File(folder, safeFileName(name));
   let isShared = false;
   writing(() => file.create({ intermediates: true }));
 
   return {
+    uri: file.uri,
     write: (bytes) => writing(() => append(file, bytes)),
 
     async share() {

@@ -6,21 +6,25 @@ import { Platform } from 'react-native';
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   // iOS always hands over a copy. Asking for another would leave that first one behind.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' }).catch(explain);
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' }).catch(explainPickFailure);
   if (!assets) return undefined;
+  return pickedCopy(assets[0].uri, assets[0].name);
+}
 
-  const copy = new File(assets[0].uri);
+/** The app's own copy of what the user picked. */
+export function pickedCopy(uri: string, name?: string | null): PickedFile {
+  const copy = new File(uri);
   return {
-    name: assets[0].name,
+    name: name ?? copy.name,
     size: copy.size,
-    read: () => copy.bytes().catch(explain),
+    read: () => copy.bytes().catch(explainPickFailure),
     discard() {
       if (copy.exists) copy.delete();
     },
   };
 }
 
-function explain(cause: unknown): never {
+export function explainPickFailure(cause: unknown): never {
   throw new CulvertError('storage', 'The file could not be opened.', {
     hint: 'If it is in a cloud drive, download it to this phone first.',
     cause,

@@ -11,8 +11,9 @@ export const settingsSchema = z.object({
   id: z.literal('app'),
   rowLimit: rowLimitSchema,
   appearance: z.enum(APPEARANCES),
+  allowsMapTiles: z.boolean().default(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = { id: 'app', rowLimit: 1000, appearance: 'system' };
+export const DEFAULT_SETTINGS: Settings = { id: 'app', rowLimit: 1000, appearance: 'system', allowsMapTiles: false };

@@ -1,10 +1,12 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import blob from './en/blob.json';
 import charts from './en/charts.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
 import editor from './en/editor.json';
 import grid from './en/grid.json';
+import map from './en/map.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
@@ -14,11 +16,13 @@ import valueField from './en/valueField.json';
 import widgets from './en/widgets.json';
 
 const english = {
+  blob,
   charts,
   common,
   connections,
   editor,
   grid,
+  map,
   queries,
   settings,
   sshKeys,

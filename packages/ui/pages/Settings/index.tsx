@@ -6,6 +6,7 @@ import { Row } from '@ui/components/Row';
 import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { Section } from '@ui/components/Section';
 import { Segmented } from '@ui/components/Segmented';
+import { SwitchRow } from '@ui/components/SwitchRow';
 import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useChangeSettings, useSettings } from '@ui/service/settings';
 import Info from 'lucide-react-native/icons/info';
@@ -38,6 +39,14 @@ export function SettingsPage() {
             </Section>
             <Section title={t('settings.queries')}>
               <RowLimitRow rowLimit={settings.rowLimit} />
+            </Section>
+            <Section title={t('map.setting.section')}>
+              <SwitchRow
+                title={t('map.setting.title')}
+                detail={t('map.setting.detail')}
+                value={settings.allowsMapTiles}
+                onChange={(allowsMapTiles) => change.mutate({ allowsMapTiles })}
+              />
             </Section>
             <Section title={t('settings.ssh')}>
               <Row icon={KeyRound} title={t('sshKeys.title')} onPress={() => navigation.navigate('SshKeys')} />
