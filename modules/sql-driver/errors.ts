@@ -1,4 +1,5 @@
-import { CulvertError } from '@core/ports/errors';
+import { CulvertError, StagedError } from '@core/ports/errors';
+import type { SqlMessage } from '@core/ports/sqlClient';
 
 /** `detail` finishes the sentence, and is for whoever has to report the fault. */
 export function malformed(detail: string): CulvertError {
@@ -9,6 +10,17 @@ export function malformed(detail: string): CulvertError {
 
 export function connectionClosed(message = 'The server closed the connection.'): CulvertError {
   return new CulvertError('linkLost', message, { hint: 'Connect again.' });
+}
+
+export function sessionEnded(): CulvertError {
+  return connectionClosed('The server ended the session.');
+}
+
+/** Adds what the server last complained of, because many callers show only the failure. */
+export function withLastError(failure: StagedError, lastError?: SqlMessage): StagedError {
+  if (!lastError) return failure;
+  const { stage, code, message, hint } = failure;
+  return new StagedError(stage, code, `${message} The last error was: ${lastError.text}`, { hint, cause: failure });
 }
 
 export function cancelled(): CulvertError {

@@ -1,7 +1,7 @@
 import { Deferred } from '@core/ports/deferred';
 import { atStage } from '@core/ports/errors';
-import type { QueryOptions, SqlEvent } from '@core/ports/sqlClient';
-import { cancelled, connectionClosed } from '../errors';
+import type { QueryOptions, SqlEvent, SqlMessage } from '@core/ports/sqlClient';
+import { cancelled, connectionClosed, sessionEnded } from '../errors';
 import { type Message, markIgnored, PacketType, packetsOf } from '../packets/packet';
 import type { MessagePart } from '../packets/packetSplitter';
 import type { Transport } from '../packets/transport';
@@ -36,6 +36,10 @@ export class Exchange {
     private readonly onEvent: QueryOptions['onEvent'],
   ) {
     this.reply = new Reply(link.environment);
+  }
+
+  get lastError(): SqlMessage | undefined {
+    return this.reply.lastError;
   }
 
   /** Resolves when the connection is free for the next request, whatever the outcome. */
@@ -107,6 +111,7 @@ export class Exchange {
   }
 
   private endMessage(): void {
+    if (this.reply.isFatal) throw sessionEnded();
     if (!this.stop) this.reply.requireWhole();
     // The acknowledgement is a message of its own when the reply was finished before the attention came.
     const awaitsAcknowledgement = this.stop && !this.isWithdrawn && !this.reply.acknowledgesAttention;

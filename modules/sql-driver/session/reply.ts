@@ -15,13 +15,19 @@ const UNEXPLAINED_FAILURE: SqlMessage = {
   procedure: '',
 };
 
+/** From this severity on, the server closes the connection ([MS-TDS] 2.2.7.10). */
+const FATAL_SEVERITY = 20;
+
 /** Follows one message from the server: gives its events, and applies its changes to the environment. */
 export class Reply {
   loginAck?: LoginAck;
   acknowledgesAttention = false;
+  isFatal = false;
+  /** The latest error, unless results followed it. If the link ends now, this is likely why. */
+  lastError?: SqlMessage;
   private readonly parser = new TokenParser();
   private isAtFinalDone = false;
-  private isInResultSet = false;
+  private openSet?: { hasRows: boolean };
   private hasError = false;
 
   constructor(private readonly environment: Environment) {}
@@ -39,7 +45,8 @@ export class Reply {
     this.isAtFinalDone = token.kind === 'done' && token.endsReply && !token.acknowledgesAttention;
     switch (token.kind) {
       case 'envChange':
-        Object.assign(this.environment, token.change);
+        // The rollback that follows a fatal error must not hide that a transaction was lost.
+        if (!this.isFatal) Object.assign(this.environment, token.change);
         return [];
       case 'loginAck':
         this.loginAck = token;
@@ -47,26 +54,46 @@ export class Reply {
       case 'done':
         return this.finishStatement(token);
       case 'columns':
-        this.isInResultSet = true;
+        this.openSet = { hasRows: false };
+        this.lastError = undefined;
+        return [token];
+      case 'rows':
+        if (!this.openSet) throw malformed('a row comes after the end of its result set');
+        this.openSet.hasRows = true;
         return [token];
       case 'message':
-        this.hasError ||= token.message.kind === 'error';
+        if (token.message.kind === 'error') this.noteError(token.message);
         return [token];
       default:
         return [token];
     }
   }
 
-  private finishStatement(done: Done): SqlEvent[] {
-    // The server counts the assignment of a variable as a SELECT of one row.
-    const isAssignment = done.isSelect && !this.isInResultSet;
-    this.isInResultSet = false;
-    this.acknowledgesAttention ||= done.acknowledgesAttention;
-
-    if (done.failed && !this.hasError) {
-      this.hasError = true;
-      return [{ kind: 'message', message: UNEXPLAINED_FAILURE }];
-    }
-    return done.rowCount === undefined || isAssignment ? [] : [{ kind: 'rowCount', count: done.rowCount }];
+  private noteError(error: SqlMessage): void {
+    this.hasError = true;
+    // What follows a fatal error is only its consequence, such as "the session is in the kill state".
+    if (this.isFatal) return;
+    this.isFatal = error.severity >= FATAL_SEVERITY;
+    this.lastError = error;
   }
+
+  private finishStatement(done: Done): SqlEvent[] {
+    const ending = this.openSet ? [endOfSet(done, this.openSet.hasRows)] : changedRows(done);
+    this.openSet = undefined;
+    this.acknowledgesAttention ||= done.acknowledgesAttention;
+    if (!done.failed || this.hasError) return ending;
+    this.hasError = true;
+    return [{ kind: 'message', message: UNEXPLAINED_FAILURE }, ...ending];
+  }
+}
+
+function endOfSet({ failed, isSelect, rowCount }: Done, hasRows: boolean): SqlEvent {
+  // An error that CATCH takes leaves no message and no error bit. Its only trace is a count of 0 after some rows.
+  const whole = !failed && !(isSelect && hasRows && rowCount === 0);
+  return whole && rowCount !== undefined ? { kind: 'rowCount', count: rowCount } : { kind: 'uncountedEnd', whole };
+}
+
+/** The server counts the assignment of a variable as a SELECT of one row, which changes none. */
+function changedRows({ isSelect, rowCount }: Done): SqlEvent[] {
+  return rowCount === undefined || isSelect ? [] : [{ kind: 'rowCount', count: rowCount }];
 }

@@ -1,7 +1,7 @@
 import { onAbort } from '@core/ports/abort';
 import { atStage, type StagedError } from '@core/ports/errors';
 import type { QueryOptions, SqlRequest } from '@core/ports/sqlClient';
-import { connectionClosed } from '../errors';
+import { connectionClosed, sessionEnded, withLastError } from '../errors';
 import { rpcMessage } from '../messages/rpc';
 import { sqlBatchMessage } from '../messages/sqlBatch';
 import type { Message } from '../packets/packet';
@@ -9,6 +9,7 @@ import type { Transport } from '../packets/transport';
 import type { Environment } from '../tokens/envChange';
 import { Exchange } from './exchange';
 import { Pacer } from './pacer';
+import { Reply } from './reply';
 
 /** A logged-in connection. It runs requests in turn, and reads all the time, so it sees a close while idle too. */
 export class Session {
@@ -70,14 +71,22 @@ export class Session {
     while (this.isOpen) {
       const part = await this.transport.readPart();
       const exchange = this.current;
-      // A server speaks unasked only to say why it is about to close.
-      if (exchange?.state !== 'running') throw connectionClosed('The server ended the session.');
+      if (exchange?.state !== 'running') throw this.readFarewell(part.payload);
       await exchange.receive(part);
       if (!part.isLast) await pacer.pause();
     }
   }
 
-  private readonly fail = (error: unknown): void => this.end(atStage('query', error));
+  /** A server speaks unasked only to say why it is about to close. */
+  private readFarewell(payload: Uint8Array[]): StagedError {
+    const reply = new Reply({ ...this.environment }); // a copy, so that a lost transaction still shows
+    reply.push(payload);
+    return withLastError(atStage('query', sessionEnded()), reply.lastError);
+  }
+
+  private readonly fail = (error: unknown): void => {
+    this.end(withLastError(atStage('query', error), this.current?.lastError));
+  };
 
   private end(failure: StagedError | undefined): void {
     if (this.endError) return;

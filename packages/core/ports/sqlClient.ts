@@ -42,7 +42,8 @@ export interface SqlMessage {
 export type SqlEvent =
   | { kind: 'columns'; columns: SqlColumn[] } // starts a result set
   | { kind: 'rows'; rows: SqlRow[] } // more rows of the latest result set
-  | { kind: 'rowCount'; count: number }
+  | { kind: 'rowCount'; count: number } // ends a whole result set, if one is open
+  | { kind: 'uncountedEnd'; whole: boolean } // ends a result set under NOCOUNT, or one that was broken off
   | { kind: 'message'; message: SqlMessage }
   | { kind: 'output'; name: string; type: SqlType; value: SqlValue }
   | { kind: 'returnStatus'; value: number };
@@ -89,7 +90,7 @@ export interface SqlClient {
   /**
    * Resolves only once the whole reply has been read. Requests run one at a time, in the order of the calls.
    * An error from the server is a `message` event. It rejects with `cancelled` or `invalid`, which leave the session
-   * usable, or with `linkLost`, `protocol` or `tooLarge`, which close it.
+   * usable, or with `linkLost`, `protocol` or `tooLarge`, which close it. A fatal error is `linkLost`, with its text.
    */
   query(request: SqlRequest, options: QueryOptions): Promise<void>;
   /** Cancels the running request, if there is one. */

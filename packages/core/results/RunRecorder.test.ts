@@ -2,10 +2,10 @@ import type { SqlEvent } from '@core/ports/sqlClient';
 import { numberRows, numbers, printed, serverError, startOfNumbers } from '@test/fakes/replyEvents';
 import { MAX_MESSAGES, MAX_RESULT_SETS, RunRecorder } from './RunRecorder';
 
-function record(events: SqlEvent[], rowLimit = 1000) {
+function record(events: SqlEvent[], rowLimit = 1000, ending = 'whole') {
   const recorder = new RunRecorder(rowLimit);
   for (const event of events) recorder.record(event);
-  recorder.endReply('whole');
+  recorder.endReply(ending);
   return recorder.toRun({ durationMs: 0 });
 }
 
@@ -32,6 +32,31 @@ it('marks a set that an error broke off', () => {
 
 it('does not blame a set for the error of a later statement', () => {
   expect(record([...numbers(2), serverError()]).resultSets[0].incomplete).toBe(false);
+});
+
+it('does not blame a set under NOCOUNT for the error of a later statement', () => {
+  const events = [startOfNumbers, numberRows(2), { kind: 'uncountedEnd', whole: true }, serverError()];
+  expect(record(events).resultSets[0]).toMatchObject({ incomplete: false, totalRows: 2 });
+});
+
+it('does not blame a set under NOCOUNT for the cancel of a later statement', () => {
+  const events = [startOfNumbers, numberRows(2), { kind: 'uncountedEnd', whole: true }];
+  expect(record(events, 1000, 'brokenOff').resultSets[0].incomplete).toBe(false);
+});
+
+it('marks a set that was broken off with no message', () => {
+  const events = [startOfNumbers, numberRows(2), { kind: 'uncountedEnd', whole: false }];
+  expect(record(events).resultSets[0].incomplete).toBe(true);
+});
+
+it('does not call the source rows that FOR XML counts changed', () => {
+  const { messages } = record([startOfNumbers, numberRows(1), { kind: 'rowCount', count: 60 }]);
+  expect(messages).toMatchObject([{ returned: true }]);
+});
+
+it('does not call the rows of a set that it cannot keep changed', () => {
+  const { messages } = record(Array.from({ length: MAX_RESULT_SETS + 1 }, () => numbers(1)).flat());
+  expect(messages.at(-1)).toMatchObject({ returned: true });
 });
 
 it('counts the result sets that it cannot keep', () => {

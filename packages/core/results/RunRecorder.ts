@@ -39,10 +39,11 @@ export class RunRecorder {
     if (event.kind === 'columns') this.startSet(event.columns);
     if (event.kind === 'rows') this.addRows(event.rows);
     if (event.kind === 'rowCount') {
-      const returned = this.reading?.isOver === false && this.reading.rowsRead === event.count;
+      const returned = this.reading?.isOver === false;
       this.endSet('whole');
       this.addMessage({ ...event, returned }, '');
     }
+    if (event.kind === 'uncountedEnd') this.endSet(event.whole ? 'whole' : 'brokenOff');
     if (event.kind === 'message') {
       if (event.message.kind === 'error') this.endSet('brokenOff');
       this.latestMessage = event.message.text;
@@ -61,12 +62,10 @@ export class RunRecorder {
 
   private startSet(columns: SqlColumn[]): void {
     this.endReply('whole');
-    if (this.resultSets.length === MAX_RESULT_SETS) {
-      this.leftOut.resultSets += 1;
-      return;
-    }
-    const set = { columns, rows: [], truncated: false, incomplete: false };
-    this.resultSets.push(set);
+    const isLeftOut = this.resultSets.length === MAX_RESULT_SETS;
+    const set = { columns, rows: [], truncated: isLeftOut, incomplete: false };
+    if (isLeftOut) this.leftOut.resultSets += 1;
+    else this.resultSets.push(set);
     this.reading = { set, rowsRead: 0, isOver: false };
   }
 

@@ -1,0 +1,82 @@
+import { bytes } from '@test/support/tds/bytes';
+import { eventsOf } from '@test/support/tds/events';
+import { connectInMemory } from '@test/support/tds/memoryServer';
+import { packets } from '@test/support/tds/packets';
+import * as token from '@test/support/tds/tokens';
+
+const { Command, Done, done } = token;
+const COLUMNS = token.colMetadata(['n', token.INT_TYPE]);
+const ROW = token.row(token.intValue(1));
+const DESCRIPTOR = '0100000000000000';
+
+describe('the end of a result set', () => {
+  const selectDone = (status: number, count = 0) => done(status, count, Command.SELECT);
+
+  it.each([
+    ['with a count', [ROW, selectDone(Done.COUNT, 1)], { kind: 'rowCount', count: 1 }],
+    ['with no rows', [selectDone(Done.COUNT, 0)], { kind: 'rowCount', count: 0 }],
+    ['under NOCOUNT', [ROW, selectDone(0)], { kind: 'uncountedEnd', whole: true }],
+    ['at an error', [ROW, token.error(8134, 'Zero.'), selectDone(Done.ERROR)], { kind: 'uncountedEnd', whole: false }],
+    ['at an error that CATCH took', [ROW, selectDone(Done.COUNT, 0)], { kind: 'uncountedEnd', whole: false }],
+  ])('is told %s', async (_, tokens, ending) => {
+    const { client, server } = await connectInMemory();
+    server.answer(COLUMNS, ...tokens);
+    expect((await eventsOf(client, 'SELECT')).at(-1)).toEqual(ending);
+  });
+
+  it('may not be followed by more of its rows', async () => {
+    const { client, server } = await connectInMemory();
+    server.answer(COLUMNS, done(Done.MORE), ROW, done());
+    await expect(eventsOf(client, 'SELECT')).rejects.toMatchObject({ code: 'protocol' });
+  });
+});
+
+describe('a fatal error', () => {
+  const FATAL = token.error(824, 'A page is damaged.', { severity: 24 });
+  const KILLED = token.error(596, 'The session is in the kill state.', { severity: 21 });
+  const EXPLAINED = { code: 'linkLost', message: expect.stringContaining('A page is damaged.') };
+
+  it.each([
+    ['finishes its reply', [packets(bytes(FATAL, KILLED, done(Done.SRVERROR)))]],
+    ['sends no DONE', [packets(FATAL)]],
+    ['hangs up inside its reply', [packets(bytes(COLUMNS, ROW, FATAL), { ends: false }), null]],
+  ])('is named in the failure when the server %s', async (_, reads) => {
+    const { client, server } = await connectInMemory();
+    server.answerWith(reads);
+    await expect(eventsOf(client, 'SELECT')).rejects.toMatchObject(EXPLAINED);
+  });
+
+  it('is named when it comes while the session is idle', async () => {
+    const { client, server } = await connectInMemory();
+    server.send([packets(FATAL)]);
+    expect(await client.ended).toMatchObject(EXPLAINED);
+  });
+
+  it('is named when it answers a cancel', async () => {
+    const { client, server } = await connectInMemory();
+    server.answerWith([packets(COLUMNS, { ends: false })]);
+    server.answer(FATAL, done(Done.SRVERROR));
+    await expect(client.query('SELECT', { onEvent: () => client.cancel() })).rejects.toMatchObject(EXPLAINED);
+  });
+
+  it('keeps the next request from being sent', async () => {
+    const { client, server } = await connectInMemory();
+    server.answer(FATAL, done(Done.SRVERROR));
+    await Promise.allSettled([eventsOf(client, 'first'), eventsOf(client, 'second')]);
+    expect(server.received).toHaveLength(1);
+  });
+
+  it('still tells that a transaction was open', async () => {
+    const { client, server } = await connectInMemory();
+    server.answer(token.beginTransaction(DESCRIPTOR), FATAL, token.rollBackTransaction(DESCRIPTOR), done(Done.ERROR));
+    await eventsOf(client, 'BEGIN TRAN; SELECT').catch(() => {});
+    expect(client.inTransaction).toBe(true);
+  });
+});
+
+it('does not explain a lost link by an error that results followed', async () => {
+  const { client, server } = await connectInMemory();
+  const reply = bytes(token.error(8134, 'Zero.'), done(Done.MORE | Done.ERROR), COLUMNS);
+  server.answerWith([packets(reply, { ends: false }), null]);
+  await expect(eventsOf(client, 'a batch')).rejects.toMatchObject({ message: 'The server closed the connection.' });
+});
