@@ -30,6 +30,11 @@ it('sends the user, password and database as they were typed', async () => {
   expect(await loginSentWith(typed)).toMatchObject(typed);
 });
 
+it('cuts a long host name to the 128 characters that LOGIN7 allows', async () => {
+  const host = `${'region.'.repeat(20)}example.test`;
+  expect(await loginSentWith({ host })).toMatchObject({ serverName: host.slice(0, 128) });
+});
+
 it('asks for the ANSI session options', async () => {
   expect(await loginSentWith()).toMatchObject({ asksForAnsiDefaults: true });
 });

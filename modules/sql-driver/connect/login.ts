@@ -1,7 +1,7 @@
 import { CulvertError } from '@core/ports/errors';
 import type { ServerInfo, SqlEvent, SqlMessage } from '@core/ports/sqlClient';
 import { malformed } from '../errors';
-import { type Login, login7Message } from '../messages/login7';
+import { type Login, login7Message, MAX_FIELD_LENGTH } from '../messages/login7';
 import { INITIAL_PACKET_SIZE } from '../packets/packet';
 import type { Transport } from '../packets/transport';
 import { Reply } from '../session/reply';
@@ -9,7 +9,6 @@ import { DEFAULT_COLLATION } from '../text/collation';
 import type { Environment } from '../tokens/envChange';
 import type { EncryptionScope } from './encryption';
 
-const MAX_FIELD_LENGTH = 128;
 const MAX_HOST_LENGTH = 255;
 const CANNOT_OPEN_DATABASE = [4060, 4063, 4064];
 /** "Login failed" and its variants: an untrusted, disabled or locked login, and a password that has to change. */

@@ -5,6 +5,7 @@ import { encodeUtf16 } from '../text/utf16';
 
 // [MS-TDS] 2.2.6.4
 
+export const MAX_FIELD_LENGTH = 128;
 const FIXED_LENGTH = 94;
 const TDS_7_4 = 0x74000004;
 /** The default of Microsoft's SqlClient: a larger packet no longer fits one page of the server's memory. */
@@ -61,7 +62,7 @@ export function login7Message({ serverName, database, user, password }: Login): 
   addText(user);
   addField(password.length, scramble(password));
   addText(CLIENT_NAME); // AppName
-  addText(serverName);
+  addText(serverName.slice(0, MAX_FIELD_LENGTH)); // a host name may be longer than its field
   addField(extensionPointer.length, extensionPointer);
   addText(CLIENT_NAME); // CltIntName
   addText(''); // Language: the login's own

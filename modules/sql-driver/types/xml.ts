@@ -7,6 +7,7 @@ import { plpReader, writePlp } from './lengths/plp';
 // [MS-TDS] 2.2.5.5.3
 
 const NO_SCHEMA = 0;
+const BYTE_ORDER_MARK = '\ufeff';
 
 export function readXmlInfo(input: ByteReader): TypeInfo {
   if (input.uint8() !== NO_SCHEMA) {
@@ -17,7 +18,12 @@ export function readXmlInfo(input: ByteReader): TypeInfo {
   return { type: { name: 'xml' }, read: plpReader(decodeUtf16) };
 }
 
+/** An xml value names no encoding, and a parser can guess UTF-16 only from a leading `<`. */
+function withByteOrderMark(text: string): string {
+  return /^[^<\ufeff]/.test(text) ? BYTE_ORDER_MARK + text : text;
+}
+
 export const writeXml: ValueWriter = (out, _type, value) => {
   out.uint8(DataType.XML).uint8(NO_SCHEMA);
-  writePlp(out, value === null ? null : encodeUtf16(requireText(value)));
+  writePlp(out, value === null ? null : encodeUtf16(withByteOrderMark(requireText(value))));
 };
