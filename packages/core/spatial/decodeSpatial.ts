@@ -50,7 +50,9 @@ function nestShapes(entries: Lists['shapes'], figures: Figure[]): Shape {
   const owners = nodes.filter(({ type, firstFigure }) => !isCollection(type) && firstFigure !== NONE);
   const starts = owners.map(({ firstFigure }) => firstFigure);
   for (const [index, { start, end }] of partition(starts, figures.length).entries()) {
-    owners[index].shape.figures = figures.slice(start, end);
+    const { shape } = owners[index];
+    shape.figures = figures.slice(start, end);
+    if (!suitsItsFigures(shape)) throw damagedShape();
   }
 
   for (let index = 1; index < nodes.length; index++) {
@@ -61,6 +63,13 @@ function nestShapes(entries: Lists['shapes'], figures: Figure[]): Shape {
     parent.shape.members.push(node.shape);
   }
   return nodes[0].shape;
+}
+
+function suitsItsFigures({ type, figures }: Shape): boolean {
+  if (type.endsWith('POLYGON')) return true;
+  const [figure] = figures;
+  const isOnePoint = figure.kind === 'lines' && figure.end === figure.start + 1;
+  return figures.length === 1 && (type !== 'POINT' || isOnePoint);
 }
 
 function mayHold(parent: Shape, member: Shape): boolean {
