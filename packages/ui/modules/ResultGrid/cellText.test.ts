@@ -1,8 +1,9 @@
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { cellText } from './cellText';
 
-const cellOf = (value) => ({
+const cellOf = (value, typeName = 'sql_variant') => ({
   value,
-  column: { name: 'c', type: { name: 'sql_variant' } },
+  column: { name: 'c', type: { name: typeName } },
   rowIndex: 0,
   columnIndex: 0,
 });
@@ -14,6 +15,13 @@ it.each([
   '00112233-4455-6677-8899-AABBCCDDEEFF',
 ])('shows %s whole', (value) => {
   expect(cellText(cellOf(value))).toBe(value);
+});
+
+it.each([
+  ['geometry', 'POINT (5 10)', '00000000010C00000000000014400000000000002440'],
+  ['hierarchyid', '/1/', '58'],
+])('words a %s as %s', (typeName, text, hex) => {
+  expect(cellText(cellOf(hexToBytes(hex), typeName))).toBe(text);
 });
 
 it('marks line breaks and tabs', () => {

@@ -1,5 +1,5 @@
 import type { SqlColumn, SqlValue } from '@core/ports/sqlClient';
-import { valueText } from '@core/values/valueText';
+import { exactText } from '@core/values/exactText';
 
 /** Enough for any decimal, date or uniqueidentifier. */
 export const MAX_CELL_CHARACTERS = 41;
@@ -14,11 +14,11 @@ export interface GridCell {
 /** The caller's own words for a cell, or undefined to show its value. */
 export type WordCell = (cell: GridCell) => string | undefined;
 
-/** What a cell shows, on one line. Its cost does not depend on the size of the value. */
+/** What a cell shows, on one line. Only the start of a large value is turned into text. */
 export function cellText(cell: GridCell, wordCell?: WordCell): string {
   const value = wordCell?.(cell) ?? cell.value;
   if (value === null) return 'NULL';
-  const start = valueText(value.slice(0, MAX_CELL_CHARACTERS + 1));
+  const start = exactText(cell.column.type, value, MAX_CELL_CHARACTERS + 1);
   const text =
     start.length > MAX_CELL_CHARACTERS ? `${withoutHalfCharacter(start.slice(0, MAX_CELL_CHARACTERS - 1))}…` : start;
   return text.replace(/\r\n|[\r\n]/g, '↵').replace(/\t/g, '→');

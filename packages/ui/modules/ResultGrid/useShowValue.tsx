@@ -1,5 +1,6 @@
 import type { SqlValue } from '@core/ports/sqlClient';
 import { familyOf, formatSqlType } from '@core/ports/sqlType';
+import { exactText } from '@core/values/exactText';
 import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
 import { counted } from '@ui/assets/i18n/counted';
@@ -38,20 +39,22 @@ function ValueSheet({ value, column, rowIndex }: GridCell) {
   } else if (value && ['text', 'xml'].includes(familyOf(column.type))) {
     facts.push(t('grid.value.characters', counted(value.length)));
   }
+  // Plain bytes stay bytes, so that only the page in sight is turned into text.
+  const shown = value && familyOf(column.type) !== 'binary' ? exactText(column.type, value) : value;
 
   return (
     <Sheet
       title={column.name || t('grid.noName')}
-      footer={value ? <ValueActions value={value} page={page} onTurn={setPage} /> : null}
+      footer={shown ? <ValueActions value={shown} page={page} onTurn={setPage} /> : null}
     >
       <Block>
         <Text variant="caption" color="textMuted">
           {facts.join(' · ')}
         </Text>
-        {value ? (
+        {shown ? (
           <View style={[styles.value, { backgroundColor: colors.field }]}>
             <Text variant="mono" selectable>
-              {pageText(value, page)}
+              {pageText(shown, page)}
             </Text>
           </View>
         ) : (
