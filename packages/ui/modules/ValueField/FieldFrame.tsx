@@ -1,0 +1,58 @@
+import { formatSqlType, type SqlType } from '@core/ports/sqlType';
+import { Text } from '@ui/components/Text';
+import { space, TOUCH_TARGET } from '@ui/theme/metrics';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface Props {
+  name: string;
+  type: SqlType;
+  /** At the right of the name, or below it when they do not fit side by side. */
+  choices?: ReactNode;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A value's controls in a row, with its name and type above, and its error or hint below. */
+export function FieldFrame({ name, type, choices, hint, error, children }: Props) {
+  const note = error ?? hint;
+  return (
+    <View>
+      <View style={styles.heading}>
+        <View style={styles.names}>
+          <Text variant="label">{name}</Text>
+          <Text variant="mono" color="textMuted" style={styles.type}>
+            {formatSqlType(type)}
+          </Text>
+        </View>
+        {choices}
+      </View>
+      <View style={styles.controls}>{children}</View>
+      {note ? (
+        <Text
+          variant="caption"
+          color={error ? 'danger' : 'textMuted'}
+          role={error ? 'alert' : undefined}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  names: { maxWidth: '100%' },
+  type: { fontSize: 11, lineHeight: 16 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  note: { marginTop: space.xs },
+});
