@@ -1,5 +1,14 @@
+import type { CatalogObject } from '../catalog';
 import { DATABASES, SHOP } from '../product';
 import type { SystemView } from './handler';
+
+const TYPE_CODES: Record<CatalogObject['kind'], string> = {
+  table: 'U',
+  view: 'V',
+  procedure: 'P',
+  scalarFunction: 'FN',
+  tableFunction: 'IF',
+};
 
 /** The views that a newcomer reads to see what the server holds. */
 export const objectListViews: SystemView[] = [
@@ -14,6 +23,19 @@ export const objectListViews: SystemView[] = [
     name: 'schemas',
     columns: 'name sysname, schema_id int',
     rows: ({ server: { catalog } }) => catalog.schemas.map((name, index) => [name, index + 1]),
+  },
+  {
+    schema: 'sys',
+    name: 'objects',
+    columns: 'name sysname, object_id int, schema_id int, type varchar(2), is_ms_shipped bit',
+    rows: ({ database, server: { catalog } }) =>
+      (database === SHOP ? catalog.objects : []).map(({ name, id, schema, kind }) => [
+        name,
+        id,
+        catalog.schemas.indexOf(schema) + 1,
+        TYPE_CODES[kind],
+        false,
+      ]),
   },
   {
     schema: 'sys',
