@@ -1,4 +1,5 @@
 import { unsupported } from '../../errors';
+import { typeNameOf } from '../../handlers/systemTypes';
 import { COLLATION_NAME, PRODUCT_NAME, PRODUCT_VERSION, SERVER_NAME, VERSION } from '../../product';
 import { Cursor } from '../../tsql/cursor';
 import type { Token } from '../../tsql/tokens';
@@ -20,6 +21,8 @@ const SERVER_PROPERTIES: Record<string, string> = {
   PRODUCTVERSION: PRODUCT_VERSION,
   SERVERNAME: SERVER_NAME,
 };
+
+const COLLATION_PROPERTIES: Record<string, string> = { CODEPAGE: '1252' };
 
 const lastIdentity = ({ session }: Context) => constant(session.lastIdentity, decimalType(MAX_PRECISION, 0));
 
@@ -65,6 +68,9 @@ export function systemFunctions(context: Context): Record<string, ScalarFunction
     OBJECT_ID: (name) => computed(INT, [name], (text) => session.find(new Cursor(text).dottedName())?.id),
     OBJECT_NAME: (object) => computed(SYSNAME, [object], (id) => objectWithId(id)?.name),
     OBJECT_SCHEMA_NAME: (object) => computed(SYSNAME, [object], (id) => objectWithId(id)?.schema),
+    TYPE_NAME: (type) => computed(SYSNAME, [type], (id) => typeNameOf(Number(id))),
+    COLLATIONPROPERTY: (collation, property) =>
+      computed({ name: 'sql_variant' }, [collation, property], (_name, key) => COLLATION_PROPERTIES[key.toUpperCase()]),
     SCHEMA_NAME: (...schema) => computed(SYSNAME, schema, (id = '1') => catalog.schemas[Number(id) - 1]),
   };
 }
