@@ -34,9 +34,14 @@ export class StreamReader extends ByteReader {
     this.checkpoint = 0;
   }
 
-  finishToken(): void {
-    this.checkpoint = this.position;
+  /** Leaves the last token behind, and reads the type of the next. */
+  startToken(): number {
+    const start = this.position;
+    this.checkpoint = start;
     this.rowBytes = 0;
+    if (start >= this.end) this.runOut();
+    this.position = start + 1;
+    return this.data[start];
   }
 
   /** Counts a large value against its row's limit, before the bytes arrive. */

@@ -1,8 +1,8 @@
 import { untilAborted } from '@core/ports/abort';
 import { CulvertError, hasCode } from '@core/ports/errors';
 import type { Network } from '@core/ports/network';
+import { codecFor } from '@core/ports/values/codePage';
 import { cancelled } from '../errors';
-import { codecFor } from '../text/codePage';
 
 // SQL Server Browser, [MC-SQLR] 2.2.3 and 2.2.5
 

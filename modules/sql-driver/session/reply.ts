@@ -58,8 +58,7 @@ export class Reply {
         this.lastError = undefined;
         return [token];
       case 'rows':
-        if (!this.openSet) throw malformed('a row comes after the end of its result set');
-        this.openSet.hasRows = true;
+        this.openSet = { hasRows: true };
         return [token];
       case 'message':
         if (token.message.kind === 'error') this.noteError(token.message);

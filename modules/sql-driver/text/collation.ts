@@ -1,6 +1,6 @@
 import { CulvertError } from '@core/ports/errors';
+import { UTF8 } from '@core/ports/values/codePage';
 import type { ByteReader } from '../bytes/byteReader';
-import { UTF8 } from './codePage';
 
 /** The five bytes of [MS-TDS] 2.2.5.1.2: a locale, flags, and the sort id of a SQL collation. */
 export type Collation = Uint8Array;

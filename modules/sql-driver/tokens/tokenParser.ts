@@ -16,11 +16,12 @@ export class TokenParser {
   private readonly input = new StreamReader();
   private readonly returnValues = new ReturnValueReader();
   private rowReader?: RowReader;
-  /** The type of the token that is being read. */
+  /** The type of the token that is being read, unless it is a row. */
   private type?: number;
 
   get isInsideToken(): boolean {
-    return this.type !== undefined;
+    const { type, rowReader, input } = this;
+    return type !== undefined || rowReader?.isInsideRow || input.position > input.checkpoint;
   }
 
   /** Gives the tokens that these bytes complete. Rows that follow each other come as one token. */
@@ -38,22 +39,24 @@ export class TokenParser {
   /** Reads until the bytes run out. */
   private readInto(tokens: Token[]): never {
     const { input } = this;
-    let rows: SqlRow[] = [];
     for (;;) {
-      this.type ??= input.uint8();
-      input.checkpoint = input.position;
-      const { type } = this;
-      if (type === TokenType.ROW || type === TokenType.NBCROW) {
-        if (!this.rowReader) throw malformed('a row comes before its columns');
-        rows.push(this.rowReader.read(input, type === TokenType.NBCROW));
-        if (rows.length === 1) tokens.push({ kind: 'rows', rows });
-      } else {
-        const token = this.readToken(type);
-        if (token) tokens.push(token);
-        rows = [];
+      if (this.type === undefined) {
+        this.readRowsInto(tokens);
+        this.type = input.startToken();
+        input.checkpoint = input.position;
       }
+      const token = this.readToken(this.type);
+      if (token) tokens.push(token);
       this.type = undefined;
-      input.finishToken();
+    }
+  }
+
+  private readRowsInto(tokens: Token[]): void {
+    const rows: SqlRow[] = [];
+    try {
+      this.rowReader?.readInto(rows, this.input);
+    } finally {
+      if (rows.length > 0) tokens.push({ kind: 'rows', rows });
     }
   }
 
@@ -62,6 +65,9 @@ export class TokenParser {
     switch (type) {
       case TokenType.COLMETADATA:
         return this.startResultSet();
+      case TokenType.ROW:
+      case TokenType.NBCROW:
+        throw malformed('a row comes before its columns');
       case TokenType.DONE:
       case TokenType.DONEPROC:
       case TokenType.DONEINPROC:

@@ -1,7 +1,7 @@
+import { codecFor } from '@core/ports/values/codePage';
 import { refuse } from '@core/ports/values/refuse';
 import { requireText } from '@core/ports/values/strings';
 import type { ByteReader } from '../bytes/byteReader';
-import { codecFor } from '../text/codePage';
 import { type Collation, codePageOf, readCollation } from '../text/collation';
 import { decodeUtf16, encodeUtf16 } from '../text/utf16';
 import { DataType, type Decode, type ValueWriter } from './dataType';

@@ -7,6 +7,7 @@ const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).pad
 const MONTH_AND_DAY = TWO_DIGITS.slice(0, 13).map((month) => TWO_DIGITS.slice(0, 32).map((day) => `-${month}-${day}`));
 /** `hh:mm` for each minute of the day. */
 const CLOCK = TWO_DIGITS.slice(0, 24).flatMap((hour) => TWO_DIGITS.slice(0, 60).map((minute) => `${hour}:${minute}`));
+const SECONDS = TWO_DIGITS.slice(0, 60).map((second) => `:${second}`);
 
 /** `days` counts from 0001-01-01. */
 export function dateText(days: number): string {
@@ -17,7 +18,7 @@ export function dateText(days: number): string {
 
 export function timeText(seconds: number, fraction: number, scale: number): string {
   if (seconds >= SECONDS_IN_DAY) throw malformed('a time is past the end of the day');
-  const clock = `${CLOCK[(seconds / 60) | 0]}:${TWO_DIGITS[seconds % 60]}`;
+  const clock = CLOCK[(seconds / 60) | 0] + SECONDS[seconds % 60];
   return scale === 0 ? clock : `${clock}.${`${fraction}`.padStart(scale, '0')}`;
 }
 

@@ -12,6 +12,11 @@ import { writeNullable } from './lengths/byteLength';
 
 // [MS-TDS] 2.2.5.5.1.8: days since 1900-01-01, then minutes or ticks since midnight.
 
+const FRACTION_OF_TICK = Array.from(
+  { length: TICKS_IN_SECOND },
+  (_, tick) => `.${String(tickMilliseconds(tick)).padStart(MILLISECOND_DIGITS, '0')}`,
+);
+
 export const SMALLDATETIME: Scalar = {
   type: { name: 'smalldatetime' },
   size: 4,
@@ -27,8 +32,8 @@ export const DATETIME: Scalar = {
   text(view, at) {
     const date = dateText(DAY_1900 + view.getInt32(at, true));
     const ticks = view.getUint32(at + 4, true);
-    const seconds = Math.floor(ticks / TICKS_IN_SECOND);
-    return `${date} ${timeText(seconds, tickMilliseconds(ticks % TICKS_IN_SECOND), MILLISECOND_DIGITS)}`;
+    const seconds = (ticks / TICKS_IN_SECOND) | 0;
+    return `${date} ${timeText(seconds, 0, 0)}${FRACTION_OF_TICK[ticks % TICKS_IN_SECOND]}`;
   },
 };
 

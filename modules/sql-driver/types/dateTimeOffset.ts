@@ -23,9 +23,11 @@ export function dateTimeOffset(scale: number): Scalar {
       const steps = stepsAt(view, at, stepsSize);
       const days = daysAt(view, at + stepsSize);
       const offset = view.getInt16(at + stepsSize + DATE.size, true);
-      const local = days * SECONDS_IN_DAY + Math.floor(steps / stepsInSecond) + offset * 60;
-      const date = dateText(Math.floor(local / SECONDS_IN_DAY));
-      return `${date} ${timeText(local % SECONDS_IN_DAY, steps % stepsInSecond, scale)} ${offsetText(offset)}`;
+      const utc = (steps / stepsInSecond) | 0;
+      const local = utc + offset * 60;
+      const daysAhead = Math.floor(local / SECONDS_IN_DAY);
+      const time = timeText(local - daysAhead * SECONDS_IN_DAY, (steps - utc * stepsInSecond) | 0, scale);
+      return `${dateText(days + daysAhead)} ${time} ${offsetText(offset)}`;
     },
   };
 }

@@ -7,6 +7,7 @@ import { timeText } from './dateText';
 import { writeNullable } from './lengths/byteLength';
 
 // [MS-TDS] 2.2.5.5.1.8: steps of 10^-scale seconds since midnight.
+// Five bytes of steps are a float to the engine. `| 0` makes their parts integers again, which print and index faster.
 
 export function timeSize(scale: number): number {
   if (scale > MAX_TIME_SCALE) throw malformed(`a time has the scale ${scale}`);
@@ -27,8 +28,8 @@ export function time(scale: number): Scalar {
     size,
     text(view, at) {
       const steps = stepsAt(view, at, size);
-      const seconds = Math.floor(steps / stepsInSecond);
-      return timeText(seconds, steps - seconds * stepsInSecond, scale);
+      const seconds = (steps / stepsInSecond) | 0;
+      return timeText(seconds, (steps - seconds * stepsInSecond) | 0, scale);
     },
   };
 }

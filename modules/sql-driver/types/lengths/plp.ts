@@ -14,14 +14,16 @@ export function plpReader(decode: Decode): ValueReader {
   let total = 0;
 
   return (input) => {
-    if (!value) {
+    if (value) {
+      value.gather(input);
+    } else {
       total = Number(input.int64());
       if (total === PLP_NULL) return null;
       if (total < UNKNOWN_PLP_LEN) throw malformed('a large value has a negative length');
       if (total !== UNKNOWN_PLP_LEN) input.reserve(total);
       value = new LargeValue();
+      input.checkpoint = input.position;
     }
-    value.gather(input);
     for (let chunk = input.uint32(); chunk !== PLP_TERMINATOR; chunk = input.uint32()) {
       if (total === UNKNOWN_PLP_LEN) input.reserve(chunk);
       else if (value.length + chunk > total) throw malformed('a large value is longer than announced');

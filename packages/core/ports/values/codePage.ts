@@ -1,6 +1,7 @@
 import { createSinglebyteDecoder, createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import iconv from 'iconv-lite';
+import { tableDecoder } from './tableDecoder';
 
 export const UTF8 = 65001;
 
@@ -19,7 +20,7 @@ function windowsCodec(encoding: string): Codec {
 
 /** The DOS and East Asian code pages. */
 function iconvCodec(encoding: string): Codec {
-  const decode = (bytes: Uint8Array) => iconv.decode(bytes, encoding);
+  const decode = tableDecoder((character) => iconv.decode(character, encoding));
   return {
     decode,
     encode(text) {
@@ -30,7 +31,13 @@ function iconvCodec(encoding: string): Codec {
   };
 }
 
+const codecs: Record<number, Codec | undefined> = {
+  [UTF8]: { decode: utf8toStringLoose, encode: (text) => utf8fromString(text) },
+};
+
 export function codecFor(codePage: number): Codec {
-  if (codePage === UTF8) return { decode: utf8toStringLoose, encode: (text) => utf8fromString(text) };
-  return isWindowsSingleByte(codePage) ? windowsCodec(`windows-${codePage}`) : iconvCodec(`cp${codePage}`);
+  codecs[codePage] ??= isWindowsSingleByte(codePage)
+    ? windowsCodec(`windows-${codePage}`)
+    : iconvCodec(`cp${codePage}`);
+  return codecs[codePage];
 }
