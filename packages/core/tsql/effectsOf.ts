@@ -28,6 +28,7 @@ const SIGNS: [EffectKind, string[]][] = [
 ];
 
 const KIND_OF_SIGN = new Map(SIGNS.flatMap(([kind, signs]) => signs.map((sign) => [sign, kind] as const)));
+const STARTS_A_SIGN = new Set([...KIND_OF_SIGN.keys()].map((sign) => sign.split(' ')[0]));
 const LONGEST_SIGN = 3;
 
 const HARMLESS_OPENINGS = words('SELECT WITH ( DECLARE SET USE IF WHILE BEGIN PRINT RAISERROR THROW RETURN WAITFOR');
@@ -46,7 +47,7 @@ export function effectsOf({ terms }: Batch): Effect[] {
   return terms.flatMap((term, at): Effect | Effect[] => {
     if (TABLE_VERBS.has(term)) return writesScratch(at) ? [] : { kind: 'write', sign: term };
     if (term === 'MERGE' && ['JOIN', 'UNION'].includes(terms[at + 1])) return [];
-    const effect = signAt(terms, at);
+    const effect = STARTS_A_SIGN.has(term) && signAt(terms, at);
     if (effect) return effect;
     if (term === 'EXEC' || term === 'EXECUTE') return effectOfCall(terms, at);
     return at === opening && !HARMLESS_OPENINGS.has(term) ? { kind: 'bareName', sign: term } : [];

@@ -9,9 +9,11 @@ export function countLineBreaks(text: string): number {
   return text.match(LINE_BREAKS)?.length ?? 0;
 }
 
+export function lineStarts(text: string): number[] {
+  return [0, ...Array.from(text.matchAll(LINE_BREAKS), (lineBreak) => lineBreak.index + lineBreak[0].length)];
+}
+
 /** Where a line starts, counting lines from 1. A line past the last starts at the end of the text. */
 export function startOfLine(text: string, line: number): number {
-  if (line <= 1) return 0;
-  const lineBreak = [...text.matchAll(LINE_BREAKS)][line - 2];
-  return lineBreak ? lineBreak.index + lineBreak[0].length : text.length;
+  return line <= 1 ? 0 : (lineStarts(text)[line - 1] ?? text.length);
 }

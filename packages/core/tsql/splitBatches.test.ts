@@ -30,3 +30,7 @@ it.each(['\n', '\r\n', '\r'])('tells the line on which each batch starts, with %
   const script = ['', "SELECT 'a", "b'", 'GO', '', '-- note', 'SELECT 2'].join(lineBreak);
   expect(splitBatches(script).map((batch) => batch.line)).toEqual([2, 6]);
 });
+
+it('reads files that were saved with a byte order mark and joined', () => {
+  expect(textsOf('\ufeffSELECT 1\r\nGO\r\n\ufeffGO\r\n\ufeffSELECT 2\r\n')).toEqual(['SELECT 1', 'SELECT 2']);
+});

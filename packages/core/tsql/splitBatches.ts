@@ -1,5 +1,5 @@
 import { StagedError } from '@core/ports/errors';
-import { countLineBreaks } from './lines';
+import { lineStarts } from './lines';
 import { type Token, termsOf, tokenize } from './tokenize';
 
 export interface Batch {
@@ -13,10 +13,11 @@ export interface Batch {
   times: number;
 }
 
+/** A string or comment that spans lines belongs to the line on which it starts, as does what follows it. */
 interface Line {
   number: number;
-  /** A string or comment that spans lines belongs to the line on which it starts, as does what follows it. */
-  tokens: Token[];
+  /** Where its tokens start among those of the script. */
+  first: number;
 }
 
 /** What may touch a column or a label named `go`, but never the separator. */
@@ -27,49 +28,46 @@ const AFTER_A_NAME = /[,.:)=<>+*%]/;
  * line may also hold a count and comments. Anything else on it fails the whole script, before any of it runs.
  */
 export function splitBatches(script: string, firstLine = 1): Batch[] {
+  const tokens = tokenize(script);
+  const lines = linesOf(script, tokens, firstLine);
   const batches: Batch[] = [];
-  let waiting: Line[] = [];
+  let opening: Line | undefined;
 
-  const endBatch = (times: number) => {
-    const tokens = waiting.flatMap((line) => line.tokens);
-    const terms = termsOf(tokens);
-    if (terms.length > 0) {
-      const sql = script.slice(tokens[0].start, tokens[tokens.length - 1].end);
-      batches.push({ sql, terms, line: waiting[0].number, times });
-    }
-    waiting = [];
+  const endBatch = (end: number, times: number) => {
+    if (!opening) return;
+    const terms = termsOf(tokens.slice(opening.first, end));
+    const sql = script.slice(tokens[opening.first].start, tokens[end - 1].end);
+    if (terms.length > 0) batches.push({ sql, terms, line: opening.number, times });
+    opening = undefined;
   };
 
-  for (const line of linesOf(script, firstLine)) {
-    const [first] = line.tokens;
-    const isSeparator = /^go$/i.test(first.text) && !AFTER_A_NAME.test(script.charAt(first.end));
-    if (isSeparator) endBatch(countAfterGo(line));
-    else waiting.push(line);
+  for (const [at, line] of lines.entries()) {
+    const { text, end } = tokens[line.first];
+    const isSeparator = /^go$/i.test(text) && !AFTER_A_NAME.test(script.charAt(end));
+    if (isSeparator) endBatch(line.first, countAfterGo(line.number, tokens.slice(line.first, lines[at + 1]?.first)));
+    else opening ??= line;
   }
-  endBatch(1);
+  endBatch(tokens.length, 1);
   return batches;
 }
 
-function linesOf(script: string, firstLine: number): Line[] {
+function linesOf(script: string, tokens: Token[], firstLine: number): Line[] {
+  const starts = lineStarts(script);
   const lines: Line[] = [];
-  let number = firstLine;
-  let end = 0;
-  for (const token of tokenize(script)) {
-    const breaksBefore = countLineBreaks(script.slice(end, token.start));
-    number += breaksBefore;
-    if (breaksBefore > 0 || lines.length === 0) lines.push({ number, tokens: [] });
-    lines[lines.length - 1].tokens.push(token);
-    number += countLineBreaks(token.text);
-    end = token.end;
+  let first = 0;
+  for (const [at, start] of starts.entries()) {
+    while (first < tokens.length && tokens[first].end <= start) first += 1;
+    const opensHere = tokens[first]?.start >= start && tokens[first].start < (starts[at + 1] ?? script.length);
+    if (opensHere) lines.push({ number: firstLine + at, first });
   }
   return lines;
 }
 
-function countAfterGo({ number, tokens }: Line): number {
+function countAfterGo(line: number, tokens: Token[]): number {
   const rest = termsOf(tokens).slice(1);
   if (rest.length === 0) return 1;
   if (rest.length === 1 && /^0*[1-9]\d*$/.test(rest[0])) return Number(rest[0]);
-  throw new StagedError('validate', 'invalid', `Nothing ran, because the GO on line ${number} is not valid.`, {
+  throw new StagedError('validate', 'invalid', `Nothing ran, because the GO on line ${line} is not valid.`, {
     hint: 'Only a count of 1 or more may follow GO, with no semicolon. Write a name as [go].',
   });
 }

@@ -8,26 +8,37 @@ export interface Token {
   end: number;
 }
 
-const NOT_SPACE = /\S/g;
 const COMMENT_MARK = /\/\*|\*\//g;
-
+const REST_OF_NAME = /[\p{L}\p{M}\p{Nd}_@#$]*/uy;
+const REST_OF_LINE = /[^\r\n]*/y;
 // A number needs no space after it: SQL Server reads `SELECT 1DELETE t` as two statements.
-const PATTERNS: [TokenKind, RegExp][] = [
-  ['word', /[\p{L}_#][\p{L}\p{M}\p{Nd}_@#$]*/uy],
-  ['variable', /@[\p{L}\p{M}\p{Nd}_@#$]*/uy],
-  ['number', /0x[\da-f]*|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d*)?/iy],
-  ['comment', /--[^\r\n]*/y],
+const NUMBER = /0x[\da-f]*|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d*)?/iy;
+
+const OPENINGS: [TokenKind | 'space', RegExp][] = [
+  ['space', /^\s/],
+  ['string', /^N?'/i],
+  ['word', /^[\p{L}_#]/u],
+  ['variable', /^@/],
+  ['quotedName', /^[["]/],
+  ['number', /^\.?\d/],
+  ['comment', /^(--|\/\*)/],
 ];
+
+const kindOf = (opening: string) => OPENINGS.find(([, pattern]) => pattern.test(opening))?.[0] ?? 'symbol';
+
+/** Patterns are slow without a JIT, so the ASCII characters that tell a kind by themselves are looked up. */
+const KIND_BY_CODE = Array.from({ length: 0x80 }, (_, code) => {
+  const first = String.fromCharCode(code);
+  return 'Nn.-/'.includes(first) ? undefined : kindOf(first);
+});
 
 /** Splits any text, half-typed SQL too, and leaves out white space. What is left open runs to the end of the text. */
 export function tokenize(sql: string): Token[] {
   const tokens: Token[] = [];
-  NOT_SPACE.lastIndex = 0;
-  while (NOT_SPACE.test(sql)) {
-    const start = NOT_SPACE.lastIndex - 1;
-    const { kind, end } = readToken(sql, start);
-    tokens.push({ kind, text: sql.slice(start, end), start, end });
-    NOT_SPACE.lastIndex = end;
+  for (let start = 0, end = 0; start < sql.length; start = end) {
+    const kind = KIND_BY_CODE[sql.charCodeAt(start)] ?? kindOf(sql.slice(start, start + 2));
+    end = kind === 'space' || kind === 'symbol' ? start + 1 : endOfToken(sql, start, kind);
+    if (kind !== 'space') tokens.push({ kind, text: sql.slice(start, end), start, end });
   }
   return tokens;
 }
@@ -42,19 +53,26 @@ export function termsOf(tokens: Token[]): string[] {
     .map(({ kind, text }) => (kind === 'word' ? text.toUpperCase() : text));
 }
 
-function readToken(sql: string, start: number): Pick<Token, 'kind' | 'end'> {
-  const first = sql[start];
-  const second = sql[start + 1];
-  if (first === "'") return { kind: 'string', end: endOfQuoted(sql, start, "'") };
-  if (second === "'" && first.toUpperCase() === 'N') return { kind: 'string', end: endOfQuoted(sql, start + 1, "'") };
-  if (first === '[') return { kind: 'quotedName', end: endOfQuoted(sql, start, ']') };
-  if (first === '"') return { kind: 'quotedName', end: endOfQuoted(sql, start, '"') };
-  if (first === '/' && second === '*') return { kind: 'comment', end: endOfBlockComment(sql, start) };
-  for (const [kind, pattern] of PATTERNS) {
-    pattern.lastIndex = start;
-    if (pattern.test(sql)) return { kind, end: pattern.lastIndex };
+function endOfToken(sql: string, start: number, kind: Exclude<TokenKind, 'symbol'>): number {
+  switch (kind) {
+    case 'word':
+    case 'variable':
+      return endOfMatch(sql, start, REST_OF_NAME);
+    case 'number':
+      return endOfMatch(sql, start, NUMBER);
+    case 'string':
+      return endOfQuoted(sql, sql.indexOf("'", start), "'");
+    case 'quotedName':
+      return endOfQuoted(sql, start, sql[start] === '[' ? ']' : '"');
+    case 'comment':
+      return sql[start] === '-' ? endOfMatch(sql, start, REST_OF_LINE) : endOfBlockComment(sql, start);
   }
-  return { kind: 'symbol', end: start + 1 };
+}
+
+function endOfMatch(sql: string, start: number, pattern: RegExp): number {
+  pattern.lastIndex = start;
+  pattern.test(sql);
+  return pattern.lastIndex;
 }
 
 /** A doubled closer stands for itself. */

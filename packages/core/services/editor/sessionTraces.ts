@@ -3,9 +3,9 @@ import type { Batch } from '@core/tsql/splitBatches';
 /** What a batch can leave in its session without the server reporting it. */
 export type SessionTrace = 'tempTables' | 'options';
 
-export function tracesOf({ terms }: Batch): SessionTrace[] {
+export function tracesOf({ sql, terms }: Batch): SessionTrace[] {
   const traces: SessionTrace[] = [];
-  if (terms.some((term) => /^[["]?##?\w/.test(term))) traces.push('tempTables');
+  if (sql.includes('#') && terms.some((term) => /^[["]?##?\w/.test(term))) traces.push('tempTables');
   if (terms.some((term, at) => setsOption(term, terms[at + 1], terms[at + 2]))) traces.push('options');
   return traces;
 }
