@@ -19,6 +19,9 @@ it.each([
   'SELECT n INTO #t FROM t; CREATE UNIQUE INDEX i ON #t (n); UPDATE #t SET n = 1 WHERE #t.n = 2; DELETE FROM #t',
   'CREATE TABLE #a (n int); INSERT INTO #a VALUES (1); TRUNCATE TABLE #a; DROP TABLE IF EXISTS #a, #b',
   'DECLARE @t TABLE (n int); INSERT @t VALUES (1); SELECT COUNT(*) AS #rows FROM @t',
+  'UPDATE t SET n = (SELECT 1) FROM orders o JOIN #t t ON 1 = 1; DELETE d FROM @t AS d',
+  'ALTER TABLE #t ADD share float',
+  'SELECT send, receive, SUM(t.receive) AS Receive, CASE WHEN 1 = 1 THEN 1 END conversation FROM t',
 ])('finds nothing in %j', (sql) => {
   expect(kindsIn(sql)).toEqual([]);
 });
@@ -43,6 +46,14 @@ it.each([
   'SELECT 1; DISABLE TRIGGER ALL ON t',
   'SELECT 1 KILL 55',
   'DBCC FREEPROCCACHE',
+  'UPDATE t SET n = 1 FROM orders t JOIN #x x ON 1 = 1',
+  'UPDATE t SET n = 1 SELECT n FROM #x t',
+  'UPDATE t SET n = (SELECT n FROM #x t)',
+  'DELETE dbo.orders FROM #x dbo',
+  'ALTER TABLE orders ADD n int',
+  'ALTER TABLE #t SWITCH TO orders',
+  'SELECT 1 RECEIVE * FROM queue',
+  'SELECT 1 END CONVERSATION @handle',
 ])('finds a write in %j', (sql) => {
   expect(kindsIn(sql)).toEqual(['write']);
 });

@@ -31,6 +31,10 @@ const KIND_OF_SIGN = new Map(SIGNS.flatMap(([kind, signs]) => signs.map((sign) =
 const STARTS_A_SIGN = new Set([...KIND_OF_SIGN.keys()].map((sign) => sign.split(' ')[0]));
 const LONGEST_SIGN = 3;
 
+/** These words are not reserved, so a column may have them as its name. */
+const MAY_BE_NAMES = words('RECEIVE CONVERSATION');
+const FOLLOWS_A_NAME = words(', ) ; = < > / AS FROM ASC DESC IS IN');
+
 const HARMLESS_OPENINGS = words('SELECT WITH ( DECLARE SET USE IF WHILE BEGIN PRINT RAISERROR THROW RETURN WAITFOR');
 
 /** System procedures that take SQL, a script or a command as text. */
@@ -46,6 +50,8 @@ export function effectsOf({ terms }: Batch): Effect[] {
   const opening = terms.findIndex((term) => term !== ';');
   return terms.flatMap((term, at): Effect | Effect[] => {
     if (TABLE_VERBS.has(term)) return writesScratch(at) ? [] : { kind: 'write', sign: term };
+    if (term === 'ALTER' && terms[at + 3] === 'ADD' && writesScratch(at)) return [];
+    if (term === 'ADD' && terms[at - 3] === 'ALTER') return [];
     if (term === 'MERGE' && ['JOIN', 'UNION'].includes(terms[at + 1])) return [];
     const effect = STARTS_A_SIGN.has(term) && signAt(terms, at);
     if (effect) return effect;
@@ -58,7 +64,8 @@ function signAt(terms: string[], at: number): Effect | undefined {
   for (let length = 1; length <= LONGEST_SIGN; length++) {
     const sign = terms.slice(at, at + length).join(' ');
     const kind = KIND_OF_SIGN.get(sign);
-    if (kind) return { kind, sign };
+    const isName = MAY_BE_NAMES.has(terms[at + length - 1]) && FOLLOWS_A_NAME.has(terms[at + length] ?? ';');
+    if (kind && !isName) return { kind, sign };
   }
   return undefined;
 }

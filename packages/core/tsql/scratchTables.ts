@@ -3,7 +3,10 @@ import { words } from './words';
 const LEADS_TO_A_TABLE = words('FROM JOIN INTO TABLE EXISTS INSERT UPDATE DELETE ON , (');
 const BETWEEN_VERB_AND_TABLE = words('INTO FROM TABLE IF EXISTS');
 const INDEX_KINDS = words('UNIQUE CLUSTERED NONCLUSTERED');
-const NEEDS_THE_WORD_TABLE = words('CREATE DROP TRUNCATE');
+const NEEDS_THE_WORD_TABLE = words('ALTER CREATE DROP TRUNCATE');
+const TAKES_AN_ALIAS = words('UPDATE DELETE');
+/** After these, a FROM belongs to another statement. */
+const ENDS_A_STATEMENT = words('; SELECT INSERT UPDATE DELETE FETCH GET');
 
 /**
  * Makes a test of whether the verb at a position changes only table variables and `#temporary` tables, which no other
@@ -22,7 +25,9 @@ export function scratchWriteTest(terms: string[]): (verbAt: number) => boolean {
     let at = targetOf(terms, verbAt);
     if (at === undefined) return false;
     while (terms[verbAt] === 'DROP' && isScratch(at) && terms[at + 1] === ',') at += 2;
-    return isScratch(at);
+    if (isScratch(at)) return true;
+    const table = TAKES_AN_ALIAS.has(terms[verbAt]) ? tableWithAlias(terms, at) : undefined;
+    return table !== undefined && isScratch(table);
   };
 }
 
@@ -34,6 +39,21 @@ function targetOf(terms: string[], verbAt: number): number | undefined {
   if (NEEDS_THE_WORD_TABLE.has(verb) && terms[at] !== 'TABLE') return undefined;
   while (BETWEEN_VERB_AND_TABLE.has(terms[at])) at += 1;
   return at;
+}
+
+/** Where `#totals` is in `UPDATE t SET … FROM #totals AS t`, given where the first `t` is. */
+function tableWithAlias(terms: string[], aliasAt: number): number | undefined {
+  if (terms[aliasAt + 1] === '.') return undefined;
+  let depth = 0;
+  for (let at = aliasAt + 1; at < terms.length; at++) {
+    if (terms[at] === '(') depth += 1;
+    if (terms[at] === ')') depth -= 1;
+    if (depth > 0) continue;
+    if (depth < 0 || ENDS_A_STATEMENT.has(terms[at])) return undefined;
+    const alias = terms[at + 2] === 'AS' ? terms[at + 3] : terms[at + 2];
+    if (['FROM', 'JOIN'].includes(terms[at]) && alias === terms[aliasAt]) return at + 1;
+  }
+  return undefined;
 }
 
 /** An alias or a WITH clause may give a real table a name that starts with `#`. */
