@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 
 export const previewViews: NativeViews = { TileMap: MapWithoutTiles };
 
-function MapWithoutTiles({ outline }: TileMapProps) {
+function MapWithoutTiles(props: TileMapProps) {
   const colors = useColors();
   return (
     <View style={[styles.ground, { backgroundColor: colors.successSoft }]}>
-      <Axes outline={outline} />
+      <Axes {...props} />
       <View>
         <Tag label="A phone shows map tiles here" />
       </View>

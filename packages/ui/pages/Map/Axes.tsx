@@ -1,5 +1,5 @@
-import type { Outline } from '@core/spatial/outline';
 import { type Box, plotOutline } from '@core/spatial/plotOutline';
+import type { TileMapProps } from '@core/spatial/tileMap';
 import { space } from '@ui/theme/metrics';
 import { fonts } from '@ui/theme/typography';
 import { useColors } from '@ui/theme/useColors';
@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
 
-export const FILL_OPACITY = 0.2;
 const LABEL_SIZE = 11;
 const DOT_SIZE = 10;
 
+type Props = Omit<TileMapProps, 'isDark'>;
+
 /** A shape on a labelled grid that fills its parent. */
-export function Axes({ outline }: { outline: Outline }) {
+export function Axes(props: Props) {
   const { t } = useTranslation();
   const [box, setBox] = useState<Box>({ width: 0, height: 0 });
   return (
@@ -24,12 +25,12 @@ export function Axes({ outline }: { outline: Outline }) {
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
     >
-      {box.width > 0 && box.height > 0 && <Plot outline={outline} box={box} />}
+      {box.width > 0 && box.height > 0 && <Plot {...props} box={box} />}
     </View>
   );
 }
 
-function Plot({ outline, box }: { outline: Outline; box: Box }) {
+function Plot({ outline, stroke, fill, box }: Props & { box: Box }) {
   const colors = useColors();
   const { width, height } = box;
   const { dots, lines, areas, xTicks, yTicks } = plotOutline(outline, box);
@@ -47,8 +48,8 @@ function Plot({ outline, box }: { outline: Outline; box: Box }) {
           <Line key={offset} x1={0} x2={width} y1={offset} y2={offset} />
         ))}
       </G>
-      <G stroke={colors.accent} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" fill="none">
-        {areas !== '' && <Path d={areas} fill={colors.accent} fillOpacity={FILL_OPACITY} />}
+      <G stroke={stroke} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" fill="none">
+        {areas !== '' && <Path d={areas} fill={fill} />}
         {lines !== '' && <Path d={lines} />}
         {dots !== '' && <Path d={dots} strokeWidth={DOT_SIZE} />}
       </G>
