@@ -1,8 +1,8 @@
+import { UTF8 } from '@core/ports/values/codePage';
 import { realText } from '@core/ports/values/numbers';
 import { valueText } from '@core/values/valueText';
 import { browserRequest, readInstancePort } from '@modules/sql-driver/connect/browser';
 import { readPreloginEncryption } from '@modules/sql-driver/messages/prelogin';
-import { UTF8 } from '@modules/sql-driver/text/codePage';
 import { codePageOf } from '@modules/sql-driver/text/collation';
 import { TokenParser } from '@modules/sql-driver/tokens/tokenParser';
 import { readCorpusJson } from '@test/support/corpus';

@@ -56,6 +56,16 @@ describe('a batch', () => {
     expect(messagesIn(await eventsOf(await scratch.connect(), sql))).toEqual([]);
   });
 
+  it('tells that a caught error broke a result set off', async () => {
+    const sql = 'BEGIN TRY SELECT 6 / n FROM (VALUES (1), (0)) AS t (n) END TRY BEGIN CATCH PRINT 1 END CATCH';
+    expect(await eventsOf(await scratch.connect(), sql)).toContainEqual({ kind: 'uncountedEnd', whole: false });
+  });
+
+  it('tells that a result set is whole under NOCOUNT', async () => {
+    const events = await eventsOf(await scratch.connect(), 'SET NOCOUNT ON; SELECT 1');
+    expect(events.at(-1)).toEqual({ kind: 'uncountedEnd', whole: true });
+  });
+
   it('may be longer than a packet', async () => {
     expect(await scratch.run(`/* ${'x'.repeat(100_000)} */ SELECT 5`)).toEqual([['5']]);
   });
