@@ -36,6 +36,8 @@ export class Session {
   readonly end: () => void;
   /** The SET options that are on, in capitals. */
   options = new Set<string>();
+  /** -1 waits for ever. */
+  lockTimeoutMs = -1;
   database = SHOP;
   lastSql = '';
   lastRequestTime = new Date();

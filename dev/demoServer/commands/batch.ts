@@ -110,11 +110,14 @@ async function runStep<T>(request: Request, place: { line: number }, work: () =>
 
 /** SQLite refuses at once where SQL Server would wait, so the work is tried again until the lock has gone. */
 async function whenUnlocked<T>({ session, signal }: Request, work: () => T): Promise<Awaited<T>> {
-  for (;;) {
+  for (let waitedMs = 0; ; waitedMs += LOCK_RETRY_MS) {
     try {
       return await work();
     } catch (error) {
       if (!isLocked(error)) throw error;
+      if (session.lockTimeoutMs >= 0 && waitedMs >= session.lockTimeoutMs) {
+        throw new SqlError(1222, 'Lock request time out period exceeded.');
+      }
       const others = [...session.server.sessions.values()].filter((other) => other !== session);
       session.blockedBy = others.find((other) => other.transaction?.hasWritten)?.spid;
       await setTimeout(LOCK_RETRY_MS, undefined, { signal });

@@ -53,6 +53,7 @@ function readArgument(request: Request, scope: Scope): Variable & { receiver?: V
 export async function callProcedure(request: Request, parts: string[], inputs: Variable[]): Promise<number> {
   const { session, reply } = request;
   const options = new Set(session.options);
+  const { lockTimeoutMs } = session;
   const transactionCount = () => session.transaction?.depth ?? 0;
   const countBefore = transactionCount();
   reply.procedureDepth++;
@@ -63,6 +64,7 @@ export async function callProcedure(request: Request, parts: string[], inputs: V
   } finally {
     reply.procedureDepth--;
     session.options = options;
+    session.lockTimeoutMs = lockTimeoutMs;
   }
 }
 

@@ -8,15 +8,7 @@ import { readType } from '../tsql/typeNames';
 import { readTarget } from './changes';
 
 /** Drivers set these as they connect. They are accepted, and change nothing. */
-const VALUE_OPTIONS = [
-  'DATEFIRST',
-  'DATEFORMAT',
-  'DEADLOCK_PRIORITY',
-  'LANGUAGE',
-  'LOCK_TIMEOUT',
-  'TEXTSIZE',
-  'TRANSACTION',
-];
+const VALUE_OPTIONS = ['DATEFIRST', 'DATEFORMAT', 'DEADLOCK_PRIORITY', 'LANGUAGE', 'TEXTSIZE', 'TRANSACTION'];
 
 export function declare({ variables }: Request, scope: Scope): void {
   const { cursor } = scope;
@@ -46,6 +38,8 @@ export function set(request: Request, scope: Scope): void {
     const variable = variableOf(request, cursor.next().value);
     const value = readAssignment(scope, bound(variable.value, variable.type));
     variable.value = evaluate(scope, converted(value, variable.type));
+  } else if (cursor.accept('LOCK_TIMEOUT')) {
+    session.lockTimeoutMs = Number(evaluate(scope, readExpression(scope)));
   } else if (cursor.accept('IDENTITY_INSERT')) {
     const table = readTarget(scope);
     session.identityInsert = cursor.expect('ON', 'OFF') === 'ON' ? table : undefined;

@@ -9,8 +9,9 @@ import { parseColumns } from '../tsql/typeNames';
 import { enterFunction } from './calls';
 import { readArguments, readExpression } from './expression';
 import { readQuery } from './query';
+import { rowsQuery } from './rowsQuery';
 import { type Context, invalidObject, newScope, type Query, type Scope, type SourceColumn } from './scope';
-import { commonTypeOf, constant, converted, NULL, type Typed } from './typed';
+import { commonTypeOf, converted, NULL, type Typed } from './typed';
 
 const OUTER_JOINS = ['LEFT', 'RIGHT', 'FULL'].flatMap((side) => [`${side} JOIN`, `${side} OUTER JOIN`]);
 const SYSTEM_NAME = /^(sys|information_schema|msdb)$/i;
@@ -102,11 +103,7 @@ function readNamedSource(scope: Scope, parts: string[]): Table | Query {
   if (object?.kind === 'tableFunction') return readQuery(enterFunction(scope, object));
 
   const systemView = findObject(systemViews, objectName(parts));
-  if (systemView) {
-    const columns = parseColumns(systemView.columns);
-    const rows = systemView.rows(session).map((row) => columns.map(({ type }, index) => constant(row[index], type)));
-    return valuesQuery(columns, rows);
-  }
+  if (systemView) return rowsQuery(parseColumns(systemView.columns), systemView.rows(session));
   const isBuiltIn = parts.length === 1 ? scope.cursor.at('(') : parts.some((part) => SYSTEM_NAME.test(part));
   throw isBuiltIn ? unsupported(parts.join('.')) : invalidObject(parts);
 }

@@ -2,13 +2,14 @@ import type { SqlType } from '@core/ports/sqlType';
 import { SqlError, unsupported } from '../../errors';
 import { readType } from '../../tsql/typeNames';
 import { convertValue } from '../../values/convert';
-import { isBytes, isMoment, isText, NVARCHAR } from '../../values/types';
+import { isBytes, isMoment, isMoney, isText, NVARCHAR } from '../../values/types';
 import { readExpression } from '../expression';
 import type { Scope } from '../scope';
 import { calledBack, computed, converted, type Typed } from '../typed';
 import { calendarOf } from './dates';
 
 const DEFAULT_LENGTH = 30;
+const FOUR_DECIMALS_STYLE = 2;
 const ODBC_STYLES = [21, 25, 121];
 const ISO_STYLES = [126, 127];
 const DATE_STYLES: Record<number, string> = {
@@ -56,6 +57,7 @@ function readConvert(scope: Scope): { value: Typed; type: SqlType } {
 
 function styled(value: Typed, type: SqlType, style: number): Typed {
   if (isBytes(value.type) || isBytes(type)) throw unsupported('CONVERT styles for binary values');
+  if (isMoney(value.type) && style === FOUR_DECIMALS_STYLE) return computed(NVARCHAR, [value], (text) => text);
   if (!isMoment(value.type) || !isText(type) || ODBC_STYLES.includes(style)) return value;
   if (ISO_STYLES.includes(style)) return computed(NVARCHAR, [value], (text) => text.replace(' ', 'T').replace(' ', ''));
   if (!DATE_STYLES[style]) throw unsupported(`CONVERT style ${style}`);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { SqlType } from '@core/ports/sqlType';
 import type Decimal from 'decimal.js';
+import { COLLATION_NAME } from '../../product';
 import { joined, sql } from '../../storage/sqlite';
+import { type Cell, unwrapVariant } from '../../values/convert';
 import { Exact, fitNumber } from '../../values/numbers';
-import { decimalType, FLOAT, INT, isText, isUnicode, NVARCHAR, varyingType } from '../../values/types';
+import { decimalType, FLOAT, INT, isText, isUnicode, lengthOf, NVARCHAR, varyingType } from '../../values/types';
 import { choose, compare } from '../operators';
 import { computed, converted, NULL, type Typed, unified } from '../typed';
 
@@ -41,6 +43,20 @@ function dataLength(value: Typed): Typed {
   return native('length', INT, [isText(value.type) ? value : converted(value, varyingType('varbinary', Infinity))]);
 }
 
+function variantProperty(variant: Typed, property: Typed): Typed {
+  return computed({ name: 'sql_variant' }, [variant, property], (stored, name) => {
+    const { type } = unwrapVariant(stored);
+    const properties: Record<string, Cell> = {
+      BASETYPE: type.name,
+      PRECISION: type.precision,
+      SCALE: type.scale,
+      MAXLENGTH: type.length && lengthOf(type) * (isUnicode(type) ? 2 : 1),
+      COLLATION: isText(type) ? COLLATION_NAME : null,
+    };
+    return properties[name.toUpperCase()];
+  });
+}
+
 export const SCALAR_FUNCTIONS: Record<string, ScalarFunction> = {
   ISNULL(value, fallback) {
     const { type } = value === NULL ? fallback : value;
@@ -52,6 +68,7 @@ export const SCALAR_FUNCTIONS: Record<string, ScalarFunction> = {
   },
   NULLIF: (value, other) => choose([{ when: compare(value, '=', other), result: NULL }], value),
   IIF: (when, result, otherwise) => choose([{ when, result }], otherwise),
+  SQL_VARIANT_PROPERTY: variantProperty,
   NEWID: () => computed({ name: 'uniqueidentifier' }, [], () => randomUUID()),
 
   LEN: (value) => computed(INT, [asText(value)], (text) => text.replace(/ +$/, '').length),

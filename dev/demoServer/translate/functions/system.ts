@@ -33,6 +33,7 @@ const SYSTEM_VALUES: Record<string, (context: Context) => Typed> = {
   '@@SPID': ({ session }) => constant(session.spid, { name: 'smallint' }),
   '@@ROWCOUNT': ({ session }) => constant(session.rowCount, INT),
   '@@TRANCOUNT': ({ session }) => constant(session.transaction?.depth ?? 0, INT),
+  '@@LOCK_TIMEOUT': ({ session }) => constant(session.lockTimeoutMs, INT),
   '@@ERROR': ({ session }) => constant(session.lastErrorNumber, INT),
   '@@IDENTITY': lastIdentity,
   CURRENT_TIMESTAMP: () => constant(new Date(), DATETIME),
