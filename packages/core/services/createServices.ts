@@ -6,6 +6,7 @@ import { EditorService } from './editor/EditorService';
 import { HostKeyService } from './hostKeys/HostKeyService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
+import { RowService } from './rows/RowService';
 import { SettingsService } from './settings/SettingsService';
 import { SshKeyService } from './sshKeys/SshKeyService';
 import { StructureService } from './structure/StructureService';
@@ -24,6 +25,7 @@ export function createServices(ports: Ports) {
   const widgets = new WidgetService({ ...ports, charts });
   const catalog = new CatalogService({ links });
   const structure = new StructureService({ links });
+  const rows = new RowService({ links });
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
   return {
     ...portsForScreens,
@@ -38,6 +40,7 @@ export function createServices(ports: Ports) {
     widgets,
     catalog,
     structure,
+    rows,
   };
 }
 
