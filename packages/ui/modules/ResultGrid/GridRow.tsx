@@ -26,10 +26,11 @@ export function GridRow({ frame, row, ...actions }: RowActions & { frame: GridFr
   const { t } = useTranslation();
   const colors = useColors();
   const { rowIndex, onRowMenu } = actions;
+  const rowNumber = frame.firstRowNumber + rowIndex;
   const gutter = { width: frame.gutterWidth, backgroundColor: colors.background, borderColor: colors.divider };
   const number = (
     <Text variant="mono" color="textMuted" aria-hidden style={gridStyles.small}>
-      {rowIndex + 1}
+      {rowNumber}
     </Text>
   );
 
@@ -38,7 +39,7 @@ export function GridRow({ frame, row, ...actions }: RowActions & { frame: GridFr
       <Animated.View style={[gridStyles.gutter, gutter, frame.pinned]}>
         {onRowMenu ? (
           <Touchable
-            aria-label={t('grid.rowMenu', { number: rowIndex + 1 })}
+            aria-label={t('grid.rowMenu', { number: rowNumber })}
             onPress={() => onRowMenu(rowIndex)}
             style={[styles.number, styles.withMenu]}
           >

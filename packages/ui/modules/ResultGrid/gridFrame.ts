@@ -9,6 +9,7 @@ export interface GridFrame {
   columns: PlacedColumn[];
   gutterWidth: number;
   rowHeight: number;
+  firstRowNumber: number;
   /** Holds the row numbers still while the columns scroll under them. */
   pinned: ComponentProps<typeof Animated.View>['style'];
 }

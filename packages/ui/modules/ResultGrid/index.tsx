@@ -20,6 +20,10 @@ const ROWS_OFF_SCREEN = 5;
 interface Props {
   columns: SqlColumn[];
   rows: SqlRow[];
+  /** How many rows lie on earlier pages, for the row numbers. */
+  rowsBefore?: number;
+  /** A new one scrolls up to the first row, and keeps the same columns in sight. */
+  rowsKey?: string;
   sort?: GridSort;
   wordCell?: WordCell;
   onPressHeader?(columnIndex: number): void;
@@ -30,7 +34,8 @@ interface Props {
 }
 
 /** Fills its parent, and mounts only the cells near the screen. Give it a new `key` to start again at the top left. */
-export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPressCell, onRowMenu }: Props) {
+export function ResultGrid(props: Props) {
+  const { columns, rows, rowsBefore = 0, rowsKey, sort, wordCell, onPressHeader, onPressCell, onRowMenu } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const showValue = useShowValue();
@@ -44,11 +49,12 @@ export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPre
     () => placeColumns(columns, rows, { fontScale, sortable, wordCell, noName }),
     [columns, rows, fontScale, sortable, wordCell, noName],
   );
-  const numberWidth = smallTextWidth(String(rows.length), fontScale) + space.lg + space.sm;
+  const numberWidth = smallTextWidth(String(rowsBefore + rows.length), fontScale) + space.lg + space.sm;
   const frame: GridFrame = {
     columns: columnsBetween(placed, from, to),
     gutterWidth: numberWidth + (onRowMenu ? ROW_MENU_WIDTH : 0),
     rowHeight: Math.ceil(TOUCH_TARGET * Math.max(1, fontScale)),
+    firstRowNumber: rowsBefore + 1,
     pinned,
   };
   const fullWidth = placed.reduce((sum, { width }) => sum + width, frame.gutterWidth);
@@ -70,6 +76,7 @@ export function ResultGrid({ columns, rows, sort, wordCell, onPressHeader, onPre
       <View style={{ width: Math.max(fullWidth, viewWidth) }}>
         <GridHeader frame={frame} sort={sort} onPress={onPressHeader} />
         <FlashList
+          key={rowsKey}
           data={isHidden ? [] : rows}
           drawDistance={ROWS_OFF_SCREEN * frame.rowHeight}
           nestedScrollEnabled

@@ -4,6 +4,7 @@ import { exactText } from '@core/values/exactText';
 import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
 import { counted } from '@ui/assets/i18n/counted';
+import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
@@ -29,7 +30,11 @@ export function useShowValue() {
   return (cell: GridCell) => openSheet(() => <ValueSheet {...cell} />);
 }
 
-function ValueSheet({ value, column, rowIndex }: GridCell) {
+export interface ValueSheetProps extends Omit<GridCell, 'columnIndex'> {
+  note?: string;
+}
+
+export function ValueSheet({ value, column, rowIndex, note }: ValueSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [page, setPage] = useState(0);
@@ -51,6 +56,7 @@ function ValueSheet({ value, column, rowIndex }: GridCell) {
         <Text variant="caption" color="textMuted">
           {facts.join(' · ')}
         </Text>
+        {note ? <Banner tone="neutral" message={note} /> : null}
         {shown ? (
           <View style={[styles.value, { backgroundColor: colors.field }]}>
             <Text variant="mono" selectable>

@@ -4,9 +4,7 @@ import { radius, space, TOUCH_TARGET } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Entry } from './entry';
-
-export type Choice = Exclude<Entry['choice'], 'text'>;
+import { type Choice, choiceOf, type Entry } from './entry';
 
 interface Props {
   name: string;
@@ -19,13 +17,12 @@ interface Props {
 export function Choices({ name, choices, entry, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const current = entry.choice === 'text' && entry.text === '' ? 'empty' : entry.choice;
   const chosenStyle = { backgroundColor: colors.text, borderColor: colors.text };
 
   return (
     <View style={styles.row}>
       {choices.map((choice) => {
-        const isChosen = choice === current;
+        const isChosen = choice === choiceOf(entry);
         const word = t(`valueField.choice.${choice}`);
         return (
           <Touchable

@@ -9,7 +9,7 @@ import { keypadFor, needsSeveralLines } from './typing';
 
 const BITS = ['1', '0'] as const;
 
-export interface ControlProps extends Pick<InputProps, 'ref' | 'autoFocus'> {
+export interface ControlProps extends Pick<InputProps, 'ref' | 'autoFocus' | 'invalid'> {
   name: string;
   type: SqlType;
   entry: Entry;
@@ -31,6 +31,7 @@ export function Control({ name, type, entry, onChange, defaultText, ...input }: 
 
   const placeholders = {
     text: takesEmptyText(type) ? t('valueField.emptyText') : undefined,
+    missing: t('valueField.required'),
     empty: t('valueField.emptyText'),
     null: t('valueField.choice.null'),
     default: defaultText ? t('valueField.defaultOf', { expression: defaultText }) : t('valueField.choice.default'),

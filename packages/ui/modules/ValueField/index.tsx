@@ -1,27 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Choice, Choices } from './Choices';
+import { Choices } from './Choices';
 import { Control, type ControlProps } from './Control';
-import { takesEmptyText } from './entry';
+import { type Choice, takesEmptyText } from './entry';
 import { FieldFrame } from './FieldFrame';
 import { PATTERNS } from './typing';
 
 interface Props extends ControlProps {
-  offersNull?: boolean;
-  offersDefault?: boolean;
+  /** Text types offer empty text besides. */
+  offers: Exclude<Choice, 'empty'>[];
   hint?: string;
   error?: string;
   /** A button beside the control. */
   accessory?: ReactNode;
 }
 
-/** Takes a value of a SQL type, with a control that fits it. `readText` turns what was typed into the value. */
-export function ValueField({ offersNull, offersDefault, hint, error, accessory, ...control }: Props) {
+/** Takes a value of a SQL type, with a control that fits it. */
+export function ValueField({ offers, hint, error, accessory, ...control }: Props) {
   const { name, type, entry, onChange } = control;
-  const choices: Choice[] = [];
-  if (takesEmptyText(type) && (offersNull || offersDefault)) choices.push('empty');
-  if (offersNull) choices.push('null');
-  if (offersDefault) choices.push('default');
+  const choices: Choice[] = takesEmptyText(type) ? ['empty', ...offers] : offers;
 
   return (
     <FieldFrame
@@ -32,7 +29,7 @@ export function ValueField({ offersNull, offersDefault, hint, error, accessory, 
       error={error}
     >
       <View style={styles.fill}>
-        <Control {...control} />
+        <Control {...control} invalid={error !== undefined} />
       </View>
       {accessory}
     </FieldFrame>

@@ -2,7 +2,7 @@ import { familyOf, type SqlType, type SqlTypeName } from '@core/ports/sqlType';
 import { lengthOf } from '@core/ports/values/typeSizes';
 import type { KeyboardTypeOptions, PlatformOSType } from 'react-native';
 
-const MAX_ONE_LINE_LENGTH = 255;
+export const MAX_ONE_LINE_LENGTH = 255;
 
 /** Dates and times are typed, since the system's pickers lose seconds, fractions and offsets. */
 export const PATTERNS: Partial<Record<SqlTypeName, string>> = {

@@ -1,0 +1,94 @@
+import type { ForeignKey, TableColumn } from '@core/services/catalog/tableDescription';
+import { columnNamed, shownColumns } from '@core/services/rows/columns';
+import type { OpenTable } from '@core/services/rows/RowService';
+import type { Row } from '@core/services/rows/row';
+import { showError, showSuccess } from '@ui/components/Toast';
+import { type Entry, isSameEntry } from '@ui/modules/ValueField/entry';
+import { useSaveRow } from '@ui/service/rows';
+import { useEffect, useRef } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { changeOf } from './edits';
+
+export interface Edit {
+  original: Entry;
+  entry: Entry;
+}
+
+/** By position, since a column's name may hold the dots and brackets that the form reads as a path. */
+interface Fields {
+  edits: (Edit | undefined)[];
+}
+
+/** What each field of the form needs. */
+export interface RowForm {
+  table: OpenTable;
+  /** Undefined for a new row. */
+  row?: Row;
+  columns: TableColumn[];
+  control: Control<Fields>;
+  fillKey(foreignKey: ForeignKey, values: string[]): void;
+}
+
+export function isChanged(edit?: Edit): edit is Edit {
+  return edit !== undefined && !isSameEntry(edit.original, edit.entry);
+}
+
+/** Edits a row, or makes a new one. Only the fields that were changed are sent. */
+export function useRowForm(table: OpenTable, row?: Row) {
+  const { t } = useTranslation();
+  const saving = useSaveRow(table, row?.ref);
+  const { control, handleSubmit, getValues, setValue } = useForm<Fields>({ defaultValues: { edits: [] } });
+  const hasChanges = useWatch({ control, compute: ({ edits }) => edits.some(isChanged) });
+  const variants = row && 'key' in row.ref ? row.ref.variants : [];
+  const columns = shownColumns(table).map(({ name }) => columnNamed(table, name, variants));
+  // A second tap can come before the button is drawn as busy, or while the screen slides away.
+  const isSent = useRef(false);
+  const isOpen = useIsMounted();
+
+  function fillKey(foreignKey: ForeignKey, values: string[]) {
+    for (const [at, text] of values.entries()) {
+      const name = `edits.${columns.findIndex((column) => column.name === foreignKey.columns[at])}` as const;
+      const edit = getValues(name);
+      if (edit) setValue(name, { ...edit, entry: { choice: 'text', text } }, { shouldValidate: true });
+    }
+  }
+
+  function send({ edits }: Fields, onSaved: () => void) {
+    if (isSent.current) return;
+    isSent.current = true;
+    const changes = edits.flatMap((edit, index) => (isChanged(edit) ? [changeOf(columns[index], edit.entry)] : []));
+    if (row && changes.length === 0) return onSaved();
+    Keyboard.dismiss();
+    saving.mutateAsync(changes, { onSuccess: onSaved }).then(announce, (error) => {
+      isSent.current = false;
+      if (!isOpen.current) showError(error);
+    });
+  }
+
+  function announce(saved?: Row) {
+    if (row) showSuccess(t('table.row.saved'));
+    else showSuccess(t(saved ? 'table.row.addedFirst' : 'table.row.added'));
+  }
+
+  const form: RowForm = { table, row, columns, control, fillKey };
+  return {
+    form,
+    hasChanges,
+    isSaving: saving.isPending,
+    failure: saving.error,
+    save: (onSaved: () => void) => handleSubmit((fields) => send(fields, onSaved))(),
+  };
+}
+
+function useIsMounted() {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  return isMounted;
+}

@@ -1,0 +1,22 @@
+import type { OpenTable } from '@core/services/rows/RowService';
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '@ui/components/IconButton';
+import { type MenuAction, useMenu } from '@ui/components/Sheet/useMenu';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+
+export function TableMenu({ table: { connectionId, schema, name } }: { table: OpenTable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showMenu = useMenu();
+  const actions: MenuAction[] = [
+    {
+      label: t('table.structure'),
+      icon: Columns3,
+      onPress: () => navigation.navigate('Structure', { connectionId, schema, name }),
+    },
+  ];
+  const label = t('common.moreFor', { name });
+  return <IconButton outlined icon={Ellipsis} label={label} onPress={() => showMenu(name, actions)} />;
+}

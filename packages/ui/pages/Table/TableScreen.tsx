@@ -1,0 +1,102 @@
+import type { OpenTable } from '@core/services/rows/RowService';
+import { PAGE_SIZE, type RowQuery } from '@core/services/rows/rowQuery';
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@ui/components/Banner';
+import { Block } from '@ui/components/Block';
+import { Button } from '@ui/components/Button';
+import { EmptyState } from '@ui/components/EmptyState';
+import { IconButton } from '@ui/components/IconButton';
+import { Loaded } from '@ui/components/Loaded';
+import { Screen } from '@ui/components/Screen/Screen';
+import { LinkNotice } from '@ui/modules/LinkNotice';
+import { useRowPage } from '@ui/service/rows';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Table from 'lucide-react-native/icons/table';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterBar } from './FilterBar';
+import { Pager } from './Pager';
+import { TableGrid } from './TableGrid';
+import { TableMenu } from './TableMenu';
+
+export function TableScreen({ table, describeAgain }: { table: OpenTable; describeAgain(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { connectionId, schema, name, readOnly } = table;
+  const [{ query, page }, setView] = useState<{ query: RowQuery; page: number }>({ query: {}, page: 0 });
+  const rowPage = useRowPage(table, query, page);
+  const changeQuery = (change: RowQuery) => setView({ query: { ...query, ...change }, page: 0 });
+
+  function refresh() {
+    describeAgain();
+    rowPage.refetch();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        outlined
+        icon={RefreshCw}
+        label={t('table.refresh')}
+        disabled={rowPage.isFetching}
+        onPress={refresh}
+      />
+      <TableMenu table={table} />
+    </>
+  );
+  const footer = (
+    <>
+      <Pager
+        page={page}
+        loaded={rowPage.isSuccess && !rowPage.isPlaceholderData ? rowPage.data : undefined}
+        onTurn={(next) => setView({ query, page: next })}
+      />
+      {!readOnly && (
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={t('table.add')}
+          onPress={() => navigation.navigate('RecordEditor', { connectionId, schema, name })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={name} subtitle={schema} actions={actions} footer={footer}>
+      <LinkNotice connectionId={connectionId} />
+      {readOnly && (
+        <Block>
+          <Banner tone="neutral" title={t('table.readOnly.title')} message={t(`table.readOnly.${readOnly}`)} />
+        </Block>
+      )}
+      <FilterBar table={table} query={query} onChange={changeQuery} />
+      <Loaded query={rowPage}>
+        {({ rows }) =>
+          rows.length === 0 && !rowPage.isFetching ? (
+            <NoRows query={query} page={page} />
+          ) : (
+            <TableGrid
+              table={table}
+              rows={rows}
+              rowsBefore={page * PAGE_SIZE}
+              query={query}
+              isLoading={rowPage.isFetching}
+              onSort={(sort) => changeQuery({ sort })}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function NoRows({ query, page }: { query: RowQuery; page: number }) {
+  const { t } = useTranslation();
+  const onFirstPage = query.filters?.length ? 'filter' : 'table';
+  const cause = page > 0 ? 'page' : onFirstPage;
+  return (
+    <EmptyState icon={Table} title={t(`table.empty.${cause}.title`)} message={t(`table.empty.${cause}.message`)} />
+  );
+}
