@@ -5,7 +5,7 @@ import { objectParameters, textParameter } from './parameters';
 import { callByVersion, SINCE_2016 } from './versionedCall';
 
 const OBJECT = `
-  DECLARE @id int, @type char(2);
+  DECLARE @id int, @type varchar(2);
 
   SELECT @id = o.object_id, @type = o.type
   FROM sys.objects AS o

@@ -10,21 +10,26 @@ const TIMESTAMP = 'timestamp';
 
 export function readColumn(fields: Fields): TableColumn {
   const type = readType(fields);
-  const generated = readGeneration(fields);
   const hasCodePage = familyOf(type) === 'text' && !isUnicode(type);
   return {
     name: fields.text('name'),
     type,
-    declaredType: fields.optionalText('user_type') ?? (generated === 'rowversion' ? generated : formatSqlType(type)),
+    declaredType: fields.optionalText('user_type') ?? systemTypeText(fields, type),
     isNullable: fields.flag('is_nullable'),
     hasDefault: fields.number('default_object_id') !== 0,
     default: fields.optionalText('default_definition'),
     collation: fields.optionalText('collation_name'),
     codePage: hasCodePage ? fields.optionalNumber('code_page') : undefined,
-    generated,
+    generated: readGeneration(fields),
     isHidden: fields.flag('is_hidden'),
     isMasked: fields.flag('is_masked'),
   };
+}
+
+function systemTypeText(fields: Fields, type: SqlType): string {
+  const name = fields.optionalText('system_type') ?? type.name;
+  if (name === TIMESTAMP) return 'rowversion';
+  return name === type.name ? formatSqlType(type) : name;
 }
 
 function readGeneration(fields: Fields): Generation | undefined {

@@ -1,4 +1,5 @@
 import type { ResultSet } from '@core/results/resultSet';
+import { group } from 'd3-array';
 import { type Fields, readRecords } from './readRecords';
 import type { ForeignKey, UniqueKey } from './tableDescription';
 
@@ -21,10 +22,6 @@ export function readForeignKeys(resultSet: ResultSet): ForeignKey[] {
 
 /** A key has one row for each of its columns. */
 function rowsOfEachKey(resultSet: ResultSet): Fields[][] {
-  const keys = new Map<string, Fields[]>();
-  for (const row of readRecords(resultSet, (fields) => fields)) {
-    const name = row.text('name');
-    keys.set(name, [...(keys.get(name) ?? []), row]);
-  }
-  return [...keys.values()];
+  const rows = readRecords(resultSet, (fields) => fields);
+  return [...group(rows, (fields) => fields.text('name')).values()];
 }

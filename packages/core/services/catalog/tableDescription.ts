@@ -58,3 +58,8 @@ export type TableDescription = ObjectName &
     uniqueKeys: UniqueKey[];
     foreignKeys: ForeignKey[];
   };
+
+/** Such as `decimal(19,4) NOT NULL`. */
+export function declarationOf({ declaredType, isNullable }: TableColumn): string {
+  return `${declaredType} ${isNullable ? 'NULL' : 'NOT NULL'}`;
+}

@@ -47,16 +47,12 @@ function refuseIf(problem: string | undefined): void {
 
 function explained(error: unknown): unknown {
   if (error instanceof ServerError && error.errors.some(({ number }) => number === LOCK_TIMEOUT_ERROR)) {
-    return new StagedError('query', 'timeout', `Another session held the table for ${LOCK_WAIT_SECONDS} seconds.`, {
-      hint: 'Nothing was changed. Try again when the table is less busy.',
-      cause: error,
-    });
+    const message = `Another session held the table for ${LOCK_WAIT_SECONDS} seconds, so nothing was changed.`;
+    return new StagedError('query', 'timeout', message, { hint: 'Try again when it is less busy.', cause: error });
   }
   if (hasCode(error, 'linkLost') && !(error instanceof NotSentError)) {
-    return new StagedError('query', 'linkLost', 'The connection was lost before the server answered.', {
-      hint: 'The change may have been made. Look at the table before you try again.',
-      cause: error,
-    });
+    const message = 'The connection was lost, so the change may or may not have been made.';
+    return new StagedError('query', 'linkLost', message, { hint: 'Check before you try again.', cause: error });
   }
   return error;
 }

@@ -1,0 +1,49 @@
+import { formatServerName } from '@core/services/connections/serverName';
+import { Button } from '@ui/components/Button';
+import { IconButton } from '@ui/components/IconButton';
+import { Screen } from '@ui/components/Screen/Screen';
+import { useMenu } from '@ui/components/Sheet/useMenu';
+import { LinkNotice } from '@ui/modules/LinkNotice';
+import { ObjectTree } from '@ui/modules/StructurePanel/ObjectTree';
+import type { PageProps } from '@ui/router/routes';
+import { useConnection } from '@ui/service/connections';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReloadOnReturn } from './useReloadOnReturn';
+
+export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
+  const { connectionId } = route.params;
+  const { t } = useTranslation();
+  const connection = useConnection(connectionId).data;
+  const openMenu = useMenu();
+  const reloadOnReturn = useReloadOnReturn(connectionId);
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const title = connection?.name ?? '';
+
+  const queryEditor = {
+    icon: SquareTerminal,
+    label: t('catalog.browser.queryEditor'),
+    onPress: () => {
+      reloadOnReturn();
+      navigation.navigate('QueryEditor', { connectionId });
+    },
+  };
+  const showMenu = () => openMenu(title, [queryEditor]);
+
+  return (
+    <Screen
+      title={title}
+      subtitle={connection && [connection.database, formatServerName(connection)].filter(Boolean).join(' · ')}
+      actions={<IconButton outlined icon={Ellipsis} label={t('catalog.browser.menu')} onPress={showMenu} />}
+      footer={!isTyping && <Button grow kind="primary" {...queryEditor} />}
+    >
+      <LinkNotice connectionId={connectionId} />
+      <ObjectTree
+        connectionId={connectionId}
+        onOpen={({ schema, name }) => navigation.navigate('Table', { connectionId, schema, name })}
+      />
+    </Screen>
+  );
+}
