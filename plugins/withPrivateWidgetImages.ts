@@ -3,8 +3,11 @@ import path from 'node:path';
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod } from 'expo/config-plugins';
 
 const LIBRARY_PROVIDER = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
-const PACKAGE = 'app.culvert.widget';
+/** Outside the app's own package, whose files prebuild moves when the app's id changes. */
+const PACKAGE = 'app.culvertwidgets';
 const CLASS = 'LauncherImageProvider';
+/** Gradle fills in the id, so this matches the library's addresses in every build variant. */
+const AUTHORITY = `\${applicationId}.rnwidget.imageprovider`;
 
 const SOURCE = `package ${PACKAGE};
 
@@ -25,12 +28,15 @@ public class ${CLASS} extends ${LIBRARY_PROVIDER} {
 
   private boolean mayRead(String caller) {
     if (caller == null) return false;
+    if (caller.equals(getContext().getPackageName())) return true;
     PackageManager packages = getContext().getPackageManager();
     Intent goHome = new Intent(Intent.ACTION_MAIN).addCategory(Intent.CATEGORY_HOME);
     ResolveInfo launcher = packages.resolveActivity(goHome, PackageManager.MATCH_DEFAULT_ONLY);
     if (launcher != null && caller.equals(launcher.activityInfo.packageName)) return true;
     try {
-      return (packages.getApplicationInfo(caller, 0).flags & ApplicationInfo.FLAG_SYSTEM) != 0;
+      // In a work profile, the phone's own launcher counts as not installed.
+      ApplicationInfo app = packages.getApplicationInfo(caller, PackageManager.MATCH_UNINSTALLED_PACKAGES);
+      return (app.flags & ApplicationInfo.FLAG_SYSTEM) != 0;
     } catch (PackageManager.NameNotFoundException unknown) {
       return false;
     }
@@ -46,16 +52,15 @@ const LAUNCHER_QUERY = {
 
 /**
  * react-native-android-widget serves each widget's picture to any app that asks, under a name that is easy to guess.
- * This swaps its provider for one that answers only the launcher in use and the system's own apps.
+ * This swaps its provider for one that answers only Culvert, the launcher in use and the system's own apps.
  */
 const withPrivateWidgetImages: ConfigPlugin = (config) => {
   const withManifest = withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     if (JSON.stringify(application).includes(CLASS)) return mod;
-    const authority = `${config.android?.package}.rnwidget.imageprovider`;
     const providers = [
-      { $: { 'android:name': LIBRARY_PROVIDER, 'android:authorities': authority, 'tools:node': 'remove' } },
-      { $: { 'android:name': `${PACKAGE}.${CLASS}`, 'android:authorities': authority, 'android:exported': 'true' } },
+      { $: { 'android:name': LIBRARY_PROVIDER, 'android:authorities': AUTHORITY, 'tools:node': 'remove' } },
+      { $: { 'android:name': `${PACKAGE}.${CLASS}`, 'android:authorities': AUTHORITY, 'android:exported': 'true' } },
     ];
     const others = 'provider' in application ? application.provider : [];
     Object.assign(application, { provider: [others, providers].flat() });

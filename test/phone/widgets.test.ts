@@ -50,11 +50,11 @@ describe('the Android project', () => {
     expect(await declared('provider')).toMatchObject([
       { 'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider', 'tools:node': 'remove' },
       {
-        'android:name': 'app.culvert.widget.LauncherImageProvider',
-        'android:authorities': 'app.culvert.rnwidget.imageprovider',
+        'android:name': 'app.culvertwidgets.LauncherImageProvider',
+        'android:authorities': `\${applicationId}.rnwidget.imageprovider`,
       },
     ]);
-    expect(readBuilt('android/app/src/main/java/app/culvert/widget/LauncherImageProvider.java')).toContain(
+    expect(readBuilt('android/app/src/main/java/app/culvertwidgets/LauncherImageProvider.java')).toContain(
       'getCallingPackage()',
     );
   });
