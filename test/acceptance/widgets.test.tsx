@@ -6,6 +6,7 @@ import { darkColors, lightColors } from '@ui/theme/colors';
 
 // These run the phone's own entry, as the system does for a wake-up or a widget: from cold, with no screen.
 jest.mock('../../packages/setup', () => ({}));
+jest.mock('@device/deviceViews', () => ({}));
 jest.mock('@ui/App', () => ({ createApp: () => () => null }));
 jest.mock('@ui/pages/WidgetSetup', () => ({ createWidgetSetup: () => () => null }));
 jest.mock('@device/createDevicePorts', () => ({ createDevicePorts: jest.fn() }));

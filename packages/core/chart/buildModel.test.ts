@@ -1,12 +1,11 @@
 import { columnRef, dailyRows, modelOf, noteTexts, plotOf, pointsOf, rowsFrom } from '@test/support/charts';
 import { buildModel } from './buildModel';
 import { columnChoices, DEFAULT_DESIGN } from './design';
-import { barsOf, placesOf, sharesOf, withoutSeries } from './plot';
+import { barsOf, placesOf, sharesOf } from './plot';
 import { valueAxis } from './ticks';
 
 const NAMED = { name: 'nvarchar(20)', total: 'decimal(38,4)' };
 const NUMBERED = { size: 'bigint', total: 'bigint' };
-const TWO_VALUES = { name: 'nvarchar(20)', sales: 'int', refunds: 'int' };
 
 describe('NULL', () => {
   it('is a gap as a value, and a category of its own as a name', () => {
@@ -152,9 +151,4 @@ it('charts each of four columns whose names repeat or are empty', () => {
       { name: 'Column 4', points: [{ exact: '40' }] },
     ],
   });
-});
-
-it('rescales when a series is hidden, and the others keep their colours', () => {
-  const plot = withoutSeries(plotOf(TWO_VALUES, rowsFrom('a, 900, 3; b, 800, 4')), [0]);
-  expect(plot).toMatchObject({ y: { min: 0, max: 4 }, series: [{ name: 'refunds', ink: 1 }] });
 });

@@ -1,5 +1,5 @@
 import type { ResultSet } from '@core/results/resultSet';
-import { arrangeCategories, arrangementOf } from './build/arrange';
+import { arrangeCategories, arrangementOf, hasLatest } from './build/arrange';
 import { findColumns, valuesName } from './build/findColumns';
 import { finishPlot } from './build/finishPlot';
 import { headlineOf } from './build/headline';
@@ -45,6 +45,12 @@ function buildPlot(design: ChartDesign, input: ChartInput, warnings: ChartNote[]
   const arrangement = arrangementOf(design, draft.axis, columns.x);
   if (design.type === 'pie') draft = cutSlices(draft, arrangement);
   else if (draft.axis.kind === 'category') draft = arrangeCategories(draft, arrangement);
-  const headline = headlineOf(design, draft, warnings.length > 0);
+  const headline = headlineOf({
+    ...design,
+    ...draft,
+    hasX: design.x !== null,
+    hasLatest: hasLatest(design, draft.axis),
+    isPartial: warnings.length > 0,
+  });
   return finishPlot(design, { ...draft, notes: [...warnings, ...draft.notes] }, valuesName(columns), headline);
 }

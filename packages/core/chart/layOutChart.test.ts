@@ -1,5 +1,5 @@
 import { dailyRows, modelOf, plotOf, rowsFrom } from '@test/support/charts';
-import { pairs, sum } from 'd3-array';
+import { pairs, range, sum } from 'd3-array';
 import { layOutChart } from './layOutChart';
 import { type Drawing, isSeriesInk } from './marks';
 import { nearestTarget } from './nearestTarget';
@@ -12,6 +12,7 @@ const textsOf = ({ marks }: Drawing) => marks.filter((mark) => mark.kind === 'la
 const linesOf = ({ marks }: Drawing) => marks.filter((mark) => mark.kind === 'line');
 const barsIn = ({ marks }: Drawing) =>
   marks.filter((mark) => mark.kind === 'rect').filter(({ ink }) => isSeriesInk(ink));
+const solidBarsIn = (drawing: Drawing) => barsIn(drawing).filter(({ opacity }) => opacity === 1);
 
 it('breaks a line at NULL', () => {
   const plot = plotOf(NAMED, rowsFrom('a, 1; b, 2; c, NULL; d, 3; e, 4'), { type: 'line' });
@@ -51,8 +52,59 @@ it('leaves no false gap among thinned bars', () => {
     DAILY,
     dailyRows(20_000, (index) => String(1 + ((index * 7919) % 997))),
   );
-  const steps = pairs(barsIn(layOutChart(plot, SIZE)), (left, right) => right.x - left.x);
+  const steps = pairs(solidBarsIn(layOutChart(plot, SIZE)), (left, right) => right.x - left.x);
   expect(Math.max(...steps)).toBeCloseTo(Math.min(...steps));
+});
+
+describe.each([800, 20_000])('among %i crowded bars', (count) => {
+  const drawnWith = (odd: string | null) =>
+    layOutChart(
+      plotOf(
+        DAILY,
+        dailyRows(count, (day) => (day % (count / 4) === count / 8 + 1 ? odd : '100')),
+      ),
+      SIZE,
+    );
+
+  it('shows each dip', () => {
+    expect(solidBarsIn(drawnWith('1')).filter(({ height }) => height < 5)).toHaveLength(4);
+  });
+
+  it('shows each spike', () => {
+    expect(barsIn(drawnWith('9000')).filter(({ height }) => height > 100)).toHaveLength(4);
+  });
+
+  it('leaves no solid bar over a NULL', () => {
+    const drawing = drawnWith(null);
+    const solid = solidBarsIn(drawing).map(({ x }) => x);
+    expect(barsIn(drawing).filter(({ x }) => !solid.includes(x))).toHaveLength(4);
+  });
+
+  it('says that they are merged', () => {
+    expect(textsOf(drawnWith('1')).at(-1)).toMatch(/^Merged bars/);
+  });
+});
+
+describe('an Other that is far longer than the named bars', () => {
+  const drawing = layOutChart(
+    plotOf(
+      NAMED,
+      range(500).map((at) => [`Name ${at}`, '100']),
+    ),
+    { ...SIZE, height: 300 },
+  );
+
+  it('leaves them most of the room', () => {
+    expect(barsIn(drawing)[0].width).toBeGreaterThan(0.8 * drawing.area.width);
+  });
+
+  it('is drawn in pieces', () => {
+    expect(barsIn(drawing).filter(({ ink }) => ink === 'other')).toHaveLength(3);
+  });
+
+  it('keeps its value, and says that it is not to scale', () => {
+    expect(textsOf(drawing).slice(-2)).toEqual(['48.5K', '“Other” is cut short: it reaches 48.5K']);
+  });
 });
 
 it('lays bars on their side when their names are long', () => {

@@ -36,6 +36,7 @@ export interface Box extends Position {
 export interface RectMark extends Box {
   kind: 'rect';
   radius: number;
+  opacity?: number;
   ink: Ink;
 }
 

@@ -8,6 +8,9 @@ export const MAX_MODEL_BYTES = 90_000;
 export const MAX_NAMED_BARS = 16;
 export const MAX_NUMBERED_BARS = 60;
 
+/** An Other that is more than this many times the largest named part would flatten the named ones. */
+export const MAX_OTHER_RATIO = 2;
+
 const pointSchema = z.object({
   /** Where it is on the x scale. */
   x: z.number(),
@@ -39,7 +42,18 @@ const scaleSchema = z.object({
 const X_KINDS = ['category', 'number', 'date', 'dateTime', 'time'] as const;
 
 const noteSchema = z.object({
-  kind: z.enum(['truncated', 'incomplete', 'summed', 'folded', 'thinned', 'leftOut', 'offsets', 'origin', 'negative']),
+  kind: z.enum([
+    'truncated',
+    'incomplete',
+    'summed',
+    'folded',
+    'thinned',
+    'leftOut',
+    'offsets',
+    'origin',
+    'negative',
+    'hidden',
+  ]),
   text: z.string(),
   /** A word or two for a widget, on the notes without which the picture would mislead. */
   badge: z.string().optional(),
@@ -63,6 +77,8 @@ const headlineSchema = z.object({
   /** Abbreviated, for where `text` does not fit. */
   short: z.string(),
   change: changeSchema.optional(),
+  /** Where a latest value is on the x scale. */
+  at: z.number().optional(),
 });
 
 const plotSchema = z.object({
@@ -72,6 +88,8 @@ const plotSchema = z.object({
   format: numberFormatSchema,
   x: scaleSchema.extend({
     kind: z.enum(X_KINDS),
+    /** Its last place is the latest, as with dates and unlike with cities. */
+    hasLatest: z.boolean(),
     /** Where the bar of folded categories is. */
     otherAt: z.number().optional(),
   }),

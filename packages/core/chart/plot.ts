@@ -1,6 +1,9 @@
-import { extent, sum } from 'd3-array';
-import type { ChartPlot, ChartPoint, ChartSeries } from './model';
+import { extent, max, sum } from 'd3-array';
+import { type ChartPlot, type ChartPoint, type ChartSeries, MAX_OTHER_RATIO } from './model';
 import { hasValue, type Spot, type Valued } from './thin';
+
+/** Where an Other that is cut short ends, as a multiple of the longest named bar. */
+const OTHER_CUT = 1.2;
 
 /** What every series has at one x. A series that had no row there has no point. */
 export interface Place {
@@ -15,7 +18,11 @@ export interface Bar {
   point: ChartPoint;
   from: number;
   to: number;
+  /** It is drawn shorter than its value. */
+  isCut?: boolean;
 }
+
+type BarPlot = Pick<ChartPlot, 'series' | 'stacked' | 'x'>;
 
 /** In order of x. Where a series has several points at one x, as in a scatter, each gets a place. */
 export function placesOf({ series }: Pick<ChartPlot, 'series'>): Place[] {
@@ -33,8 +40,24 @@ export function placesOf({ series }: Pick<ChartPlot, 'series'>): Place[] {
   return [...places.values()].sort((a, b) => a.x - b.x);
 }
 
-/** A bar for each value. In a stack, positive values pile up from zero and negative ones down, so neither hides the other. */
-export function barsOf(plot: Pick<ChartPlot, 'series' | 'stacked' | 'x'>): Bar[] {
+/** A bar for each value. Other is a sum of many, so it is cut short where it would flatten the named bars. */
+export function barsOf(plot: BarPlot): Bar[] {
+  const bars = wholeBarsOf(plot);
+  const isOther = ({ point, ink }: Bar) => point.x === plot.x.otherAt || (ink === 'other' && !plot.stacked);
+  const named = reachOf(bars.filter((bar) => !isOther(bar)));
+  const other = reachOf(bars.filter(isOther));
+  if (named === 0 || other <= MAX_OTHER_RATIO * named) return bars;
+  const scale = (OTHER_CUT * named) / other;
+  return bars.map((bar) => (isOther(bar) ? { ...bar, from: bar.from * scale, to: bar.to * scale, isCut: true } : bar));
+}
+
+/** How far from zero the longest of the bars ends. */
+export function reachOf(bars: Bar[]): number {
+  return max(bars, ({ to }) => Math.abs(to)) ?? 0;
+}
+
+/** In a stack, positive values pile up from zero and negative ones down, so neither hides the other. */
+function wholeBarsOf(plot: BarPlot): Bar[] {
   const ends = { above: new Map<number, number>(), below: new Map<number, number>() };
   return plot.series.flatMap(({ ink, points }, seriesIndex) =>
     points.filter(hasValue).map((point): Bar => {
@@ -82,10 +105,4 @@ export function valueRange(plot: Pick<ChartPlot, 'type' | 'series' | 'stacked' |
       : plot.series.flatMap(({ points }) => points.filter(hasValue).map(({ y }) => y));
   const [min = 0, max = 0] = extent(values);
   return { min, max };
-}
-
-/** The plot without the series that the legend has turned off, on a y scale that suits the rest. */
-export function withoutSeries(plot: ChartPlot, hiddenInks: ChartSeries['ink'][]): ChartPlot {
-  const shown = { ...plot, series: plot.series.filter(({ ink }) => !hiddenInks.includes(ink)) };
-  return { ...shown, y: { ...plot.y, ...valueRange(shown) } };
 }

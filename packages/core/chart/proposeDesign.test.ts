@@ -35,3 +35,10 @@ it.each([
   };
   expect(worded(withType(proposeDesign(result), type, result))).toBe(expected);
 });
+
+it.each([
+  ['April, 1; February, 2; March, 3', 'label'],
+  ['November, 1; December, 2; January, 3', 'query'],
+])('sorts %s by %s', (rows, sort) => {
+  expect(proposeDesign({ columns: columnsOf({ month: 'char', n: 'int' }), rows: rowsFrom(rows) }).sort).toBe(sort);
+});

@@ -1,8 +1,8 @@
 import type { SqlRow } from '@core/ports/sqlClient';
 import { familyOf, isNumeric } from '@core/ports/sqlType';
 import type { ResultSet } from '@core/results/resultSet';
-import { max } from 'd3-array';
-import { holdsPeriods, isKeyNumber, isPeriodNumber } from './columnRoles';
+import { max, pairs } from 'd3-array';
+import { calendarPlace, holdsPeriods, isKeyNumber, isPeriodNumber } from './columnRoles';
 import {
   type ChartDesign,
   type ChartType,
@@ -29,11 +29,12 @@ export function proposeDesign({ columns, rows }: Result): ChartDesign {
   const measures = measuresAmong(choices);
   const others = choices.filter((column) => !measures.includes(column));
   const time =
-    others.find(isTemporal) ?? others.find((column) => isPeriodNumber(column) || holdsPeriods(sample, column.index));
+    others.find(isTemporal) ?? others.find((column) => isPeriodNumber(column) || holdsPeriods(sample, column));
   const categories = others.filter(({ type }) => ['text', 'bit', 'guid', 'variant'].includes(familyOf(type)));
   const x = time ?? categories.at(0) ?? others.find(({ type }) => isNumeric(type));
   const ys = ofLikeSize(measures, sample).map(({ ref }) => ref);
-  const design = { ...DEFAULT_DESIGN, x: x?.ref ?? null, ys };
+  const sort = x && isCalendarFromAToZ(x, sample) ? 'label' : 'query';
+  const design: ChartDesign = { ...DEFAULT_DESIGN, x: x?.ref ?? null, ys, sort };
 
   if (rows.length === 1) return { ...design, type: 'number', ys: ys.slice(0, 1) };
   if (!x && measures.length > 1) return { ...design, type: 'scatter', x: measures[0].ref, ys: [measures[1].ref] };
@@ -66,6 +67,12 @@ function measuresAmong(choices: ColumnChoice[]): ColumnChoice[] {
 
 function repeats({ index }: ColumnChoice, rows: SqlRow[]): boolean {
   return new Set(rows.map((row) => row[index])).size < rows.length;
+}
+
+/** April, August, December: the order that grouping by a month's name leaves, and that nobody means. */
+function isCalendarFromAToZ({ index }: ColumnChoice, rows: SqlRow[]): boolean {
+  const names = [...new Set(rows.map((row) => row[index]))].filter((cell) => cell !== null).map(String);
+  return names.length > 2 && names.every((name) => calendarPlace(name) >= 0) && pairs(names).every(([a, b]) => a < b);
 }
 
 /** The largest measure and those that can share its scale. */

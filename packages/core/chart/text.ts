@@ -42,18 +42,12 @@ export function fitText(text: string, width: number, fontSize: number): string {
   return kept && kept.trimEnd() + ELLIPSIS;
 }
 
-/** Like `fitText` for each, but names that would then read alike lose their middle instead. */
-export function fitNames(names: string[], width: number, fontSize: number): string[] {
-  const starts = names.map((name) => fitText(name, width, fontSize));
-  return starts.map((start, at) => {
-    if (start === names[at] || starts.indexOf(start) === starts.lastIndexOf(start)) return start;
-    const end = fitting([...names[at]].reverse(), width / 2, fontSize)
-      .reverse()
-      .join('')
-      .trimStart();
-    const shorterStart = fitText(names[at], width - textWidth(end, fontSize), fontSize);
-    return shorterStart ? shorterStart + end : start;
-  });
+/** As much of the text's end as fits. */
+export function fitEnd(text: string, width: number, fontSize: number): string {
+  return fitting([...text].reverse(), width, fontSize)
+    .reverse()
+    .join('')
+    .trimStart();
 }
 
 /** Breaks text between words. The last line takes what is left, cut short. */

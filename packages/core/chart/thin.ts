@@ -25,7 +25,7 @@ export function bucketing(min: number, max: number, count: number): (at: number)
  */
 export function thinLines<Point extends Spot>(lines: Point[][], limit: number): Point[][] {
   let kept = lines;
-  let buckets = Math.max(1, Math.floor(limit / lines.length / 2) - 1);
+  let buckets = Math.max(1, Math.floor(limit / lines.length / 2) - 2);
   while (sum(kept, ({ length }) => length) > limit && buckets > 0) {
     const peaks = kept.flatMap((points) => peakIndexes(points, buckets).map((index) => points[index].x));
     const places = sort(new Set(peaks));
@@ -44,7 +44,7 @@ function indexesAt(places: number[], points: Spot[]): number[] {
   return places.flatMap((x) => range(left(points, x), right(points, x)));
 }
 
-/** Both ends, and the lowest and highest point of each stretch of x. */
+/** Both ends, the point that the latest is compared with, and the lowest and highest point of each stretch of x. */
 function peakIndexes(points: Spot[], buckets: number): number[] {
   const last = points.length - 1;
   const bucketOf = bucketing(points[0].x, points[last].x, buckets);
@@ -63,7 +63,7 @@ function peakIndexes(points: Spot[], buckets: number): number[] {
       peak.highAt = index;
     }
   });
-  return [0, ...peaks.flatMap(({ lowAt, highAt }) => [lowAt, highAt]), last];
+  return [0, ...peaks.flatMap(({ lowAt, highAt }) => [lowAt, highAt]), Math.max(0, last - 1), last];
 }
 
 /** The points at `indexes`. Where NULLs lie between two of them, one NULL and the points at its edges stay too. */

@@ -24,8 +24,10 @@ export function toSvg({ width, height, marks }: Drawing, colors: ChartColors): s
 
 function markToSvg(mark: Mark, fill: string): string {
   switch (mark.kind) {
-    case 'rect':
-      return element('rect', { x: mark.x, y: mark.y, width: mark.width, height: mark.height, rx: mark.radius, fill });
+    case 'rect': {
+      const { x, y, width, height, radius, opacity = 1 } = mark;
+      return element('rect', { x, y, width, height, rx: radius, fill, 'fill-opacity': opacity });
+    }
     case 'dot':
       return element('circle', { cx: mark.x, cy: mark.y, r: mark.radius, fill, 'fill-opacity': mark.opacity });
     case 'slice':

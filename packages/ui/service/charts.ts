@@ -1,7 +1,7 @@
 import type { ChartDraft, ChartSource } from '@core/services/charts/chart';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useWatched } from '@ui/hooks/useWatched';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -19,17 +19,35 @@ export function useIsRefreshing(id: string): boolean {
   return useWatched(useServices().charts.refreshing).has(id);
 }
 
-/** Rows for the builder: those that a saved chart has kept, or else the server's. It waits while there is no source. */
+export type RowReading = ReturnType<typeof useChartRows>;
+
+/**
+ * Rows for the builder: those that a saved chart has kept, or else the server's. It waits while there is no source, and
+ * calls a procedure only for `run`.
+ */
 export function useChartRows(source: ChartSource | undefined, chartId?: string) {
   const { charts } = useServices();
-  return useQuery({
+  const nextTrigger = useRef<'tap' | 'link'>('link');
+
+  async function read(from: ChartSource, signal: AbortSignal) {
+    const trigger = nextTrigger.current;
+    nextTrigger.current = 'link';
+    return (chartId && (await charts.cachedRows(chartId))) || charts.readRows(from, trigger, signal);
+  }
+
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['chartRows', source, chartId],
-    queryFn: source
-      ? async ({ signal }) => (chartId && (await charts.cachedRows(chartId))) || charts.readRows(source, signal)
-      : skipToken,
+    queryFn: source ? ({ signal }) => read(source, signal) : skipToken,
     staleTime: Number.POSITIVE_INFINITY,
     structuralSharing: false,
   });
+
+  function run() {
+    nextTrigger.current = 'tap';
+    refetch();
+  }
+
+  return { data, error, isFetching, run };
 }
 
 export function useSaveChart() {

@@ -57,7 +57,7 @@ function shapesOf(mark: Mark): Shape[] {
   const ink = String(mark.ink);
   switch (mark.kind) {
     case 'rect':
-      return [{ kind: 'block', ...placeOf(mark), radius: mark.radius, ink }];
+      return [{ kind: 'block', ...placeOf(mark), radius: mark.radius, opacity: mark.opacity, ink }];
     case 'dot': {
       const { x, y, radius, opacity } = mark;
       return [{ kind: 'block', x, y, width: 2 * radius, height: 2 * radius, radius, opacity, ink }];

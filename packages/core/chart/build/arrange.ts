@@ -1,8 +1,9 @@
 import type { SqlColumn } from '@core/ports/sqlClient';
 import { isNumeric, type SqlType } from '@core/ports/sqlType';
-import { isPeriodNumber } from '../columnRoles';
+import { calendarPlace } from '../columnRoles';
 import { type ChartDesign, MAX_SERIES } from '../design';
 import { MAX_NAMED_BARS, MAX_NUMBERED_BARS } from '../model';
+import { numberRepeats } from '../names';
 import { compareCategories, otherLabel, unfolded } from './categories';
 import { compareValues, type Draft, type Sample, sumByX, sumOf, type XAxis } from './track';
 import { notes } from './words';
@@ -15,14 +16,19 @@ interface Category {
   hasValue: boolean;
 }
 
-export function isRanked({ sort }: ChartDesign): boolean {
+function isRanked({ sort }: ChartDesign): boolean {
   return sort === 'largest' || sort === 'smallest';
 }
 
-/** Unless they are ranked by value, bars of periods never fold. Month numbers may wrap, so only text is put in order. */
+export function hasLatest(design: ChartDesign, { kind, holdsPeriods = false }: XAxis): boolean {
+  if (design.type === 'scatter') return false;
+  return kind !== 'category' || (!isRanked(design) && (design.type !== 'bar' || holdsPeriods));
+}
+
+/** Unless they are ranked by value, bars of periods never fold. Only those with a year are put in order. */
 export function arrangementOf(design: ChartDesign, axis: XAxis, x?: SqlColumn): Arrangement {
   const type = x?.type;
-  const countsPeriods = x && isPeriodNumber(x) && !isRanked(design);
+  const countsPeriods = axis.namesPeriods && !isRanked(design);
   const inTimeOrder = axis.holdsPeriods && !isRanked(design);
   const order = { sort: inTimeOrder ? 'label' : design.sort, type };
   if (design.type === 'pie') return { ...order, places: MAX_SERIES };
@@ -44,14 +50,17 @@ export function arrangeCategories(draft: Draft, { sort, type, places }: Arrangem
   const sizes = categories.map(({ size }) => size);
   const kept = unfolded(sizes, places)
     .map((index) => categories[index])
-    .sort(comparing(sort, type));
+    .sort(comparing(categories, sort, type));
   const folded = categories.length - kept.length;
   const otherAt = kept.length;
 
   const newPlaces = new Map(kept.map(({ samples }, place) => [samples[0].x, place]));
   const move = ({ x, cell, y, exact }: Sample): Sample => ({ x: newPlaces.get(x) ?? otherAt, cell, y, exact });
   const tracks = draft.tracks.map((track) => ({ ...track, samples: sumByX(track.samples.map(move), draft.axis) }));
-  const label = ({ x }: Sample) => (x === otherAt ? otherLabel(folded) : draft.axis.label(kept[x].samples[0]));
+  const nameOf = ({ samples }: Category) => draft.axis.label(samples[0]);
+  // A line may have 100,000 names, of which only the few that are kept need a label.
+  const names = numberRepeats(kept.slice(0, MAX_NUMBERED_BARS).map(nameOf));
+  const label = ({ x }: Sample) => (x === otherAt ? otherLabel(folded) : (names[x] ?? nameOf(kept[x])));
   if (folded === 0) return { ...draft, tracks, axis: { ...draft.axis, label } };
   return {
     tracks,
@@ -76,11 +85,22 @@ function categoriesOf({ tracks }: Draft): Category[] {
   return Object.values(categories);
 }
 
-function comparing(sort: Arrangement['sort'], type?: SqlType): (a: Category, b: Category) => number {
+function comparing(
+  categories: Category[],
+  sort: Arrangement['sort'],
+  type?: SqlType,
+): (a: Category, b: Category) => number {
   const nullsLast = (a: Category, b: Category) => Number(b.hasValue) - Number(a.hasValue);
   const byTotal = (a: Category, b: Category) => a.total - b.total || compareValues(sumOf(a.samples), sumOf(b.samples));
   if (sort === 'largest') return (a, b) => nullsLast(a, b) || byTotal(b, a);
   if (sort === 'smallest') return (a, b) => nullsLast(a, b) || byTotal(a, b);
+  const inCalendar = ({ samples }: Category) => calendarPlace(samples[0].cell);
+  if (
+    sort === 'label' &&
+    categories.every((category) => inCalendar(category) >= 0 || category.samples[0].cell === null)
+  ) {
+    return (a, b) => inCalendar(a) - inCalendar(b);
+  }
   if (sort === 'label' && type) return (a, b) => compareCategories(a.samples[0].cell, b.samples[0].cell, type);
   return (a, b) => a.samples[0].x - b.samples[0].x;
 }

@@ -25,6 +25,43 @@ it('ignores trailing spaces, as the server does', () => {
   expect(pointsOf(plotOf(NAMED, rowsFrom('Oslo, 1; Oslo  , 2')))).toEqual(['Oslo: 3']);
 });
 
+it('tells apart names that differ only in a control character', () => {
+  expect(pointsOf(plotOf(NAMED, rowsFrom('a b, 1; a\u0001b, 2')))).toEqual(['a b: 1', 'a b #2: 2']);
+});
+
+describe('one instant at two offsets', () => {
+  const columns = { at: 'datetimeoffset(0)', total: 'int' };
+  const rows = rowsFrom('2026-02-01 12:00:00 +00:00, 1; 2026-02-01 13:00:00 +01:00, 2');
+
+  it('is one slice', () => {
+    expect(plotOf(columns, rows, { type: 'pie' }).series).toMatchObject([{ points: [{ exact: '3' }] }]);
+  });
+
+  it('is one series', () => {
+    expect(plotOf(columns, rows, { x: null, split: columnRef('at') }).series).toHaveLength(1);
+  });
+});
+
+it('sorts the names of months by the calendar', () => {
+  const plot = plotOf(NAMED, rowsFrom('April, 4; Feb, 2; January, 1'), { sort: 'label' });
+  expect(pointsOf(plot)).toEqual(['January: 1', 'Feb: 2', 'April: 4']);
+});
+
+it('puts bars of years in order, and leads with the latest', () => {
+  const { headline } = plotOf({ Year: 'int', total: 'int' }, rowsFrom('2026, 3; 2024, 9; 2025, 2'));
+  expect(headline).toMatchObject({ label: '2026', change: { since: '2025' } });
+});
+
+it('draws no leap from 202512 to 202601', () => {
+  const plot = plotOf({ period: 'int', total: 'int' }, rowsFrom('202601, 3; 202511, 1; 202512, 2'), { type: 'line' });
+  expect(plot.series[0].points.map(({ x, label }) => `${x} ${label}`)).toEqual(['0 202511', '1 202512', '2 202601']);
+});
+
+it.each(['#/01/2026', '# Jan 2026', 'Jan #, 2026'])('folds no bar of days written as %s', (pattern) => {
+  const rows = range(1, 32).map((day) => [pattern.replace('#', String(day)), '1']);
+  expect(pointsOf(plotOf(NAMED, rows))).toHaveLength(31);
+});
+
 it('folds the smallest bars into a grey Other at the end', () => {
   const plot = plotOf(NAMED, names(20));
   expect(barsOf(plot).at(-1)).toMatchObject({ ink: 'other', point: { label: 'Other (5)', exact: '15' } });
@@ -76,5 +113,24 @@ describe('splitting by a column', () => {
       name: 'Other (4)',
       points: [{ exact: '10' }],
     });
+  });
+});
+
+describe('forty series of like size', () => {
+  const rows = range(40).map((team) => ['a', `Team ${team}`, '100']);
+
+  it.each(['line', 'bar'] as const)('are not flattened by their Other in a %s', (type) => {
+    expect(plotOf(SPLIT, rows, { type, split }).y.max).toBeLessThan(200);
+  });
+
+  it('keep their whole total in a stack', () => {
+    expect(plotOf(SPLIT, rows, { split, stacked: true }).y.max).toBe(4000);
+  });
+
+  it.each([
+    ['line', 'Only the 6 largest of 40 series are drawn.'],
+    ['bar', 'The 34 smallest series are folded into “Other”.'],
+  ] as const)('have one note in a %s', (type, note) => {
+    expect(noteTexts(plotOf(SPLIT, rows, { type, split }))).toEqual([note]);
   });
 });

@@ -4,7 +4,7 @@ import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
 import { Exact } from '../exact';
 import { tidyLabel } from '../text';
-import { dateLabel } from './timeAxis';
+import { dateLabel, momentOf } from './timeAxis';
 
 /** Text that reads like one of our own labels goes in quotes. */
 const OUR_LABELS = /^(NULL|\(blank\)|Other \([\d,]+\))$/;
@@ -22,11 +22,12 @@ export function categoryLabel(cell: SqlValue, type: SqlType): string {
   return OUR_LABELS.test(label) ? `“${label}”` : label;
 }
 
-/** Numbers each distinct value from 0, in the order of first sight. As in T-SQL, trailing spaces do not count. */
-export function numbering(): (cell: SqlValue) => number {
+/** Numbers each distinct value from 0, in the order of first sight. As in T-SQL, offsets and end spaces do not count. */
+export function numbering(type: SqlType): (cell: SqlValue) => number {
+  const keyOf = (text: string) => (type.name === 'datetimeoffset' ? momentOf(text).join() : text.trimEnd());
   const numbers = new Map<string | null, number>();
   return (cell) => {
-    const key = cell === null ? null : valueText(cell).trimEnd();
+    const key = cell === null ? null : keyOf(valueText(cell));
     const known = numbers.get(key);
     if (known !== undefined) return known;
     numbers.set(key, numbers.size);
@@ -38,6 +39,7 @@ export function numbering(): (cell: SqlValue) => number {
 export function compareCategories(first: SqlValue, second: SqlValue, type: SqlType): number {
   if (first === null || second === null) return Number(first === null) - Number(second === null);
   const [a, b] = [valueText(first), valueText(second)];
+  if (type.name === 'datetimeoffset') return momentOf(a)[0] - momentOf(b)[0];
   return isNumeric(type) ? Number(a) - Number(b) || new Exact(a).comparedTo(b) : collator.compare(a, b);
 }
 

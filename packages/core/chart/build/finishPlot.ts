@@ -4,6 +4,7 @@ import { formatExact } from '../formatNumber';
 import { type ChartHeadline, type ChartPlot, MAX_MODEL_BYTES } from '../model';
 import { valueRange } from '../plot';
 import { hasValue } from '../thin';
+import { hasLatest } from './arrange';
 import { areClose, distanceFrom, originAmong } from './numbers';
 import { summaryOf } from './summary';
 import { thinTracks } from './thinTracks';
@@ -47,18 +48,20 @@ function measuredFrom(origin: string, tracks: Track[]): Track[] {
 }
 
 function assemble(
-  { type, stacked, format }: ChartDesign,
+  design: ChartDesign,
   { axis, tracks, notes }: Draft,
   yScale: { name: string; origin: string },
   headline: ChartHeadline,
 ): ChartPlot {
+  const { type, stacked, format } = design;
   const series = tracks.map(({ name, ink, samples }) => ({
     name,
     ink,
     points: samples.map((sample) => ({ x: sample.x, label: axis.label(sample), y: sample.y, exact: sample.exact })),
   }));
   const [min = 0, max = 0] = extent(series.flatMap(({ points }) => points.map(({ x }) => x)));
-  const x = { kind: axis.kind, name: axis.name, origin: axis.origin, otherAt: axis.otherAt, min, max };
+  const { kind, name, origin, otherAt } = axis;
+  const x = { kind, name, origin, otherAt, hasLatest: hasLatest(design, axis), min, max };
   const y = { ...yScale, ...valueRange({ type, stacked, series, x }) };
   const plot = { kind: 'plot' as const, type, stacked, format, x, y, series, headline, notes };
   return { ...plot, summary: summaryOf(plot) };

@@ -4,8 +4,7 @@ import { Exact, subtractExactly } from '../exact';
 import { formatRounded, formatShort, PERCENT } from '../formatNumber';
 import type { ChartChange, ChartHeadline } from '../model';
 import { hasValue } from '../thin';
-import { isRanked } from './arrange';
-import { compareValues, countSamples, type Draft, type Sample, sumOf, type Track, type XAxis } from './track';
+import { compareValues, countSamples, type Sample, sumOf, type Track, type XAxis } from './track';
 
 const SMALLEST_RATIO = 0.0001;
 
@@ -13,6 +12,22 @@ interface Lead {
   label: string;
   exact: string | null;
   change?: ChartChange;
+  at?: number;
+}
+
+type Axis = Pick<XAxis, 'kind' | 'name' | 'otherAt' | 'label'>;
+
+/** What a headline is read from. */
+export interface Subject extends Pick<ChartDesign, 'type' | 'stacked' | 'format'> {
+  axis: Axis;
+  tracks: Track[];
+  /** Without an x column, rows are numbered. */
+  hasX: boolean;
+  hasLatest: boolean;
+  /** The result lacks rows. */
+  isPartial: boolean;
+  /** The legend has turned some tracks off. */
+  hasHidden?: boolean;
 }
 
 const labelled = (...parts: string[]) => parts.filter(Boolean).join(' · ');
@@ -21,33 +36,30 @@ const labelled = (...parts: string[]) => parts.filter(Boolean).join(' · ');
  * The one value that stands for a chart: the latest where x runs in order, a pie's total, and otherwise the highest.
  * A partial result shows no change, since the rows that it lacks may belong to either side of it.
  */
-export function headlineOf(design: ChartDesign, draft: Draft, isPartial: boolean): ChartHeadline {
-  const { label, exact, change } = leadOf(design, draft, isPartial);
-  if (exact === null) return { label, text: 'NULL', short: 'NULL' };
-  const headline = { label, text: formatRounded(exact, design.format), short: formatShort(exact, design.format) };
-  return change && !isPartial ? { ...headline, change } : headline;
+export function headlineOf(subject: Subject): ChartHeadline {
+  const { label, exact, change, at } = leadOf(subject);
+  if (exact === null) return { label, at, text: 'NULL', short: 'NULL' };
+  const headline = { label, at, text: formatRounded(exact, subject.format), short: formatShort(exact, subject.format) };
+  return change && !subject.isPartial ? { ...headline, change } : headline;
 }
 
-function leadOf(design: ChartDesign, { axis, tracks }: Draft, isPartial: boolean): Lead {
-  const total = isPartial ? 'Partial total' : 'Total';
-  if (design.type === 'pie') return { label: total, exact: sumOf(tracks.flatMap(({ samples }) => samples)).exact };
+function leadOf(subject: Subject): Lead {
+  const { type, axis, tracks, hasX, hasLatest, isPartial, hasHidden } = subject;
+  const total = `${isPartial ? 'Partial total' : 'Total'}${hasHidden ? ' of those shown' : ''}`;
+  const allSamples = () => tracks.flatMap(({ samples }) => samples);
+  if (type === 'pie') return { label: total, exact: sumOf(allSamples()).exact };
 
   const first = tracks.find(({ samples }) => samples.some(hasValue)) ?? tracks[0];
   if (countSamples(tracks) === 1) {
     const [only] = first.samples;
-    return { label: design.x ? placeName(only, axis) : first.name, exact: only.exact };
+    return { label: hasX && !hasHidden ? placeName(only, axis) : first.name, exact: only.exact };
   }
-  if (!hasLatest(design, axis)) {
-    if (!design.stacked) return highest(tracks, axis);
-    return highest([{ name: total, samples: stacksOf(tracks.flatMap(({ samples }) => samples)).map(sumOf) }], axis);
+  if (subject.stacked && tracks.length > 1) {
+    if (hasLatest) return latest(total, tracks, subject);
+    return highest([{ name: total, samples: stacksOf(allSamples()).map(sumOf) }], axis, false);
   }
-  if (design.stacked) return latest(total, tracks, axis, design);
-  return latest(tracks.length > 1 ? first.name : '', [first], axis, design);
-}
-
-function hasLatest(design: ChartDesign, { kind, holdsPeriods = false }: XAxis): boolean {
-  if (design.type === 'scatter') return false;
-  return kind !== 'category' || (!isRanked(design) && (design.type !== 'bar' || holdsPeriods));
+  const namesTrack = tracks.length > 1 || hasHidden === true;
+  return hasLatest ? latest(namesTrack ? first.name : '', [first], subject) : highest(tracks, axis, namesTrack);
 }
 
 /** The samples that share each x, in order of x. */
@@ -58,7 +70,7 @@ function stacksOf(samples: Sample[]): Sample[][] {
 }
 
 /** Other is many categories, so it is not a candidate. */
-function highest(tracks: Omit<Track, 'ink'>[], axis: XAxis): Lead {
+function highest(tracks: Omit<Track, 'ink'>[], axis: Axis, namesTrack: boolean): Lead {
   const tops = tracks.flatMap(({ name, samples }) => {
     const sample = greatest(
       samples.filter(({ x, y }) => y !== null && x !== axis.otherAt),
@@ -69,24 +81,24 @@ function highest(tracks: Omit<Track, 'ink'>[], axis: XAxis): Lead {
   const top = greatest(tops, (a, b) => compareValues(a.sample, b.sample));
   if (!top) return { label: 'Highest', exact: null };
   return {
-    label: labelled('Highest', tracks.length > 1 ? top.name : '', placeName(top.sample, axis)),
+    label: labelled('Highest', namesTrack ? top.name : '', placeName(top.sample, axis)),
     exact: top.sample.exact,
   };
 }
 
 /** A bare number beside the value would read as a second value. */
-function placeName(sample: Sample, axis: XAxis): string {
+function placeName(sample: Sample, axis: Axis): string {
   return axis.kind === 'number' && sample.cell !== null ? `${axis.name} ${axis.label(sample)}` : axis.label(sample);
 }
 
-function latest(name: string, parts: Track[], axis: XAxis, { x, format }: ChartDesign): Lead {
+function latest(name: string, parts: Track[], { axis, hasX, format }: Subject): Lead {
   const ends = parts.map(({ samples }) => samples.slice(-3));
   const stacks = parts.length > 1 ? stacksOf(ends.flat()) : ends[0].map((sample) => [sample]);
   // The NULL category has no place in time.
-  const timed = x && stacks.length > 1 ? stacks.filter(([{ cell }]) => cell !== null) : stacks;
+  const timed = hasX && stacks.length > 1 ? stacks.filter(([{ cell }]) => cell !== null) : stacks;
   const lastTwo = timed.slice(-2).reverse();
   const [now, before] = lastTwo.map(sumOf);
-  const lead = { label: labelled(name, placeName(now, axis)), exact: now.exact };
+  const lead = { label: labelled(name, placeName(now, axis)), exact: now.exact, at: now.x };
   // A NULL anywhere in either stack would pass for a fall or a rise.
   if (!now.exact || !before?.exact || !lastTwo.flat().every(hasValue)) return lead;
   return { ...lead, change: { ...changeBetween(before.exact, now.exact, format), since: placeName(before, axis) } };

@@ -1,6 +1,8 @@
 import type { SqlRow, SqlValue } from '@core/ports/sqlClient';
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 import { type ChartType, type ColumnChoice, MAX_SERIES } from '../design';
+import { MAX_OTHER_RATIO } from '../model';
+import { numberRepeats } from '../names';
 import { hasValue } from '../thin';
 import { categoryLabel, compareCategories, numbering, otherLabel, unfolded } from './categories';
 import { type ChartColumns, valuesName } from './findColumns';
@@ -21,7 +23,7 @@ export function readRows(type: ChartType, columns: ChartColumns, allRows: SqlRow
 
   const leftOut = rows.length < allRows.length ? [notes.leftOut(allRows.length - rows.length, 'row', axis.name)] : [];
   const whole = { axis, tracks, notes: [...axis.notes, ...leftOut] };
-  const draft = split ? splitBy(split, rows, whole) : whole;
+  const draft = split ? splitBy(split, rows, whole, type) : whole;
   return type === 'scatter' ? keepEachRow(draft, valuesName(columns)) : sumRepeats(draft);
 }
 
@@ -39,8 +41,8 @@ function samplesOf(rows: SqlRow[], axis: XAxis, x: ColumnChoice | undefined, y: 
 }
 
 /** Parts the one track by the values of a column. They go by name, so that a refresh does not swap their colours. */
-function splitBy({ index, type }: ColumnChoice, rows: SqlRow[], draft: Draft): Draft {
-  const numberOf = numbering();
+function splitBy({ index, type }: ColumnChoice, rows: SqlRow[], draft: Draft, chartType: ChartType): Draft {
+  const numberOf = numbering(type);
   const groups: { cell: SqlValue; samples: Sample[] }[] = [];
   draft.tracks[0].samples.forEach((sample, rowIndex) => {
     const cell = rows[rowIndex][index];
@@ -49,16 +51,25 @@ function splitBy({ index, type }: ColumnChoice, rows: SqlRow[], draft: Draft): D
     groups[number].samples.push(sample);
   });
 
-  const sizes = groups.map(({ samples }) => sum(samples, ({ y }) => Math.abs(y ?? 0)));
-  const kept = unfolded(sizes, MAX_SERIES).map((number) => groups[number]);
-  const tracks = kept
-    .sort((a, b) => compareCategories(a.cell, b.cell, type))
-    .map(({ cell, samples }, ink): Track => ({ name: categoryLabel(cell, type), ink, samples }));
+  const sizes = groups.map(sizeOf);
+  const kept = unfolded(sizes, MAX_SERIES)
+    .map((number) => groups[number])
+    .sort((a, b) => compareCategories(a.cell, b.cell, type));
+  const names = numberRepeats(kept.map(({ cell }) => categoryLabel(cell, type)));
+  const tracks = kept.map(({ samples }, ink): Track => ({ name: names[ink], ink, samples }));
   const rest = groups.filter((group) => !kept.includes(group));
   if (rest.length === 0) return { ...draft, tracks };
+  // Unlike a bar, a line cannot be cut short.
+  if (chartType === 'line' && sum(rest, sizeOf) > MAX_OTHER_RATIO * (max(sizes) ?? 0)) {
+    return { ...draft, tracks, notes: [...draft.notes, notes.largestOnly(kept.length, groups.length)] };
+  }
 
   const other: Track = { name: otherLabel(rest.length), ink: 'other', samples: rest.flatMap(({ samples }) => samples) };
   return { ...draft, tracks: [...tracks, other], notes: [...draft.notes, notes.folded(rest.length, 'series')] };
+}
+
+function sizeOf({ samples }: { samples: Sample[] }): number {
+  return sum(samples, ({ y }) => Math.abs(y ?? 0));
 }
 
 function keepEachRow(draft: Draft, valuesName: string): Draft {
@@ -76,6 +87,9 @@ function keepEachRow(draft: Draft, valuesName: string): Draft {
 
 function sumRepeats(draft: Draft): Draft {
   const tracks = draft.tracks.map((track) => ({ ...track, samples: sumByX(track.samples, draft.axis) }));
-  const wereSummed = countSamples(tracks) < countSamples(draft.tracks);
+  // Other is a sum by nature, and has its own note.
+  const wereSummed = tracks.some(
+    ({ ink, samples }, at) => ink !== 'other' && samples.length < draft.tracks[at].samples.length,
+  );
   return { ...draft, tracks, notes: wereSummed ? [...draft.notes, notes.summed(draft.axis.name)] : draft.notes };
 }

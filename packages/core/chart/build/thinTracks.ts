@@ -1,6 +1,6 @@
-import { greatest, least } from 'd3-array';
+import { extent, greatest, least } from 'd3-array';
 import type { ChartDesign } from '../design';
-import { hasValue, type Spot, thinLine, thinLines, thinScatter } from '../thin';
+import { bucketing, hasValue, type Spot, thinLine, thinLines, thinScatter } from '../thin';
 import { countSamples, type Track } from './track';
 
 /** About `limit` samples in all. */
@@ -13,17 +13,26 @@ export function thinTracks({ type, stacked }: ChartDesign, tracks: Track[], limi
   return tracks.map((track, at) => ({ ...track, samples: thinned[at] }));
 }
 
-/** A stack or a group stays whole or goes whole. Those stay that reach furthest, or that hold a series' own extremes. */
+/** A stack or a group stays whole or goes whole. Those stay that hold a peak, a dip, a gap or a series' ends. */
 function thinBars(tracks: Track[], stacked: boolean, limit: number): Track[] {
   const outlines = [1, -1].map((side) => outlineOf(tracks, stacked, side)).filter((spots) => spots.some(({ y }) => y));
-  const peaks = outlines.flatMap((outline) => thinLine(outline, limit / outlines.length));
+  const gaps = gapsOf(tracks, Math.ceil(limit / 4));
+  const peaks = outlines.flatMap((outline) => thinLine(outline, (limit - gaps.length) / outlines.length));
   const landmarks = tracks.flatMap(({ samples }) => {
     const valued = samples.filter(hasValue);
     const gap = samples.find(({ y }) => y === null);
-    return [samples.at(0), samples.at(-1), gap, least(valued, ({ y }) => y), greatest(valued, ({ y }) => y)];
+    return [samples.at(0), ...samples.slice(-2), gap, least(valued, ({ y }) => y), greatest(valued, ({ y }) => y)];
   });
-  const kept = new Set([...peaks, ...landmarks].map((spot) => spot?.x));
+  const kept = new Set([...peaks, ...gaps, ...landmarks].map((spot) => spot?.x));
   return tracks.map((track) => ({ ...track, samples: track.samples.filter(({ x }) => kept.has(x)) }));
+}
+
+/** A NULL from each of `count` stretches of x that has any. */
+function gapsOf(tracks: Track[], count: number): Spot[] {
+  const gaps = tracks.flatMap(({ samples }) => samples.filter(({ y }) => y === null));
+  const [first = 0, last = 0] = extent(gaps, ({ x }) => x);
+  const stretchOf = bucketing(first, last, count);
+  return [...new Map(gaps.map((gap) => [stretchOf(gap.x), gap])).values()];
 }
 
 /** How far the bars reach at each x, on one side of zero. */

@@ -36,6 +36,11 @@ function dateTimeInstant(text: string, offset: string): number {
   return instant(text.slice(0, DATE_LENGTH), text.slice(DATE_LENGTH + 1) || '00:00', offset);
 }
 
+/** A datetimeoffset's instant in milliseconds, and its fraction of a second, of which those lose the last digits. */
+export function momentOf(text: string): [instant: number, fraction: number] {
+  return [dateTimeInstant(text, offsetOf(text)), fractionOf(text)];
+}
+
 type Clock = Pick<XAxis, 'kind' | 'notes'> & { read(text: string): number };
 
 /** Moments lie in their true order, on the clock of the latest one. */

@@ -22,8 +22,10 @@ export interface XAxis {
   name: string;
   origin: string;
   otherAt?: number;
-  /** Its categories are text such as `2026-02`. */
+  /** Its categories are such as `2026-02`. */
   holdsPeriods?: boolean;
+  /** Its categories are such as `Feb 2026` or week numbers, which only the query can put in order. */
+  namesPeriods?: boolean;
   notes: ChartNote[];
   /** Only an axis of categories has a place for NULL. */
   place(cell: SqlValue, rowIndex: number): number;

@@ -75,6 +75,11 @@ export const notes = {
     kind: 'folded',
     text: `The ${formatCount(count)} smallest ${things} are folded into “Other”.`,
   }),
+  largestOnly: (kept: number, total: number) => ({
+    kind: 'leftOut',
+    text: `Only the ${kept} largest of ${formatCount(total)} series are drawn.`,
+    badge: `Top ${kept}`,
+  }),
   thinned: (kept: number, total: number, keeping: string) => ({
     kind: 'thinned',
     text: `Thinned to ${formatCount(kept)} of ${formatCount(total)} points, keeping ${keeping}.`,
@@ -91,5 +96,6 @@ export const notes = {
     kind: 'origin',
     text: `The axis of ${name} shows the distance from ${origin}.`,
   }),
+  hidden: (names: string[]) => ({ kind: 'hidden', text: `Hidden: ${names.join(', ')}.` }),
   negative: () => ({ kind: 'negative', text: 'The values are negative. Slices show their sizes.' }),
 } satisfies Record<string, (...details: never[]) => ChartNote>;

@@ -2,7 +2,7 @@ import type { SqlRow } from '@core/ports/sqlClient';
 import { isNumeric } from '@core/ports/sqlType';
 import { formatCount } from '@core/values/formatCount';
 import { extent } from 'd3-array';
-import { holdsPeriods } from '../columnRoles';
+import { holdsDateKeys, holdsPeriods, holdsWrittenDates, isPeriodNumber } from '../columnRoles';
 import { type ChartType, type ColumnChoice, isTemporal } from '../design';
 import { Exact } from '../exact';
 import { categoryLabel, numbering } from './categories';
@@ -15,8 +15,8 @@ export function xAxisFor(type: ChartType, column: ColumnChoice | undefined, rows
   const takesCategories = type === 'bar' || type === 'pie';
   if (!column) return rowAxis(takesCategories ? 'category' : 'number');
   if (isTemporal(column) && type !== 'pie') return timeAxis(column, rows);
-  if (isNumeric(column.type) && !takesCategories) return numberAxis(column, rows);
-  return categoryAxis(column, rows);
+  if (takesCategories || !isNumeric(column.type)) return categoryAxis(column, rows);
+  return type !== 'scatter' && holdsDateKeys(rows, column) ? categoryAxis(column, rows) : numberAxis(column, rows);
 }
 
 function rowAxis(kind: XAxis['kind']): XAxis {
@@ -32,14 +32,16 @@ function rowAxis(kind: XAxis['kind']): XAxis {
   };
 }
 
-function categoryAxis({ label, type, index }: ColumnChoice, rows: SqlRow[]): XAxis {
+function categoryAxis(column: ColumnChoice, rows: SqlRow[]): XAxis {
+  const { label, type } = column;
   return {
     kind: 'category',
-    holdsPeriods: holdsPeriods(rows, index),
+    holdsPeriods: holdsPeriods(rows, column),
+    namesPeriods: isPeriodNumber(column) || holdsWrittenDates(rows, column),
     name: label,
     origin: '0',
     notes: [],
-    place: numbering(),
+    place: numbering(type),
     label: ({ cell }) => categoryLabel(cell, type),
     breakTie: () => 0,
   };

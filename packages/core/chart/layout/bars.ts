@@ -1,15 +1,24 @@
-import { greatest, groups, min, pairs, range } from 'd3-array';
+import { min, pairs } from 'd3-array';
 import type { Domain, RectMark } from '../marks';
 import { type ChartPlot, MAX_NUMBERED_BARS } from '../model';
-import { type Bar, barsOf, placesOf } from '../plot';
+import { barsOf, placesOf } from '../plot';
 import { bucketing } from '../thin';
-import { clamp, type Frame } from './frame';
+import type { Frame, Scale } from './frame';
+import { type MergedBar, mergeBars } from './mergeBars';
 
 /** The share of its band that a bar or a group fills. */
 const FILL = 0.76;
+const PALE = 0.45;
+/** The pieces of a bar that is cut short, as shares of its length. */
+const BROKEN = [
+  [0, 0.76],
+  [0.81, 0.88],
+  [0.93, 1],
+];
 // In pixels.
 const MAX_THICKNESS = 44;
 const MIN_PITCH = 1.5;
+const MIN_MERGED_PITCH = 3;
 const MAX_THINNED_BAND = 12;
 /** A zero keeps a sliver, which tells it from NULL. */
 const MIN_LENGTH = 1;
@@ -28,9 +37,9 @@ export function bandDomain(plot: ChartPlot): Domain {
 }
 
 /** The pixels that each x has to itself. */
-export function bandOf(plot: ChartPlot, frame: Frame): number {
+export function bandOf(plot: ChartPlot, length: number): number {
   const step = stepOf(plot);
-  return (frame.length * step) / (plot.x.max - plot.x.min + step);
+  return (length * step) / (plot.x.max - plot.x.min + step);
 }
 
 function abreastIn({ stacked, series }: ChartPlot): number {
@@ -46,61 +55,53 @@ export function shiftIn(band: number, plot: ChartPlot, seriesIndex: number): num
   return plot.stacked ? 0 : (seriesIndex - (plot.series.length - 1) / 2) * pitchIn(band, plot);
 }
 
+/** How many bands the bars must share, when there are more of them than can be seen apart or drawn. */
+function mergedBandCount(plot: ChartPlot, length: number, maxShapes: number): number | undefined {
+  if (plot.x.kind === 'category' && plot.x.max - plot.x.min < MAX_NUMBERED_BARS) return undefined;
+  const abreast = abreastIn(plot);
+  const areTooMany = barsOf(plot).length > maxShapes;
+  const isThinned = plot.notes.some(({ kind }) => kind === 'thinned');
+  if (bandOf(plot, length) >= MIN_PITCH * abreast && !areTooMany && !isThinned) return undefined;
+
+  const affordable = areTooMany ? (2 * plot.series.length * length) / maxShapes : 0;
+  // Several places to a band, so that none is empty merely because the model was thinned.
+  const filled = isThinned ? Math.min((4 * length) / placesOf(plot).length, MAX_THINNED_BAND) : 0;
+  return Math.max(1, Math.floor(length / Math.max(MIN_MERGED_PITCH * abreast, affordable, filled)));
+}
+
 interface Columns {
   /** In pixels. */
   band: number;
-  bars: (Bar & { centre: number })[];
+  bars: MergedBar[];
+  centreOf: Scale;
+}
+
+function columnsOf(plot: ChartPlot, frame: Frame, maxShapes: number): Columns {
+  const count = mergedBandCount(plot, frame.length, maxShapes);
+  if (!count) return { band: bandOf(plot, frame.length), bars: barsOf(plot), centreOf: frame.x };
+  const [first, last] = bandDomain(plot);
+  const band = frame.length / count;
+  const bandAt = bucketing(first, last, count);
+  return { band, bars: mergeBars(plot, bandAt), centreOf: (x) => frame.x(first) + (bandAt(x) + 0.5) * band };
 }
 
 /** Upright bars. For bars on their side, give the frame's scales and swap each mark's sides. */
 export function barMarks(plot: ChartPlot, frame: Frame, maxShapes: number): RectMark[] {
-  const abreast = abreastIn(plot);
-  const { band, bars } = columnsOf(plot, frame, abreast, maxShapes);
+  const { band, bars, centreOf } = columnsOf(plot, frame, maxShapes);
   const pitch = pitchIn(band, plot);
-  const thickness = abreast > 1 && pitch > 4 ? pitch - 1 : pitch;
+  const width = abreastIn(plot) > 1 && pitch > 4 ? pitch - 1 : pitch;
 
-  return bars.map(({ centre, seriesIndex, ink, from, to }) => {
-    const shift = shiftIn(band, plot, seriesIndex);
+  return bars.flatMap(({ point, seriesIndex, ink, from, to, isPale, isCut }) => {
+    const x = centreOf(point.x) + shiftIn(band, plot, seriesIndex) - width / 2;
     const [foot, tip] = [frame.y(from), frame.y(to)];
     const full = Math.abs(tip - foot);
-    const length = from === 0 ? Math.max(full, MIN_LENGTH) : full - Math.min(STACK_GAP, full / 4, thickness / 8);
-    const radius = Math.min(plot.stacked ? 1.5 : 3, thickness / 4, length / 2);
-    const y = tip < foot ? tip : tip - length;
-    return { kind: 'rect', x: centre + shift - thickness / 2, y, width: thickness, height: length, radius, ink };
-  });
-}
-
-/** Where more dates share a band than can be seen apart, those that reach furthest up and down stand for the rest. */
-function columnsOf(plot: ChartPlot, frame: Frame, abreast: number, maxShapes: number): Columns {
-  const [first, last] = bandDomain(plot);
-  const ownBand = bandOf(plot, frame);
-  const bars = barsOf(plot).map((bar) => ({ ...bar, centre: frame.x(bar.point.x) }));
-  const sides = plot.y.min < 0 && plot.y.max > 0 ? 2 : 1;
-  const affordable = bars.length > maxShapes ? (frame.length * plot.series.length * sides) / maxShapes : 0;
-  const narrowest = Math.max(MIN_PITCH * abreast, affordable);
-  const areFewNames = plot.x.kind === 'category' && last - first <= MAX_NUMBERED_BARS;
-  const isThinned = plot.notes.some(({ kind }) => kind === 'thinned');
-  if (areFewNames || (ownBand >= narrowest && !isThinned)) return { band: ownBand, bars };
-
-  // Several places to a band, so that none is empty merely because the model was thinned.
-  const roomy = isThinned ? clamp((4 * frame.length) / placesOf(plot).length, narrowest, MAX_THINNED_BAND) : narrowest;
-  const count = Math.max(1, Math.floor(frame.length / roomy));
-  const band = frame.length / count;
-  const centres = range(count).map((index) => frame.x(first) + (index + 0.5) * band);
-  const bandAt = bucketing(first, last, count);
-  const banded = groups(bars, ({ point }) => bandAt(point.x));
-  return {
-    band,
-    bars: banded.flatMap(([index, crowd]) =>
-      furthest(crowd, plot.stacked).map((bar) => ({ ...bar, centre: centres[index] })),
-    ),
-  };
-}
-
-function furthest(crowd: Bar[], stacked: boolean): Bar[] {
-  const rivalries = groups(crowd, ({ to, seriesIndex }) => `${to < 0} ${stacked || seriesIndex}`);
-  return rivalries.flatMap(([, rivals]) => {
-    const winner = greatest(rivals, ({ to }) => Math.abs(to));
-    return rivals.filter(({ point }) => point.x === winner?.point.x);
+    const length = from === 0 ? Math.max(full, MIN_LENGTH) : full - Math.min(STACK_GAP, full / 4, width / 8);
+    const opacity = isPale ? PALE : 1;
+    return (isCut ? BROKEN : [[0, 1]]).map(([start, end]): RectMark => {
+      const height = (end - start) * length;
+      const y = tip < foot ? tip + (1 - end) * length : tip - (1 - start) * length;
+      const radius = Math.min(plot.stacked ? 1.5 : 3, width / 4, height / 2);
+      return { kind: 'rect', x, y, width, height, radius, opacity, ink };
+    });
   });
 }

@@ -1,6 +1,7 @@
 import { max, pairs } from 'd3-array';
 import type { Box, Ink, LabelMark, Position } from '../marks';
-import { fitNames, textWidth } from '../text';
+import { fitNames } from '../names';
+import { textWidth } from '../text';
 import type { Tick } from '../ticks';
 import { clamp, type LayoutSettings, type Scale } from './frame';
 

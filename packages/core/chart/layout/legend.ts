@@ -1,6 +1,7 @@
 import type { DotMark, Mark, Position } from '../marks';
 import type { ChartSeries } from '../model';
-import { fitNames, textWidth } from '../text';
+import { fitNames } from '../names';
+import { textWidth } from '../text';
 import type { LayoutSettings } from './frame';
 import { label, lineHeight } from './labels';
 

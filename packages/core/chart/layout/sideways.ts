@@ -1,8 +1,8 @@
 import { formatShort } from '../formatNumber';
 import type { Box, ChartLayout, Domain, Mark, Position } from '../marks';
 import type { ChartPlot } from '../model';
+import { fitNames } from '../names';
 import { placesOf } from '../plot';
-import { fitNames } from '../text';
 import { spanOf, type Tick, valueAxis } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { type Frame, inset, type LayoutSettings, scaleOf } from './frame';

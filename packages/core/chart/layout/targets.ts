@@ -14,7 +14,7 @@ export function targetsOf(plot: ChartPlot, frame: Frame, yDomain: Domain): Targe
 
 function movedOntoBars(targets: Target[], plot: ChartPlot, frame: Frame): Target[] {
   const bars = new Map(barsOf(plot).map((bar) => [bar.point, bar]));
-  const band = bandOf(plot, frame);
+  const band = bandOf(plot, frame.length);
   return targets.map((target) => {
     const x = target.x + shiftIn(band, plot, target.seriesIndex);
     const bar = bars.get(target.point);

@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 import type { Box, ChartLayout, Domain, LabelMark, Mark } from '../marks';
 import type { ChartPlot } from '../model';
-import { fitNames } from '../text';
+import { fitNames } from '../names';
 import { endTicks, spanOf, type Tick, valueAxis, xTicker } from '../ticks';
 import { bandDomain, barMarks } from './bars';
 import { clamp, type Frame, inset, type LayoutSettings, scaleOf } from './frame';

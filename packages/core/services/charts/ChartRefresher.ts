@@ -6,7 +6,7 @@ import type { LinkService } from '../links/LinkService';
 import { noConnection } from '../queries/savedQuery';
 import type { ChartStore } from './ChartStore';
 import { type Chart, type ChartRows, type ChartSource, isUnattended, sourceOf, type Trigger } from './chart';
-import { procedureNeedsTap, queryGone, sqlNotSeen, toFailure } from './chartErrors';
+import { ProcedureNeedsTap, queryGone, sqlNotSeen, toFailure } from './chartErrors';
 import { checkChartSql } from './chartSql';
 import { type FetchJob, type Outcome, RowFetch } from './RowFetch';
 
@@ -43,10 +43,10 @@ export class ChartRefresher {
     await Promise.all(work);
   }
 
-  async readRows(source: ChartSource, signal?: AbortSignal): Promise<ChartRows> {
-    const cleared = await this.clear(source, 'tap');
+  async readRows(source: ChartSource, trigger: Trigger, signal?: AbortSignal): Promise<ChartRows> {
+    const cleared = await this.clear(source, trigger);
     const outcome = await new Promise<Outcome>((settle) => {
-      this.fetch(cleared.connectionId, [{ ...cleared, settle }], 'tap', signal);
+      this.fetch(cleared.connectionId, [{ ...cleared, settle }], trigger, signal);
     });
     if ('error' in outcome) throw outcome.error;
     return { source, set: outcome.set, fetchedAt: this.needs.now().toISOString() };
@@ -96,7 +96,7 @@ export class ChartRefresher {
   async clear({ sql, connectionId, isSeen, setIndex }: ChartSource, trigger: Trigger): Promise<Cleared> {
     if (!isSeen) throw sqlNotSeen();
     const { text, callsProcedure } = checkChartSql(sql);
-    if (callsProcedure && trigger !== 'tap') throw procedureNeedsTap();
+    if (callsProcedure && trigger !== 'tap') throw new ProcedureNeedsTap();
     const connection = (await this.needs.connections.list()).records.find(({ id }) => id === connectionId);
     if (!connection) throw noConnection();
     return { sql: text, setIndex, connectionId: connection.id, callsProcedure };

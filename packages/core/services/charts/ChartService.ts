@@ -110,9 +110,9 @@ export class ChartService {
     await this.access.grant(id, { minutes, connectionId });
   }
 
-  /** Rows for the builder, under the rules of a tap on Refresh. */
-  readRows(source: ChartSource, signal?: AbortSignal): Promise<ChartRows> {
-    return this.refresher.readRows(source, signal);
+  /** Rows for the builder, under the rules of a refresh. */
+  readRows(source: ChartSource, trigger: 'tap' | 'link', signal?: AbortSignal): Promise<ChartRows> {
+    return this.refresher.readRows(source, trigger, signal);
   }
 
   /** The rows of a chart's last refresh, if they were few enough to keep. */

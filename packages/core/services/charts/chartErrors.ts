@@ -16,10 +16,12 @@ export function sqlNotSeen(): StagedError {
   });
 }
 
-export function procedureNeedsTap(): StagedError {
-  return new StagedError('validate', 'needsUser', 'This chart calls a procedure, so it never refreshes by itself.', {
-    hint: 'Refresh it in Culvert when you want it to run.',
-  });
+export class ProcedureNeedsTap extends StagedError {
+  constructor() {
+    super('validate', 'needsUser', 'This chart calls a procedure, so it never refreshes by itself.', {
+      hint: 'Refresh it in Culvert when you want it to run.',
+    });
+  }
 }
 
 export function outOfTime(): StagedError {

@@ -83,7 +83,7 @@ it('says Truncated past 100,000 rows, and goes on in the same session', async ()
 
 it('reads past the editor’s row limit', async () => {
   const { charts, addChart } = await setUpChartPhone({ 'SELECT 1': numbers(1400) });
-  const { set } = await charts.readRows(sourceOf((await addChart('SELECT 1')).query));
+  const { set } = await charts.readRows(sourceOf((await addChart('SELECT 1')).query), 'tap');
   expect([set.rows.length, set.truncated]).toEqual([1400, false]);
 });
 

@@ -24,7 +24,7 @@ export function Figure({ label, value, fontSize, children }: Props) {
   const size = Math.max(SMALLEST_FONT_SIZE, Math.min(wanted, fitting));
   return (
     <View accessible onLayout={onLayout}>
-      <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+      <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
         {label}
       </Text>
       <View style={[styles.value, { minHeight: wanted * LINE_HEIGHT }]}>
@@ -38,5 +38,6 @@ export function Figure({ label, value, fontSize, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  label: { textAlign: 'left' },
   value: { justifyContent: 'center' },
 });

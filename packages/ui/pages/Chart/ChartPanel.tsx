@@ -7,11 +7,12 @@ import { FetchTime } from '@ui/modules/SavedChart/FetchTime';
 import { NoData } from '@ui/modules/SavedChart/NoData';
 import { useSaveAndDraw } from '@ui/modules/SavedChart/useSaveAndDraw';
 import { Explorer } from './Explorer';
+import type { ShownSeries } from './useShownSeries';
 
 const MESSAGE_HEIGHT = 240;
 
 /** A note without which the picture would mislead goes above it, where no legend can push it out of sight. */
-export function ChartPanel({ chart }: { chart: Chart }) {
+export function ChartPanel({ chart, series }: { chart: Chart; series?: ShownSeries }) {
   const { id, title, queryId, design, data } = chart;
   const { save } = useSaveAndDraw();
   const changeType = (type: ChartType) => save({ id, title, queryId, design: { ...design, type } });
@@ -26,9 +27,8 @@ export function ChartPanel({ chart }: { chart: Chart }) {
   return (
     <Panel>
       <Notes notes={data.model.notes.filter(({ badge }) => badge)} />
-      {data.model.kind === 'plot' ? (
-        <Explorer plot={data.model} />
-      ) : (
+      {series && <Explorer {...series} />}
+      {data.model.kind === 'state' && (
         <StateMessage state={data.model} height={MESSAGE_HEIGHT} onChooseType={changeType} />
       )}
       <Notes notes={data.model.notes.filter(({ badge }) => !badge)} />

@@ -20,6 +20,7 @@ import { BackgroundRow } from './BackgroundRow';
 import { ChartPanel } from './ChartPanel';
 import { DataRows } from './DataRows';
 import { RefreshNotice } from './RefreshNotice';
+import { useShownSeries } from './useShownSeries';
 
 export function ChartScreen({ chart }: { chart: Chart }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function ChartScreen({ chart }: { chart: Chart }) {
   const openPin = usePinChart();
   const { edit, duplicate, remove } = useChartActions(chart, navigation.goBack);
   const connectionName = useConnectionName(query);
+  const series = useShownSeries(data?.model);
   const isRefreshing = useIsRefreshing(id);
   const refreshing = useRefreshChart();
   const pulling = useRefreshChart();
@@ -68,9 +70,9 @@ export function ChartScreen({ chart }: { chart: Chart }) {
     >
       <Block>
         {!isRefreshing && <RefreshNotice chart={chart} onRefresh={refresh} />}
-        <ChartPanel chart={chart} />
+        <ChartPanel chart={chart} series={series} />
       </Block>
-      {data?.model.kind === 'plot' && <DataRows title={title} plot={data.model} fetchedAt={data.fetchedAt} />}
+      {data && series && <DataRows title={title} plot={series.shown} fetchedAt={data.fetchedAt} />}
       {query && (
         <>
           <BackgroundRow chart={chart} />

@@ -1,5 +1,5 @@
 import { formatExact } from '@core/chart/formatNumber';
-import type { ChartPlot, ChartPoint, ChartSeries } from '@core/chart/model';
+import type { ChartPoint, ChartSeries } from '@core/chart/model';
 import { sharesOf } from '@core/chart/plot';
 import { Text } from '@ui/components/Text';
 import { Touchable } from '@ui/components/Touchable';
@@ -8,16 +8,13 @@ import { useColors } from '@ui/theme/useColors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Swatch } from './Swatch';
+import type { ShownSeries } from './useShownSeries';
 
-interface Props {
-  plot: ChartPlot;
-  /** The plot without the series that are turned off. */
-  shown: ChartPlot;
+interface Props extends ShownSeries {
   touched?: ChartPoint;
-  onToggle(series: ChartSeries): void;
 }
 
-/** A row for each series, with its value where the chart is touched. The last one that shows cannot be turned off. */
+/** A row for each series, with its touched or latest value. The last one that shows cannot be turned off. */
 export function Legend({ plot, shown, touched, onToggle }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -30,7 +27,7 @@ export function Legend({ plot, shown, touched, onToggle }: Props) {
 
   function isRead(point: ChartPoint): boolean {
     if (plot.type === 'pie') return true;
-    return plot.type === 'scatter' ? point === touched : point.x === touched?.x;
+    return plot.type === 'scatter' ? point === touched : point.x === (touched?.x ?? shown.headline.at);
   }
 
   return (
@@ -77,7 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  name: { flex: 1 },
+  name: { flex: 1, textAlign: 'left' },
   value: { maxWidth: '55%', textAlign: 'right' },
   share: { minWidth: 40, textAlign: 'right' },
 });

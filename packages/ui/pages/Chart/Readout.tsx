@@ -51,5 +51,5 @@ function Caption({ series, text }: { series?: ChartSeries; text: string }) {
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 1.5 },
-  text: { flex: 1 },
+  text: { flex: 1, textAlign: 'left' },
 });

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { chartHeight } from './chartHeight';
 
-/** Shows the picture before it leaves the phone. It stands alone: title, every series, the notes and the time. */
+/** Shows the picture before it leaves the phone. It stands alone: the title, the legend, the notes and the time. */
 export function ShareSheet({ title, plot, fetchedAt }: { title: string; plot: ChartPlot; fetchedAt: string }) {
   const { t } = useTranslation();
   const colors = useColors();

@@ -1,5 +1,6 @@
 import type { ChartPlot } from '@core/chart/model';
 import { textWidth } from '@core/chart/text';
+import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { Text } from '@ui/components/Text';
@@ -38,6 +39,9 @@ export function TableSheet({ plot }: { plot: ChartPlot }) {
   return (
     <Sheet tall title={t('charts.table.title')}>
       <Block>
+        {plot.notes.some(({ kind }) => kind === 'thinned') && (
+          <Banner tone="warning" title={t('charts.table.thinned')} message={t('charts.table.thinnedHint')} />
+        )}
         <Notes notes={plot.notes} />
         {tableWidth > screen.width && (
           <Text variant="caption" color="textMuted">
@@ -86,6 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, textAlign: 'left' },
   value: { textAlign: 'right' },
 });

@@ -7,6 +7,26 @@ import { screen } from '@testing-library/react-native';
 
 const demo = setUpDemoServer();
 
+it('calls a procedure only after a tap on Run procedure', async () => {
+  const sql = 'DECLARE @total decimal(12,2); EXEC dbo.GetCustomerOrders 1, @Total = @total OUTPUT';
+  const { services } = await renderApp({
+    ports: demo.createPorts(),
+    async arrange(services) {
+      await services.queries.save({ title: 'Orders', sql, connectionId: (await demo.saveConnection(services)).id });
+    },
+  });
+  const connect = jest.spyOn(services.links, 'open');
+  await openTab('Charts');
+  await press('New chart');
+  await press(/^Orders/);
+  await screen.findByText('This query calls a procedure');
+  expect(connect).not.toHaveBeenCalled();
+
+  await press('Run procedure');
+
+  expect(await screen.findByRole('img', { name: /chart of/ })).toBeOnTheScreen();
+});
+
 it('models the rows once for a changed choice, and never for the title', async () => {
   await renderApp({
     ports: demo.createPorts(),

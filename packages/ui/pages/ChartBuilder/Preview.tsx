@@ -1,12 +1,13 @@
 import type { ChartType } from '@core/chart/design';
 import type { ChartModel } from '@core/chart/model';
 import { hintOf, messageOf } from '@core/ports/errors';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { ProcedureNeedsTap } from '@core/services/charts/chartErrors';
 import { Banner } from '@ui/components/Banner';
 import { ChartView } from '@ui/modules/ChartView';
 import { ChartMessage } from '@ui/modules/ChartView/ChartMessage';
 import { Headline } from '@ui/modules/ChartView/Headline';
 import { StateMessage } from '@ui/modules/ChartView/StateMessage';
+import type { RowReading } from '@ui/service/charts';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ const HEADLINE_HEIGHT = 92;
 interface Props {
   model?: ChartModel;
   rowCount?: number;
-  reading: UseQueryResult;
+  reading: RowReading;
   onChooseType(type: ChartType): void;
 }
 
@@ -32,7 +33,7 @@ export function Preview({ model, rowCount, reading, onChooseType }: Props) {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const height = Math.round(useSafeAreaFrame().height * SHARE_OF_SCREEN);
   const { error, isFetching } = reading;
-  const retry = { label: t('common.tryAgain'), onPress: reading.refetch };
+  const halt = useHalt(reading);
   const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
@@ -42,13 +43,22 @@ export function Preview({ model, rowCount, reading, onChooseType }: Props) {
       {model && <Picture model={model} height={height} onChooseType={onChooseType} />}
       {model && <PreviewNotes notes={model.notes} rowCount={rowCount} />}
       {model && isFetching && <Banner tone="info" title={t('charts.builder.readingRest')} />}
-      {model && !isFetching && error && <Banner tone="warning" title={messageOf(error)} action={retry} />}
+      {model && halt && <Banner tone="warning" title={halt.message} action={halt.action} />}
       {!model && isFetching && <ChartMessage busy height={height} message={t('charts.noData.loading')} />}
-      {!model && !isFetching && error && (
-        <ChartMessage height={height} message={messageOf(error)} hint={hintOf(error)} action={retry} />
-      )}
+      {!model && halt && <ChartMessage height={height} {...halt} />}
     </View>
   );
+}
+
+/** Why the rows have not come, and the button that fetches them. */
+function useHalt({ error, isFetching, run }: RowReading) {
+  const { t } = useTranslation();
+  if (isFetching || !error) return undefined;
+  if (error instanceof ProcedureNeedsTap) {
+    const action = { label: t('charts.builder.procedure.action'), onPress: run };
+    return { message: t('charts.builder.procedure.title'), hint: t('charts.builder.procedure.message'), action };
+  }
+  return { message: messageOf(error), hint: hintOf(error), action: { label: t('common.tryAgain'), onPress: run } };
 }
 
 function Picture({ model, height, onChooseType }: Pick<Props, 'onChooseType'> & { model: ChartModel; height: number }) {

@@ -9,8 +9,8 @@ import { SeriesLine } from './SeriesLine';
 import { Shapes } from './Shapes';
 
 /**
- * chart-kit draws the lines and the ring. The rest is plain SVG: the kit has no scatter, cannot space bars by time or
- * tell a zero bar from a missing one, and takes no ticks but its own.
+ * chart-kit draws the lines and the ring. The rest is plain SVG: the kit has no scatter, takes no ticks but its own, and
+ * puts bars only on a band scale, which cannot space them by time. It also gives a zero bar no height, like a NULL.
  */
 export const Drawing = memo(function Drawing({ layout, touchedSlice }: { layout: ChartLayout; touchedSlice?: Ink }) {
   const colors = useChartColors();
