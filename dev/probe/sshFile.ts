@@ -5,6 +5,7 @@ import { DEFAULT_SSH_PORT, type SshConfig, type SshHop } from '@core/services/co
 import type { Services } from '@core/services/createServices';
 import { formatSshAddress, type HostKeyQuestion, type SshHost } from '@core/services/hostKeys/trustedHost';
 import type { ChallengeQuestion } from '@core/services/links/tunnel/connectPrompts';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 const hopSchema = z.object({
@@ -42,12 +43,12 @@ export async function prepareTunnel(
 }
 
 async function toHop({ sshKeys }: Services, hop: HopFile, folder: string): Promise<SshHop> {
-  const { host, port, user, keyFile, passphrase } = hop;
+  const { host, port, user, keyFile, passphrase, password } = hop;
   if (keyFile === undefined) return { host, port, user, method: 'password' };
   try {
-    const text = await readFile(path.resolve(folder, keyFile), 'utf8');
+    const text = legacyHookDecode(await readFile(path.resolve(folder, keyFile)));
     const key = await sshKeys.importText(text, { name: path.basename(keyFile), passphrase, remember: true });
-    return { host, port, user, method: 'keyFile', keyRef: key.id };
+    return { host, port, user, method: 'keyFile', keyRef: key.id, withPassword: Boolean(password) };
   } catch (error) {
     throw atStage('sshKey', error);
   }
@@ -62,9 +63,7 @@ function checkFingerprint({ fingerprint }: HopFile, { server, offered }: HostKey
 
 function answer(hop: HopFile, { server, prompts }: ChallengeQuestion): string[] {
   return prompts.map(({ text }) => {
-    // The app saves no password beside a key, so a server that wants both has the user asked for it.
-    const password = hop.keyFile && /^(\S+ )?password( for \S+)?:?\s*$/i.test(text) ? hop.password : undefined;
-    const given = password ?? hop.answers?.shift();
+    const given = hop.answers?.shift();
     if (given !== undefined) return given;
     throw new CulvertError('needsUser', `${formatSshAddress(server)} asks "${text.trim()}".`, {
       hint: 'Add the reply to "answers".',

@@ -50,6 +50,14 @@ it('copies the steps of a failure without any secret', async () => {
   expect(details).not.toMatch(new RegExp(`not-the-password|${demoLogin.password}`));
 });
 
+it('names the failed step above the error, where a long list cannot hide it', async () => {
+  await openApp({ passwords: { sshPassword: 'not-the-password' } });
+
+  await press(/^Shop/);
+
+  expect(await screen.findByText('Stopped at: Sign in to the bastion')).toBeOnTheScreen();
+});
+
 it('shows the banner, and then asks for the one-time code in the server’s words', async () => {
   await openApp({ banner: 'Staff only', ssh: () => ({ user: bastionLogin.codeUser }) });
   await press(/^Shop/);

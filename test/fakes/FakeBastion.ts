@@ -10,6 +10,8 @@ export class FakeBastion {
   state: 'accepting' | 'slow' | 'unreachable' | 'refusing' = 'accepting';
   hostKey: HostKey = { type: 'ssh-ed25519', fingerprint: 'SHA256:first' };
   challenge?: Challenge;
+  /** How long it is silent before it accepts a sign-in. */
+  verdictAfterMs = 0;
   banner?: string;
 
   createTunnelClient = (): FakeTunnelClient => new FakeTunnelClient(this);

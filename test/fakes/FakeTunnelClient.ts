@@ -58,7 +58,7 @@ export class FakeTunnelClient implements TunnelClient {
   }
 
   private async signIn(hop: TunnelHop) {
-    const { state, hostKey, banner, challenge, signIns } = this.bastion;
+    const { state, hostKey, banner, challenge, verdictAfterMs, signIns } = this.bastion;
     hop.onStage?.('reach');
     if (state === 'unreachable') throw atStage('reach', reachFailed('unreachable', hop));
     if (state === 'slow') await pass(SLOW_REACH_MS);
@@ -71,6 +71,7 @@ export class FakeTunnelClient implements TunnelClient {
     if (banner) hop.onBanner?.(banner);
     if (state === 'refusing') throw new StagedError('sshSignIn', 'signInRefused', `${hop.host} refused ${hop.user}.`);
     if (challenge) await hop.answerChallenge(challenge);
+    if (verdictAfterMs) await pass(verdictAfterMs);
   }
 }
 

@@ -23,7 +23,15 @@ const name = z.string().trim().max(128, 'Use at most 128 characters.');
 const user = name.min(1, 'Enter the user.');
 
 const sshHop = z
-  .object({ host, port, user, method: z.enum(SSH_METHODS), keyRef: z.string().optional() })
+  .object({
+    host,
+    port,
+    user,
+    method: z.enum(SSH_METHODS),
+    keyRef: z.string().optional(),
+    /** The server wants a password as well as the key, and it is saved. */
+    withPassword: z.boolean().optional(),
+  })
   .refine(({ method, keyRef }) => method === 'password' || Boolean(keyRef), {
     path: ['keyRef'],
     error: 'Choose an SSH key.',

@@ -19,6 +19,10 @@ export function hopsOf({ ssh }: ConnectionSettings): Hop[] {
   return jump ? [{ ...jump, role: 'jump' }, bastion] : [bastion];
 }
 
+export function savesPassword({ method, withPassword }: Pick<SshHop, 'method' | 'withPassword'>): boolean {
+  return method === 'password' || withPassword === true;
+}
+
 /** The ids of the keys that a connection signs in with. */
 export function keyIdsOf(settings: ConnectionSettings): string[] {
   return hopsOf(settings).flatMap(({ method, keyRef }) => (method !== 'password' && keyRef ? keyRef : []));

@@ -1,6 +1,6 @@
 import { StagedError } from '@core/ports/errors';
 import type { ConnectionSettings } from './connection';
-import { HOP_PASSWORD_KINDS, hopsOf } from './hops';
+import { HOP_PASSWORD_KINDS, hopsOf, savesPassword } from './hops';
 
 export const PASSWORD_KINDS = ['dbPassword', 'sshPassword', 'jumpPassword'] as const;
 
@@ -14,7 +14,7 @@ const NAMES: Record<PasswordKind, string> = {
 };
 
 export function passwordKindsOf(settings: ConnectionSettings): PasswordKind[] {
-  const byPassword = hopsOf(settings).filter(({ method }) => method === 'password');
+  const byPassword = hopsOf(settings).filter(savesPassword);
   return ['dbPassword', ...byPassword.map(({ role }) => HOP_PASSWORD_KINDS[role])];
 }
 

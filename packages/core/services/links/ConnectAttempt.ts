@@ -29,6 +29,7 @@ export class ConnectAttempt {
   readonly signal = this.controller.signal;
   private stoppedBy?: StagedError;
   private timer?: PausableTimer;
+  private timeoutSec = 0;
 
   constructor(
     private readonly ports: Pick<Ports, 'networkId' | 'now'>,
@@ -61,7 +62,8 @@ export class ConnectAttempt {
   /** Starts the timeout. Throws if the attempt has been stopped already, so that nothing is dialled. */
   startClock(timeoutSec: number): void {
     if (this.stoppedBy) throw this.stoppedBy;
-    const onExpiry = () => this.stop(timedOut(timeoutSec, this.steps.current));
+    this.timeoutSec = timeoutSec;
+    const onExpiry = () => this.stop(timedOut(this.timeoutSec, this.steps.current));
     this.timer = new PausableTimer(timeoutSec * 1000, onExpiry, this.ports.now);
   }
 
@@ -73,6 +75,12 @@ export class ConnectAttempt {
   /** Runs a task whose time does not count towards the timeout, such as unlocking a key. */
   offTheClock<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.timer ? this.timer.pauseDuring(task) : task();
+  }
+
+  /** Puts the timeout off until this long from now, unless it is later already. */
+  allowAtLeast(seconds: number): void {
+    this.timeoutSec = Math.max(this.timeoutSec, seconds);
+    this.timer?.allowAtLeast(seconds * 1000);
   }
 
   /** Runs a question, whose time counts neither towards the timeout nor as the step's. */

@@ -24,6 +24,12 @@ export class PausableTimer {
     }
   }
 
+  allowAtLeast(milliseconds: number): void {
+    this.pauseDuring(async () => {
+      this.remainingMs = Math.max(this.remainingMs, milliseconds);
+    });
+  }
+
   cancel(): void {
     this.isCancelled = true;
     clearTimeout(this.handle);

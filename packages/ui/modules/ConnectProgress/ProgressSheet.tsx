@@ -13,7 +13,7 @@ import { Text } from '@ui/components/Text';
 import { useCopy } from '@ui/hooks/useCopy';
 import { useTranslation } from 'react-i18next';
 import { StepList } from './StepList';
-import { wordFailure } from './stepWords';
+import { wordFailure, wordStep } from './stepWords';
 
 interface Actions {
   attempt: UseQueryResult<ServerInfo>;
@@ -31,6 +31,7 @@ interface Props extends Actions {
 export function ProgressSheet({ title, settings, steps, ...actions }: Props) {
   const { t } = useTranslation();
   const { data: server, error } = actions.attempt;
+  const failedStep = steps.find(({ state }) => state === 'failed');
   const copy = useCopy();
   const copyDetails = {
     label: t('connections.details.copy'),
@@ -42,6 +43,7 @@ export function ProgressSheet({ title, settings, steps, ...actions }: Props) {
         <Text variant="mono" color="textMuted">
           {formatServerName(settings)}
         </Text>
+        {error && failedStep && <Text>{t('connections.stoppedAt', { step: wordStep(t, failedStep).name })}</Text>}
         {error && <ErrorBanner error={error} action={copyDetails} />}
         {server && (
           <Banner tone="success" title={t('connections.test.passed')} message={`${server.product} ${server.version}`} />

@@ -3,7 +3,7 @@ import type { Ports } from '@core/ports/ports';
 import type { SshSigner } from '@core/ports/sshSigner';
 import type { Challenge, HostKey, TunnelClient, TunnelHop } from '@core/ports/tunnelClient';
 import type { ConnectionDraft } from '@core/services/connections/ConnectionService';
-import { HOP_PASSWORD_KINDS, type Hop, hopsOf } from '@core/services/connections/hops';
+import { HOP_PASSWORD_KINDS, type Hop, hopsOf, savesPassword } from '@core/services/connections/hops';
 import { requirePassword } from '@core/services/connections/passwords';
 import type { HostKeyService } from '@core/services/hostKeys/HostKeyService';
 import { formatSshAddress } from '@core/services/hostKeys/trustedHost';
@@ -11,6 +11,10 @@ import type { SshKeyService } from '@core/services/sshKeys/SshKeyService';
 import type { PassphraseQuestion } from '@core/services/sshKeys/sshKey';
 import type { ConnectAttempt } from '../ConnectAttempt';
 import type { ConnectPrompts } from './connectPrompts';
+
+/** A server that waits for approval in another app just falls silent. Only its words before that tell it from a stall. */
+const MENTIONS_APPROVAL = /\bpush|\bapprove\b/i;
+const APPROVAL_SEC = 90;
 
 export type TunnelNeeds = Pick<Ports, 'createTunnelClient'> & { hostKeys: HostKeyService; sshKeys: SshKeyService };
 
@@ -56,13 +60,12 @@ export class TunnelOpening {
 
   private async prepare(hop: Hop): Promise<TunnelHop> {
     const { attempt, target } = this.order;
-    const byPassword = hop.method === 'password';
     return {
       host: hop.host,
       port: hop.port,
       user: hop.user,
-      password: byPassword ? requirePassword(target.passwords, HOP_PASSWORD_KINDS[hop.role]) : undefined,
-      signer: byPassword ? undefined : await this.unlockKey(hop),
+      password: savesPassword(hop) ? requirePassword(target.passwords, HOP_PASSWORD_KINDS[hop.role]) : undefined,
+      signer: hop.method === 'password' ? undefined : await this.unlockKey(hop),
       trustedKeyTypes: await this.needs.hostKeys.trustedKeyTypes(hop),
       checkHostKey: (key) => this.checkHostKey(hop, key),
       answerChallenge: (challenge) => this.answerChallenge(hop, challenge),
@@ -101,6 +104,7 @@ export class TunnelOpening {
     // A banner often says how to answer.
     await attempt.waitForUser(() => this.bannersRead);
     const answers = await ask?.({ ...challenge, server: hop, user: hop.user });
+    this.leaveTimeToApprove(challenge.name, challenge.instruction, ...challenge.prompts.map(({ text }) => text));
     if (answers) return answers;
     const message = `${formatSshAddress(hop)} needs an answer from you, such as a one-time code.`;
     throw new StagedError('sshSignIn', ask ? 'cancelled' : 'needsUser', message, { hint: 'Connect again to give it.' });
@@ -109,7 +113,12 @@ export class TunnelOpening {
   private showBanner(server: Hop, text: string): void {
     const { attempt, prompts } = this.order;
     if (!prompts || text.trim() === '') return;
+    this.leaveTimeToApprove(text);
     this.bannersRead = this.bannersRead.then(() => attempt.offTheClock(() => prompts.showBanner({ server, text })));
+  }
+
+  private leaveTimeToApprove(...serverWords: string[]): void {
+    if (MENTIONS_APPROVAL.test(serverWords.join(' '))) this.order.attempt.allowAtLeast(APPROVAL_SEC);
   }
 
   /** Makes a prompt stop the clock, and withdraws it when the opening ends. */

@@ -81,6 +81,32 @@ describe('a key that asks each time', () => {
   });
 });
 
+describe('a password beside a key', () => {
+  async function setUpWithPassword() {
+    const phone = await setUp({ remember: true });
+    const { id, settings } = phone.draft;
+    const ssh = { ...settings.ssh, withPassword: true };
+    await phone.connections.save({ id, settings: { ...settings, ssh }, passwords: { sshPassword: 'second step' } });
+    return phone;
+  }
+
+  it('is saved, and given to the bastion with the key', async () => {
+    const { refresh, sshServer } = await setUpWithPassword();
+
+    await refresh();
+
+    expect(sshServer.tunnels[0].hops).toMatchObject([{ password: 'second step', signer: expect.anything() }]);
+  });
+
+  it('is forgotten once it is switched off', async () => {
+    const { connections, draft, id, ports } = await setUpWithPassword();
+
+    await connections.save(draft);
+
+    expect(await ports.secrets.get({ ownerId: id, kind: 'sshPassword', scope: 'local' })).toBeNull();
+  });
+});
+
 describe('on a locked phone', () => {
   it('signs in by key once the connection may be used in the background', async () => {
     const { connections, id, ports, refresh } = await setUp({ remember: true });

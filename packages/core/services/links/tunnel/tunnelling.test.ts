@@ -106,6 +106,32 @@ describe('questions', () => {
     expect(status().steps.filter(({ elapsedMs }) => elapsedMs !== 0)).toEqual([]);
   });
 
+  const PUSH_CHALLENGE = { ...CODE_CHALLENGE, prompts: [{ text: '1. Duo Push\nPasscode or option: ', echo: true }] };
+
+  it.each([
+    ['a question', { challenge: PUSH_CHALLENGE }],
+    ['a notice', { banner: 'Approve the request on your phone.' }],
+  ])('waits past the timeout when %s speaks of approving in another app', async (_, words) => {
+    const { links, id } = await setUp({}, { ...words, verdictAfterMs: 60_000 });
+
+    const outcome = outcomeOf(links.connect(id));
+    await pass(60_000);
+
+    expect(await outcome).toBe('connected');
+  });
+
+  it.each([
+    [15, 'a code', CODE_CHALLENGE],
+    [90, 'a push', PUSH_CHALLENGE],
+  ])('gives up after %i seconds on a bastion that stalls after %s', async (seconds, _, challenge) => {
+    const { links, id } = await setUp({}, { challenge, verdictAfterMs: 100_000 });
+
+    const outcome = outcomeOf(links.connect(id));
+    await pass(seconds * 1000);
+
+    expect(await outcome).toMatchObject({ message: `The bastion did not answer within ${seconds} seconds.` });
+  });
+
   it('withdraws a question when the network goes', async () => {
     const { links, id, prompts, ports } = await setUp();
     prompts.trustHostKey.mockImplementation(afterAMinute(true));

@@ -24,17 +24,19 @@ export function toSshConfig(form: SshForm): SshConfig | undefined {
 }
 
 function toHopForm(hop: SshHop | undefined): HopForm {
-  if (!hop) return { enabled: false, host: '', port: '', user: '', method: 'password', keyRef: '' };
-  return { ...hop, enabled: true, port: toText(hop.port), keyRef: hop.keyRef ?? '' };
+  if (!hop)
+    return { enabled: false, host: '', port: '', user: '', method: 'password', keyRef: '', withPassword: false };
+  return {
+    ...hop,
+    enabled: true,
+    port: toText(hop.port),
+    keyRef: hop.keyRef ?? '',
+    withPassword: hop.withPassword ?? false,
+  };
 }
 
-function toHop({ enabled, host, port, user, method, keyRef }: HopForm): SshHop | undefined {
+function toHop({ enabled, host, port, user, method, keyRef, withPassword }: HopForm): SshHop | undefined {
   if (!enabled) return undefined;
-  return {
-    host,
-    port: toNumber(port) ?? DEFAULT_SSH_PORT,
-    user,
-    method,
-    keyRef: method === 'password' ? undefined : keyRef,
-  };
+  const hop = { host, port: toNumber(port) ?? DEFAULT_SSH_PORT, user, method };
+  return method === 'password' ? hop : { ...hop, keyRef, withPassword: withPassword || undefined };
 }
