@@ -2,6 +2,7 @@ import { GCM_TAG_LENGTH, type SshCrypto } from '@modules/ssh-tunnel/crypto/sshCr
 import { subtleRsa } from '@modules/ssh-tunnel/crypto/subtleRsa';
 import { ctr, gcm } from '@noble/ciphers/aes.js';
 import { pow } from '@noble/curves/abstract/modular.js';
+import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { bytesToNumberBE, numberToBytesBE, numberToVarBytesBE } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256, sha512 } from '@noble/hashes/sha2.js';
@@ -32,6 +33,11 @@ export const nobleCrypto: SshCrypto = {
   openAesGcm: (key, nonce, associated, { encrypted, tag }) =>
     gcm(key, nonce, associated).decrypt(concatBytes(encrypted, tag)),
   hmac: (hash, key, parts) => hmac(HASHES[hash], key, concatBytes(...parts)),
+  ed25519,
+  x25519: (secret) => ({
+    publicKey: x25519.getPublicKey(secret),
+    agree: (peerKey) => x25519.getSharedSecret(secret, peerKey),
+  }),
   diffieHellman(group) {
     const prime = MODP_PRIMES[group];
     const exponent = bytesToNumberBE(randomBytes(EXPONENT_LENGTH));

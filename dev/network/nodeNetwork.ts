@@ -5,8 +5,9 @@ import net from 'node:net';
 import tls from 'node:tls';
 import type { Address, LoopbackListener, Network, Socket } from '@core/ports/network';
 import { connectCancelled, linkLost, platformCodeOf, reachFailed } from '@core/ports/networkErrors';
+import { plainBytes } from '@modules/ssh-tunnel/crypto/plainBytes';
 import { listenOnLoopback } from './listenOnLoopback';
-import { NodeSocket, plainBytes } from './nodeSocket';
+import { NodeSocket } from './nodeSocket';
 import { NodeTlsEngine } from './nodeTlsEngine';
 
 const FAILURES: Record<string, string> = {

@@ -2,11 +2,7 @@ import { on } from 'node:events';
 import type net from 'node:net';
 import type { Socket } from '@core/ports/network';
 import { linkLost } from '@core/ports/networkErrors';
-
-/** The phone gives no Buffer, whose `slice` and `toString` differ from Uint8Array's. */
-export function plainBytes(buffer: Buffer): Uint8Array {
-  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
-}
+import { plainBytes } from '@modules/ssh-tunnel/crypto/plainBytes';
 
 export class NodeSocket implements Socket {
   private readonly chunks: AsyncIterator<Buffer[]>;
@@ -25,9 +21,10 @@ export class NodeSocket implements Socket {
     return next.done ? null : plainBytes(next.value[0]);
   }
 
+  /** As on the phone, a write ends in a later turn, so reads can end while it is under way. */
   write(bytes: Uint8Array): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.socket.write(bytes, (error) => (error || this.isClosed ? reject(linkLost(error)) : resolve()));
+      this.socket.write(bytes, (error) => (error || this.isClosed ? reject(linkLost(error)) : setImmediate(resolve)));
     });
   }
 

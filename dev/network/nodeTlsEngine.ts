@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import tls from 'node:tls';
 import type { TlsEngine, TlsOptions } from '@core/ports/network';
 import { linkLost, platformCodeOf, tlsFailed } from '@core/ports/networkErrors';
-import { plainBytes } from './nodeSocket';
+import { plainBytes } from '@modules/ssh-tunnel/crypto/plainBytes';
 
 const FAILURES: Record<string, string> = {
   CERT_HAS_EXPIRED: 'certificateExpired',

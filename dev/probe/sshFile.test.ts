@@ -17,6 +17,7 @@ const SUCCESS = { resultSets: [{ rows: [['1']] }] };
 
 beforeAll(() => {
   writeFileSync(path.join(folder, 'plain'), plainDemoKey.text);
+  writeFileSync(path.join(folder, 'utf16'), `\uFEFF${plainDemoKey.text}`, 'utf16le');
   copyFileSync(encryptedDemoKey.path, path.join(folder, 'encrypted'));
 });
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -30,6 +31,7 @@ async function queryThrough(ssh) {
 it.each([
   ['a password', {}],
   ['an encrypted key', { password: undefined, keyFile: 'encrypted', passphrase: encryptedDemoKey.passphrase }],
+  ['a key that PowerShell saved as UTF-16', { password: undefined, keyFile: 'utf16' }],
   ['a key and a code', { user: bastionLogin.codeUser, keyFile: 'plain', answers: [bastionLogin.code] }],
 ])('signs in with %s', async (_, ssh) => {
   const { port } = await startBastion();

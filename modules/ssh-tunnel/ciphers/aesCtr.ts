@@ -35,7 +35,7 @@ export function encryptThenMac(stream: Stream, mac: Mac): PacketCipher {
     headSize: LENGTH_SIZE,
     tagSize: mac.size,
     seal(packet, sequence) {
-      const length = packet.slice(0, LENGTH_SIZE);
+      const length = packet.subarray(0, LENGTH_SIZE);
       const encrypted = stream(packet.subarray(LENGTH_SIZE));
       return [length, encrypted, mac.compute(sequence, length, encrypted)];
     },

@@ -6,15 +6,13 @@ const COUNTER_OFFSET = 4;
 
 /** RFC 5647 section 7: the length travels as associated data, and the nonce's last eight bytes count the packets. */
 export function aesGcm(crypto: SshCrypto, key: Uint8Array, iv: Uint8Array): PacketCipher {
-  const upcoming = new Uint8Array(iv);
+  const nonce = new Uint8Array(iv);
 
-  function nextNonce(): Uint8Array {
-    const nonce = upcoming.slice();
+  function countPacket(): void {
     for (let index = GCM_NONCE_SIZE - 1; index >= COUNTER_OFFSET; index--) {
-      upcoming[index]++;
-      if (upcoming[index] !== 0) break;
+      nonce[index]++;
+      if (nonce[index] !== 0) return;
     }
-    return nonce;
   }
 
   return {
@@ -23,17 +21,20 @@ export function aesGcm(crypto: SshCrypto, key: Uint8Array, iv: Uint8Array): Pack
     headSize: LENGTH_SIZE,
     tagSize: GCM_TAG_LENGTH,
     seal(packet) {
-      const length = packet.slice(0, LENGTH_SIZE);
-      const { encrypted, tag } = crypto.sealAesGcm(key, nextNonce(), length, packet.subarray(LENGTH_SIZE));
+      const length = packet.subarray(0, LENGTH_SIZE);
+      const { encrypted, tag } = crypto.sealAesGcm(key, nonce, length, packet.subarray(LENGTH_SIZE));
+      countPacket();
       return [length, encrypted, tag];
     },
     openHead: (head) => head,
     open(length, rest) {
       const sealed = { encrypted: rest.subarray(0, -GCM_TAG_LENGTH), tag: rest.subarray(-GCM_TAG_LENGTH) };
       try {
-        return crypto.openAesGcm(key, nextNonce(), length, sealed);
+        return crypto.openAesGcm(key, nonce, length, sealed);
       } catch (error) {
         throw notAuthentic(error);
+      } finally {
+        countPacket();
       }
     },
   };

@@ -5,7 +5,7 @@ export const AES_BLOCK_SIZE = 16;
 
 /**
  * Protects the packets of one direction (RFC 4253 section 6). It keeps state, so each packet passes once, in order.
- * What `seal` and `open` give shares no memory with what they take, which the caller reuses.
+ * What `open` gives shares no memory with what it takes, which the caller reuses.
  */
 export interface PacketCipher {
   readonly blockSize: number;
@@ -27,7 +27,7 @@ export const NO_CIPHER: PacketCipher = {
   alignsLength: true,
   headSize: LENGTH_SIZE,
   tagSize: 0,
-  seal: (packet) => [packet.slice()],
+  seal: (packet) => [packet],
   openHead: (head) => head,
   open: (_head, rest) => rest.slice(),
 };

@@ -30,3 +30,17 @@ it('gives back as much room as has been read', async () => {
 it('refuses data beyond the room that it gave', () => {
   expect(() => channelWithFullWindow().receive(1)).toThrow('more data came than there was room for');
 });
+
+it('keeps a server’s error output out of the stream', async () => {
+  const channel = new Channel(
+    async () => {},
+    { id: 0, window: 0, maxDataSize: 1 },
+    () => {},
+  );
+  const errorOutput = new SshWriter().uint32(1).text('warning').finish();
+
+  channel.handle({ type: Msg.CHANNEL_EXTENDED_DATA, body: new SshReader(errorOutput) });
+  channel.handle({ type: Msg.CHANNEL_EOF });
+
+  expect(await channel.read()).toBeNull();
+});

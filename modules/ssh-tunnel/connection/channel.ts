@@ -1,7 +1,6 @@
 import { Deferred } from '@core/ports/deferred';
 import type { Socket } from '@core/ports/network';
 import { linkLost } from '@core/ports/networkErrors';
-import { concatBytes } from '@noble/hashes/utils.js';
 import { type Message, Msg, message, outOfOrder, type Send } from '../wire/messages';
 import { MalformedError } from '../wire/sshReader';
 
@@ -12,7 +11,6 @@ export const MAX_DATA_SIZE = 64 * 1024;
 /** All that a server must take in one packet, whatever it says of a channel (RFC 4253 section 6.1). */
 const MAX_SENT_SIZE = 32 * 1024;
 const GRANT_SIZE = WINDOW_SIZE / 4;
-const MAX_CHUNKS_A_READ = 64;
 
 /** What the server said as it confirmed the channel. */
 export interface ChannelPeer {
@@ -48,8 +46,7 @@ export class Channel implements Socket {
       if (this.hasAllData) return null;
       await this.nextChange();
     }
-    const chunks = this.unread.splice(0, MAX_CHUNKS_A_READ);
-    const bytes = chunks.length === 1 ? chunks[0] : concatBytes(...chunks);
+    const [bytes] = this.unread.splice(0, 1);
     this.grant(bytes.length);
     return bytes;
   }
@@ -72,6 +69,10 @@ export class Channel implements Socket {
       case Msg.CHANNEL_DATA:
         this.receive(body.string());
         break;
+      case Msg.CHANNEL_EXTENDED_DATA:
+        body.uint32(); // its type
+        this.discard(body.string());
+        break;
       case Msg.CHANNEL_WINDOW_ADJUST:
         this.sendWindow += body.uint32();
         break;
@@ -93,9 +94,19 @@ export class Channel implements Socket {
   }
 
   private receive(data: Uint8Array): void {
-    if (data.length > this.receiveWindow) throw new MalformedError('more data came than there was room for');
-    this.receiveWindow -= data.length;
+    this.takeRoom(data.length);
     if (data.length > 0 && !this.isClosed) this.unread.push(data);
+  }
+
+  /** A server's error output (RFC 4254 section 5.2) is no part of the stream, but takes room like data. */
+  private discard({ length }: Uint8Array): void {
+    this.takeRoom(length);
+    this.grant(length);
+  }
+
+  private takeRoom(length: number): void {
+    if (length > this.receiveWindow) throw new MalformedError('more data came than there was room for');
+    this.receiveWindow -= length;
   }
 
   /** Room is given back only for bytes that were read, so a slow reader slows the server. */

@@ -16,7 +16,7 @@ const PORT_CLOSED = /refused/i;
 export function forwardRefused({ host, port }: Address, reason: number, description: string): HopError {
   if (reason === OpenFailure.ADMINISTRATIVELY_PROHIBITED || reason === OpenFailure.UNKNOWN_CHANNEL_TYPE) {
     return new HopError('forbidden', `does not allow forwarding to ${host} on port ${port}.`, {
-      hint: 'Ask its administrator to allow it (AllowTcpForwarding, PermitOpen). An expired password also turns it off.',
+      hint: 'Ask its administrator to allow it (AllowTcpForwarding, PermitOpen, or the key’s options in authorized_keys). An expired password also turns it off.',
     });
   }
   if (reason === OpenFailure.RESOURCE_SHORTAGE) {

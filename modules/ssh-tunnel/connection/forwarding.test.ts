@@ -42,7 +42,7 @@ describe('a channel', () => {
   it('delivers the last bytes before a close, though a write has failed', async () => {
     const scene = await openScene({ onChannel: (id) => channelOpened(id, 0) });
     const socket = await scene.dial();
-    await socket.write(Buffer.from('never sent'));
+    await socket.write(Uint8Array.of(1));
     scene.bastion.send(channelData(0, Buffer.from('last words')));
     scene.bastion.send(message(Msg.CHANNEL_CLOSE).uint32(0));
     expect(String(await readBytes(socket))).toBe('last words');

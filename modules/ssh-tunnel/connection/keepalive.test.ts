@@ -61,6 +61,13 @@ describe('keepalives', () => {
     expect(scene.tunnel.isOpen).toBe(true);
   });
 
+  it('are rare within an upload on a fast link', async () => {
+    const scene = await openScene({ onData: () => undefined });
+    const socket = await scene.dial();
+    for (let part = 0; part < 8; part++) await socket.write(new Uint8Array(128 * 1024)).then(() => pass(0));
+    expect(scene.timesSent('keepalive@openssh.com')).toBe(1);
+  });
+
   it('wait afresh for a reply that the app was suspended too long to read', async () => {
     const { tunnel } = await openScene({ before: { pong: () => delay(26) } });
     await pass(16);

@@ -4,7 +4,9 @@ import { type Message, Msg, message, type Send } from '../wire/messages';
 
 const IDLE_MS = 15_000;
 const REPLY_MS = 25_000;
-const UPLOAD_BYTES_A_PING = 128 * 1024;
+const UPLOAD_BYTES_A_PING = { slowLink: 128 * 1024, fastLink: 1024 * 1024 };
+/** A link counts as fast for this long after a ping within an upload was sent, once that ping is answered. */
+const FAST_MS = 1000;
 
 /** Notices a dead link within 40 seconds of its last byte. Any byte counts as life, so a slow link is left alone. */
 export class Keepalive {
@@ -12,6 +14,7 @@ export class Keepalive {
   private readonly pings: Deferred<boolean>[] = [];
   private lastHeardAt = Date.now();
   private sentSincePing = 0;
+  private fastUntil = 0;
   private idleTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
@@ -46,7 +49,11 @@ export class Keepalive {
   /** A ping behind a long upload would be answered too late. Pings within it are answered as it advances. */
   noteSent(length: number): void {
     this.sentSincePing += length;
-    if (this.sentSincePing >= UPLOAD_BYTES_A_PING) this.ping();
+    const now = Date.now();
+    if (this.sentSincePing < UPLOAD_BYTES_A_PING[now < this.fastUntil ? 'fastLink' : 'slowLink']) return;
+    this.ping().promise.then(() => {
+      this.fastUntil = now + FAST_MS;
+    });
   }
 
   /** Says whether the message is a reply. A server that does not know the request still shows that it is there. */

@@ -1,15 +1,21 @@
 import { onAbort } from '@core/ports/abort';
 import type { LoopbackListener, Socket } from '@core/ports/network';
 import { awakeTimeout } from '../awakeTimeout';
+import { Outbox } from '../transport/outbox';
 
 /** Other apps can reach a phone's loopback, so a port that nobody dials does not stay open. */
 export const ACCEPT_TIMEOUT_MS = 10_000;
 
-/** Ends when `from` does. A failed write does not end it, since `to` may still have last words to be read. */
-async function pump(from: Socket, to: Socket): Promise<void> {
-  for (let bytes = await from.read(); bytes; bytes = await from.read()) {
-    await to.write(bytes).catch(() => {});
-  }
+// A failed write ends neither direction, since the side that refused it may still have last words to be read.
+
+async function upload(local: Socket, channel: Socket): Promise<void> {
+  for (let bytes = await local.read(); bytes; bytes = await local.read()) await channel.write(bytes).catch(() => {});
+}
+
+async function download(channel: Socket, local: Socket): Promise<void> {
+  const outbox = new Outbox(local);
+  for (let bytes = await channel.read(); bytes; bytes = await channel.read()) await outbox.send([bytes]);
+  await outbox.written;
 }
 
 async function acceptInTime(listener: LoopbackListener, signals: (AbortSignal | undefined)[]): Promise<Socket> {
@@ -27,7 +33,7 @@ async function acceptInTime(listener: LoopbackListener, signals: (AbortSignal | 
 async function join(local: Socket, channel: Socket, tunnelEnded: AbortSignal): Promise<void> {
   const stopWatching = onAbort(tunnelEnded, () => local.close());
   try {
-    await Promise.race([pump(local, channel), pump(channel, local)]);
+    await Promise.race([upload(local, channel), download(channel, local)]);
   } finally {
     stopWatching();
     local.close();

@@ -1,3 +1,5 @@
+import { type Curve25519Library, type KeyObject, openSslCurve25519 } from './openSslCurve25519';
+import { plainBytes } from './plainBytes';
 import type { HashName, ModpGroup, SshCrypto } from './sshCrypto';
 import { type RsaSubtle, subtleRsa } from './subtleRsa';
 
@@ -37,46 +39,43 @@ interface OpenSslLibrary<Key> {
 
 const gcmName = (key: Uint8Array): GcmName => (key.length === 16 ? 'aes-128-gcm' : 'aes-256-gcm');
 
-/** quick-crypto declares text too, which it gives only when asked for an encoding. */
-function expectBytes(result: Uint8Array | string): Uint8Array {
-  if (typeof result === 'string') throw new TypeError('Expected bytes, not text.');
-  return result;
-}
-
 /** Serves both the phone and Node, so tests make the very calls that the phone makes. */
-export function createOpenSslCrypto<Key>(library: OpenSslLibrary<Key>): SshCrypto {
+export function createOpenSslCrypto<RsaKey, PrivateKey, PublicKey extends KeyObject>(
+  library: OpenSslLibrary<RsaKey> & Curve25519Library<PrivateKey, PublicKey>,
+): SshCrypto {
   return {
     ...subtleRsa(library.subtle),
-    randomBytes: (length) => library.randomBytes(length),
+    ...openSslCurve25519(library),
+    randomBytes: (length) => plainBytes(library.randomBytes(length)),
     aesCtr(key, iv) {
       const cipher = library.createCipheriv(`aes-${key.length * 8}-ctr`, key, iv);
-      return (bytes) => cipher.update(bytes);
+      return (bytes) => plainBytes(cipher.update(bytes));
     },
     sealAesGcm(key, nonce, associated, plain) {
       const cipher = library.createCipheriv(gcmName(key), key, nonce);
       cipher.setAAD(associated);
-      const encrypted = cipher.update(plain);
+      const encrypted = plainBytes(cipher.update(plain));
       cipher.final();
-      return { encrypted, tag: cipher.getAuthTag() };
+      return { encrypted, tag: plainBytes(cipher.getAuthTag()) };
     },
     openAesGcm(key, nonce, associated, { encrypted, tag }) {
       const decipher = library.createDecipheriv(gcmName(key), key, nonce);
       decipher.setAAD(associated);
       decipher.setAuthTag(tag);
-      const plain = decipher.update(encrypted);
+      const plain = plainBytes(decipher.update(encrypted));
       decipher.final();
       return plain;
     },
     hmac(hash, key, parts) {
       const hmac = library.createHmac(hash, key);
       for (const part of parts) hmac.update(part);
-      return hmac.digest();
+      return plainBytes(hmac.digest());
     },
     diffieHellman(group) {
       const ours = library.getDiffieHellman(group);
       return {
-        publicKey: expectBytes(ours.generateKeys()),
-        agree: (peerKey) => expectBytes(ours.computeSecret(peerKey)),
+        publicKey: plainBytes(ours.generateKeys()),
+        agree: (peerKey) => plainBytes(ours.computeSecret(peerKey)),
       };
     },
   };

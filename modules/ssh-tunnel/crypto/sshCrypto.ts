@@ -22,7 +22,16 @@ export interface RsaJwk {
   qi?: string;
 }
 
-/** What must be native to be fast or random on a phone. Hashes and curves come straight from @noble. */
+export interface Ed25519 {
+  getPublicKey(seed: Uint8Array): Uint8Array;
+  sign(data: Uint8Array, seed: Uint8Array): Uint8Array;
+  verify(signature: Uint8Array, data: Uint8Array, publicKey: Uint8Array): boolean;
+}
+
+/**
+ * What must be native to be fast or random on a phone. Hashes and the NIST curves come straight from @noble.
+ * No result is a Buffer.
+ */
 export interface SshCrypto {
   randomBytes(length: number): Uint8Array;
   /** Gives a function that encrypts or decrypts the stream's next bytes, which must be whole 16-byte blocks. */
@@ -32,6 +41,8 @@ export interface SshCrypto {
   openAesGcm(key: Uint8Array, nonce: Uint8Array, associated: Uint8Array, sealed: Sealed): Uint8Array;
   hmac(hash: HashName, key: Uint8Array, parts: Uint8Array[]): Uint8Array;
   diffieHellman(group: ModpGroup): KeyShare;
+  x25519(secret: Uint8Array): KeyShare;
+  ed25519: Ed25519;
   /** RSASSA-PKCS1-v1_5. */
   signRsa(key: RsaJwk, hash: HashName, data: Uint8Array): Promise<Uint8Array>;
   verifyRsa(key: RsaJwk, hash: HashName, data: Uint8Array, signature: Uint8Array): Promise<boolean>;

@@ -1,5 +1,4 @@
 import { toBase64url } from '@exodus/bytes/base64.js';
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { ECDSA_CURVES, type EcdsaKeyType, keyTypeOf, type PublicKey, parsePublicKey } from '../crypto/publicKey';
 import type { SshCrypto } from '../crypto/sshCrypto';
@@ -52,7 +51,7 @@ async function isValid(crypto: SshCrypto, proof: HostProof): Promise<boolean> {
   if (reader.text() !== algorithm.name || keyTypeOf(hostKey) !== algorithm.keyType) return false;
   const signature = reader.string();
   const key = parsePublicKey(hostKey);
-  if (key.type === 'ssh-ed25519') return ed25519.verify(signature, exchangeHash, key.point, { zip215: false });
+  if (key.type === 'ssh-ed25519') return crypto.ed25519.verify(signature, exchangeHash, key.point);
   if (key.type !== 'ssh-rsa') return verifyEcdsa(key, exchangeHash, signature);
 
   if (key.modulus.length * 8 < MIN_RSA_BITS) return false;

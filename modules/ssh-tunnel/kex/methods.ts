@@ -1,6 +1,5 @@
 import { getMinHashLength } from '@noble/curves/abstract/modular.js';
 import type { ECDH } from '@noble/curves/abstract/weierstrass.js';
-import { x25519 } from '@noble/curves/ed25519.js';
 import { p256, p384, p521 } from '@noble/curves/nist.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 import type { KeyShare, ModpGroup, SshCrypto } from '../crypto/sshCrypto';
@@ -15,10 +14,9 @@ export interface KexMethod {
   createShare(crypto: SshCrypto): KeyShare;
 }
 
-/** RFC 8731. @noble refuses the keys that would give an all-zero secret. */
+/** RFC 8731 section 3. */
 function curve25519(crypto: SshCrypto): KeyShare {
-  const secret = crypto.randomBytes(X25519_SECRET_SIZE);
-  return { publicKey: x25519.getPublicKey(secret), agree: (peerKey) => x25519.getSharedSecret(secret, peerKey) };
+  return crypto.x25519(crypto.randomBytes(X25519_SECRET_SIZE));
 }
 
 /** RFC 5656 section 4: points travel uncompressed, and the secret is the x coordinate. */

@@ -1,4 +1,5 @@
 import { checkKeyFileSize } from '@core/ports/keyFiles';
+import type { SshCrypto } from '../crypto/sshCrypto';
 import {
   certificateInstead,
   damaged,
@@ -19,10 +20,10 @@ import { readSec1 } from './formats/sec1';
 import { readTraditionalPem } from './formats/traditionalPem';
 import type { ParsedFile } from './privateKey';
 
-const PEM_READERS: Record<string, (block: PemBlock) => ParsedFile> = {
-  'OPENSSH PRIVATE KEY': ({ bytes }) => readOpenSsh(bytes),
-  'ENCRYPTED PRIVATE KEY': ({ bytes }) => readEncryptedPkcs8(bytes),
-  'PRIVATE KEY': (block) => readTraditionalPem(block, readPkcs8),
+const PEM_READERS: Record<string, (block: PemBlock, crypto: SshCrypto) => ParsedFile> = {
+  'OPENSSH PRIVATE KEY': ({ bytes }, crypto) => readOpenSsh(bytes, crypto),
+  'ENCRYPTED PRIVATE KEY': ({ bytes }, crypto) => readEncryptedPkcs8(bytes, crypto),
+  'PRIVATE KEY': (block, crypto) => readTraditionalPem(block, (der) => readPkcs8(der, crypto)),
   'RSA PRIVATE KEY': (block) => readTraditionalPem(block, readPkcs1),
   'EC PRIVATE KEY': (block) => readTraditionalPem(block, readSec1),
   'DSA PRIVATE KEY': () => {
@@ -41,14 +42,14 @@ const MISTAKES: [sign: RegExp, refuse: () => Error][] = [
 ];
 
 /** Finds the private key in a file or a paste, whatever text is around it. */
-export function findKey(text: string): ParsedFile & { text: string } {
+export function findKey(text: string, crypto: SshCrypto): ParsedFile & { text: string } {
   checkKeyFileSize(text.length);
 
   const block = findPrivateKeyBlock(text);
-  if (block) return { ...lookUp(PEM_READERS, block.label, unsupportedFormat)(block), text: block.text };
+  if (block) return { ...lookUp(PEM_READERS, block.label, unsupportedFormat)(block, crypto), text: block.text };
 
   const putty = findPuttyText(text);
-  if (putty) return { ...readPutty(putty), text: putty.text };
+  if (putty) return { ...readPutty(putty, crypto), text: putty.text };
 
   const [, refuse = notAKey] = MISTAKES.find(([sign]) => sign.test(text)) ?? [];
   throw refuse();

@@ -20,7 +20,7 @@ export function createKeyFiles(crypto: SshCrypto, derivations: KeyDerivations): 
   }
 
   function read(wholeText: string): KeyFile {
-    const { text, isEncrypted, publicKey, open } = findKey(wholeText);
+    const { text, isEncrypted, publicKey, open } = findKey(wholeText, crypto);
     return {
       text,
       isEncrypted,
@@ -42,6 +42,6 @@ export function createKeyFiles(crypto: SshCrypto, derivations: KeyDerivations): 
         return explain(error);
       }
     },
-    generate: async () => unlocked(ed25519Key(crypto.randomBytes(ED25519_SEED_LENGTH))),
+    generate: async () => unlocked(ed25519Key(crypto.randomBytes(ED25519_SEED_LENGTH), crypto)),
   };
 }

@@ -1,8 +1,8 @@
 import type { PublicKeyInfo, UnlockOptions } from '@core/ports/keyFiles';
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { bitLen, bytesToNumberBE } from '@noble/curves/utils.js';
 import { ECDSA_CURVES, type EcdsaKeyType, encodePublicKey, fingerprintOf, type PublicKey } from '../crypto/publicKey';
+import type { SshCrypto } from '../crypto/sshCrypto';
 import { withLeadingZeros, withoutLeadingZeros } from '../wire/magnitude';
 import type { KeyDerivations } from './encryption/derivation';
 import { damaged, unsupportedType } from './errors';
@@ -37,8 +37,8 @@ export interface ParsedFile {
   open(unlocking: Unlocking): Promise<{ key: PrivateKey; comment?: string }>;
 }
 
-export function ed25519Key(seed: Uint8Array): Ed25519Key {
-  return { type: 'ssh-ed25519', seed, point: ed25519.getPublicKey(seed) };
+export function ed25519Key(seed: Uint8Array, crypto: SshCrypto): Ed25519Key {
+  return { type: 'ssh-ed25519', seed, point: crypto.ed25519.getPublicKey(seed) };
 }
 
 export function ecdsaKey(type: EcdsaKeyType, number: Uint8Array): EcdsaKey {

@@ -94,6 +94,14 @@ describe('refusing', () => {
   });
 });
 
+it.each([
+  ['a JSON secret', (text) => JSON.stringify({ key: text })],
+  ['a quoted mail', (text) => text.replace(/^/gm, '> ')],
+])('reads a key that was copied from %s', async (_, wrap) => {
+  const { plainFile, fingerprint } = await keyFiles.generate();
+  expect((await keyFiles.read(wrap(plainFile)).unlock()).fingerprint).toBe(fingerprint);
+});
+
 it('never signs with SHA-1', async () => {
   const { signer } = await unlock(sample('rsa.openssh'));
   await expect(signer.sign(Uint8Array.of(1), 'ssh-rsa')).rejects.toThrow('cannot sign as ssh-rsa');

@@ -1,6 +1,5 @@
 import type { SshSigner } from '@core/ports/sshSigner';
 import { toBase64url } from '@exodus/bytes/base64.js';
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToNumberBE, numberToVarBytesBE } from '@noble/curves/utils.js';
 import { ECDSA_CURVES, encodePublicKey } from '../crypto/publicKey';
 import type { HashName, RsaJwk, SshCrypto } from '../crypto/sshCrypto';
@@ -10,11 +9,11 @@ import type { EcdsaKey, PrivateKey, RsaKey } from './privateKey';
 /** RFC 8332, best first. `ssh-rsa` signs with SHA-1 and is left out. */
 const RSA_HASHES: Record<string, HashName> = { 'rsa-sha2-512': 'sha512', 'rsa-sha2-256': 'sha256' };
 
-export function createSigner(key: PrivateKey, crypto: Pick<SshCrypto, 'signRsa'>): SshSigner {
+export function createSigner(key: PrivateKey, crypto: SshCrypto): SshSigner {
   const algorithms = key.type === 'ssh-rsa' ? Object.keys(RSA_HASHES) : [key.type];
 
   async function signatureOf(data: Uint8Array, algorithm: string): Promise<Uint8Array> {
-    if (key.type === 'ssh-ed25519') return ed25519.sign(data, key.seed);
+    if (key.type === 'ssh-ed25519') return crypto.ed25519.sign(data, key.seed);
     if (key.type === 'ssh-rsa') return crypto.signRsa(toJwk(key), RSA_HASHES[algorithm], data);
     return signEcdsa(key, data);
   }

@@ -21,7 +21,7 @@ const allOnes = (_purpose: string, size: number) => new Uint8Array(size).fill(0x
 
 async function write(suite: Suite | undefined, sent: Uint8Array[]): Promise<Buffer> {
   const chunks = [];
-  const writer = new PacketWriter({ write: async (bytes) => void chunks.push(bytes) }, nodeCrypto);
+  const writer = new PacketWriter({ write: async (bytes) => void chunks.push(bytes.slice()) }, nodeCrypto);
   writer.changeCipher(suite ? createCipher(nobleCrypto, suite, allOnes) : NO_CIPHER, true);
   await Promise.all(sent.map((payload) => writer.write(new SshWriter().raw(payload))));
   return Buffer.concat(chunks);

@@ -1,11 +1,11 @@
 import type { Socket } from '@core/ports/network';
-import { concatBytes } from '@noble/hashes/utils.js';
 import { LENGTH_SIZE, NO_CIPHER, type PacketCipher } from '../ciphers/packetCipher';
 import type { SshCrypto } from '../crypto/sshCrypto';
 import type { Message } from '../wire/messages';
 import { MalformedError, SshReader } from '../wire/sshReader';
 import { type SshWriter, uint32Bytes } from '../wire/sshWriter';
 import type { ByteSource } from './byteSource';
+import { Outbox } from './outbox';
 import { Scratch } from './scratch';
 
 // RFC 4253 section 6. A packet is its length, the padding's length, the payload and the padding.
@@ -15,8 +15,6 @@ export const MAX_PACKET_LENGTH = 256 * 1024;
 const MIN_PADDING = 4;
 /** The padding's length, a message type and the padding. */
 const MIN_PACKET_LENGTH = 2 + MIN_PADDING;
-/** The most parts to join in one write. */
-const MAX_BATCH = 96;
 /** Padding is drawn for many packets at once, since each draw is a call into native code. */
 const RANDOM_DRAW = 4096;
 
@@ -73,29 +71,22 @@ export class PacketReader extends PacketStream {
 }
 
 export class PacketWriter extends PacketStream {
-  private batch: Uint8Array[] = [];
+  private readonly outbox: Outbox;
   private random: Uint8Array = new Uint8Array(0);
-  private written?: Promise<void>;
 
   constructor(
-    private readonly socket: Pick<Socket, 'write'>,
+    socket: Pick<Socket, 'write'>,
     private readonly crypto: SshCrypto,
   ) {
     super();
+    this.outbox = new Outbox(socket);
   }
 
-  /** Packets written in one turn share one write to the socket. It never rejects: reading reports a lost link. */
   write({ parts }: SshWriter): Promise<void> {
-    if (this.batch.length >= MAX_BATCH) this.flush();
     const packet = this.frame(parts);
-    this.batch.push(...this.cipher.seal(packet, this.sequence));
+    const sealed = this.cipher.seal(packet, this.sequence);
     this.count(packet.length);
-
-    this.written ??= Promise.resolve().then(() => {
-      this.written = undefined;
-      return this.flush();
-    });
-    return this.written;
+    return this.outbox.send(sealed);
   }
 
   private frame(payload: Uint8Array[]): Uint8Array {
@@ -117,9 +108,5 @@ export class PacketWriter extends PacketStream {
     const taken = this.random.subarray(0, length);
     this.random = this.random.subarray(length);
     return taken;
-  }
-
-  private flush(): Promise<void> {
-    return this.socket.write(concatBytes(...this.batch.splice(0))).catch(() => {});
   }
 }

@@ -13,7 +13,7 @@ import { MAX_GREETING_BYTES } from './version';
 beforeEach(() => jest.useFakeTimers());
 
 const sends = (outgoing) => (bastion) => bastion.send(outgoing);
-const writes = (bytes) => (bastion) => bastion.socket.write(Buffer.from(bytes));
+const writes = (bytes) => (bastion) => bastion.socket.write(new Uint8Array(Buffer.from(bytes)));
 const protocolFault = (words: string) => ({ code: 'protocol', message: expect.stringContaining(words) });
 
 describe('the greeting', () => {
@@ -58,6 +58,7 @@ describe('the first key exchange', () => {
 
   it.each([
     ['curve25519-sha256', new Uint8Array(32)],
+    ['curve25519-sha256', new Uint8Array(33).fill(9)],
     ['ecdh-sha2-nistp256', new Uint8Array(65).fill(4)],
     ['diffie-hellman-group14-sha256', Uint8Array.of(1)],
   ])('fails on a %s share that is outside the group', async (kex, share) => {
@@ -173,7 +174,7 @@ describe('renewing keys', () => {
   it('starts by itself once enough bytes have passed, and loses none', async () => {
     const scene = await openScene({ rekeyAfterBytes: 100_000 });
     const socket = await scene.dial();
-    const parts = [1, 2, 3].map(() => randomBytes(150_000));
+    const parts = [1, 2, 3].map(() => new Uint8Array(randomBytes(150_000)));
     const echoed = [];
     for (const part of parts) {
       await socket.write(part);
@@ -187,7 +188,7 @@ describe('renewing keys', () => {
     const before = {};
     const scene = await openScene({ before });
     const socket = await scene.dial();
-    before.kexReply = () => socket.write(Buffer.from('meanwhile')).then(settle);
+    before.kexReply = () => socket.write(Uint8Array.of(1)).then(settle);
     await scene.bastion.offerKeys();
     await socket.read();
     expect(scene.bastion.received.slice(-2).map(({ type }) => type)).toEqual([Msg.NEWKEYS, Msg.CHANNEL_DATA]);

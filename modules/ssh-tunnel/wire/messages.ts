@@ -29,6 +29,7 @@ export const Msg = {
   CHANNEL_OPEN_FAILURE: 92,
   CHANNEL_WINDOW_ADJUST: 93,
   CHANNEL_DATA: 94,
+  CHANNEL_EXTENDED_DATA: 95,
   CHANNEL_EOF: 96,
   CHANNEL_CLOSE: 97,
   CHANNEL_REQUEST: 98,
@@ -42,7 +43,7 @@ export interface Message {
   payload: Uint8Array;
 }
 
-/** Sends a message, and resolves once the socket has taken it. It never rejects: reading reports a lost link. */
+/** Sends a message, and resolves when there is room for more. It never rejects: reading reports a lost link. */
 export type Send = (message: SshWriter) => Promise<void>;
 
 export function message(type: number): SshWriter {

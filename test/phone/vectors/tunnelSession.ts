@@ -23,7 +23,7 @@ const crypto = { ...nobleCrypto, randomBytes: (length: number) => new Uint8Array
 /** Signs in by key, sends two packets' worth of data to an echo, and sums up what passed. */
 export async function runSession({ kex, key, cipher, mac }: (typeof SESSIONS)[number]) {
   const secret = crypto.randomBytes(32);
-  const signer = createSigner(key === 'ssh-ed25519' ? ed25519Key(secret) : ecdsaKey(key, secret), crypto);
+  const signer = createSigner(key === 'ssh-ed25519' ? ed25519Key(secret, crypto) : ecdsaKey(key, secret), crypto);
   const network = new MemoryNetwork();
   const wire = sha256.create();
   const port = network.serve((socket) => {

@@ -19,8 +19,9 @@ class MemorySocket implements Socket {
   }
 
   async write(bytes: Uint8Array): Promise<void> {
+    if (bytes.constructor.name !== 'Uint8Array') throw new TypeError('A phone’s socket takes no Buffer.');
     if (this.isClosed || this.peer.isClosed) throw linkLost();
-    this.peer.unread.push(bytes);
+    this.peer.unread.push(new Uint8Array(bytes));
     this.peer.changed.resolve();
   }
 

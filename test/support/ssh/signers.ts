@@ -7,7 +7,7 @@ import { createSigner } from '@modules/ssh-tunnel/keys/signer';
 
 /** A new ed25519 key. */
 export function newSigner(crypto = nobleCrypto): SshSigner {
-  return createSigner(ed25519Key(crypto.randomBytes(32)), crypto);
+  return createSigner(ed25519Key(crypto.randomBytes(32), crypto), crypto);
 }
 
 export function publicLineOf({ publicKey }: SshSigner): string {

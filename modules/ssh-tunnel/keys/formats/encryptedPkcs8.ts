@@ -1,3 +1,4 @@
+import type { SshCrypto } from '../../crypto/sshCrypto';
 import { aesCbc, checkSizes, tripleDesCbc } from '../encryption/ciphers';
 import { type Derive, type Pbkdf2Hash, withPbkdf2, withScrypt } from '../encryption/derivation';
 import { lookUp, refusalOf, unsupportedEncryption } from '../errors';
@@ -29,7 +30,7 @@ const HMACS: Record<string, Pbkdf2Hash> = {
 const refuse = (oid: string) => unsupportedEncryption(nameOfOid(oid));
 
 /** RFC 5958 section 3, with the PBES2 scheme of RFC 8018 appendix A.4. */
-export function readEncryptedPkcs8(bytes: Uint8Array): ParsedFile {
+export function readEncryptedPkcs8(bytes: Uint8Array, crypto: SshCrypto): ParsedFile {
   const [scheme, encrypted] = Der.parse(bytes).items();
   const [schemeId, schemeParameters] = scheme.items();
   if (schemeId.oid() !== PBES2) throw refusalOf(schemeId.oid(), refuse);
@@ -42,7 +43,7 @@ export function readEncryptedPkcs8(bytes: Uint8Array): ParsedFile {
     isEncrypted: true,
     async open(unlocking) {
       const secret = await derive(unlocking, cipher.keyLength);
-      return { key: readPkcs8(decryptDer(cipher, secret, iv.octets(), encrypted.octets())) };
+      return { key: readPkcs8(decryptDer(cipher, secret, iv.octets(), encrypted.octets()), crypto) };
     },
   };
 }

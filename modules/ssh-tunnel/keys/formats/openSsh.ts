@@ -1,6 +1,7 @@
 import { equalBytes } from '@noble/curves/utils.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { encodePublicKey, isEcdsaKeyType } from '../../crypto/publicKey';
+import type { SshCrypto } from '../../crypto/sshCrypto';
 import { SshReader } from '../../wire/sshReader';
 import { SshWriter } from '../../wire/sshWriter';
 import { withBcrypt } from '../encryption/bcrypt';
@@ -28,7 +29,7 @@ const CIPHERS = {
   '3des-cbc': tripleDesCbc,
 };
 
-export function readOpenSsh(bytes: Uint8Array): ParsedFile {
+export function readOpenSsh(bytes: Uint8Array, crypto: SshCrypto): ParsedFile {
   const reader = new SshReader(bytes);
   if (!equalBytes(reader.raw(MAGIC.length), MAGIC)) throw damaged();
   const cipherName = reader.text();
@@ -38,7 +39,8 @@ export function readOpenSsh(bytes: Uint8Array): ParsedFile {
   if (keyCount !== 1) throw damaged();
   const publicKey = readPublicKey(reader.string());
   const section = reader.string();
-  if (cipherName === 'none') return { isEncrypted: false, publicKey, open: async () => readSection(section, damaged) };
+  if (cipherName === 'none')
+    return { isEncrypted: false, publicKey, open: async () => readSection(section, crypto, damaged) };
 
   const cipher = lookUp(CIPHERS, cipherName, unsupportedEncryption);
   if (kdfName !== 'bcrypt') throw refusalOf(kdfName, unsupportedEncryption);
@@ -51,24 +53,24 @@ export function readOpenSsh(bytes: Uint8Array): ParsedFile {
     async open(unlocking) {
       const secret = await derive(unlocking, cipher.keyLength + cipher.ivLength);
       const plain = cipher.decrypt(secret.subarray(0, cipher.keyLength), secret.subarray(cipher.keyLength), sealed);
-      return readSection(plain, wrongPassphrase);
+      return readSection(plain, crypto, wrongPassphrase);
     },
   };
 }
 
 /** The private section starts with the same number twice, which tells whether it was decrypted right. */
-function readSection(section: Uint8Array, mismatch: () => Error) {
+function readSection(section: Uint8Array, crypto: SshCrypto, mismatch: () => Error) {
   const reader = new SshReader(section);
   const [check, checkAgain] = [reader.uint32(), reader.uint32()];
   if (check !== checkAgain) throw mismatch();
-  return { key: readKey(reader), comment: reader.text() };
+  return { key: readKey(reader, crypto), comment: reader.text() };
 }
 
-function readKey(reader: SshReader): PrivateKey {
+function readKey(reader: SshReader, crypto: SshCrypto): PrivateKey {
   const type = reader.text();
   if (type === 'ssh-ed25519') {
     const [point, seedAndPoint] = [reader.string(), reader.string()];
-    return ed25519Key(seedAndPoint.subarray(0, -point.length));
+    return ed25519Key(seedAndPoint.subarray(0, -point.length), crypto);
   }
   if (isEcdsaKeyType(type)) {
     const [_curveName, _point, scalar] = [reader.text(), reader.string(), reader.mpint()];

@@ -6,6 +6,9 @@ const BEGIN_LINE = /-----BEGIN ((?:\w+ )?PRIVATE KEY)-----/;
 /** RFC 1421 section 4.6. */
 const ENCRYPTION_HEADERS = /^\s*Proc-Type:\s*4,ENCRYPTED\s+DEK-Info:\s*([\w-]+),(\w+)/;
 
+/** Also as JSON escapes them, which is how secret managers show a key, and with the marks of a quoted mail. */
+const LINE_BREAKS = /[\s>]|\\[rn]/g;
+
 export interface PemBlock {
   /** From the first line to the last. */
   text: string;
@@ -29,7 +32,7 @@ export function findPrivateKeyBlock(text: string): PemBlock | undefined {
     text: beginLine + body + endLine,
     label,
     encryption: headers ? { cipherName: headers[1], iv: fromHex(headers[2]) } : undefined,
-    bytes: fromBase64(body.replace(ENCRYPTION_HEADERS, '').replace(/\s/g, '')),
+    bytes: fromBase64(body.replace(ENCRYPTION_HEADERS, '').replace(LINE_BREAKS, '')),
   };
 }
 

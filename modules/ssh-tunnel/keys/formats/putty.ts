@@ -1,6 +1,7 @@
 import { fromHex } from '@exodus/bytes/hex.js';
 import { equalBytes } from '@noble/curves/utils.js';
 import type { PublicKey } from '../../crypto/publicKey';
+import type { SshCrypto } from '../../crypto/sshCrypto';
 import { SshReader } from '../../wire/sshReader';
 import { SshWriter } from '../../wire/sshWriter';
 import { checkSizes } from '../encryption/ciphers';
@@ -13,7 +14,7 @@ import { readPublicKey } from './readPublicKey';
 const UNREADABLE_CHARACTER = '\uFFFD';
 
 /** Appendix C of PuTTY's manual. */
-export function readPutty(file: PuttyText): ParsedFile {
+export function readPutty(file: PuttyText, crypto: SshCrypto): ParsedFile {
   const encryption = file.field('Encryption');
   const isEncrypted = encryption !== 'none';
   if (isEncrypted && encryption !== 'aes256-cbc') throw refusalOf(encryption, unsupportedEncryption);
@@ -31,7 +32,7 @@ export function readPutty(file: PuttyText): ParsedFile {
       // Noise all but never starts with a length that fits. That tells a wrong passphrase from damage; the MAC cannot.
       if (cipher && new SshReader(plain).uint32() > plain.length) throw wrongPassphrase();
       checkMac(file, plain, mac);
-      return { key: readKey(publicKey, new SshReader(plain)), comment: file.field('Comment') };
+      return { key: readKey(publicKey, new SshReader(plain), crypto), comment: file.field('Comment') };
     },
   };
 }
@@ -50,7 +51,7 @@ function checkMac(file: PuttyText, plain: Uint8Array, mac: (data: Uint8Array) =>
   if (![file.field('Comment'), file.rawField('Comment')].some(matchesWith)) throw damaged();
 }
 
-function readKey(publicKey: PublicKey, reader: SshReader): PrivateKey {
+function readKey(publicKey: PublicKey, reader: SshReader, crypto: SshCrypto): PrivateKey {
   if (publicKey.type === 'ssh-rsa') {
     const [privateExponent, prime1, prime2] = [reader.mpint(), reader.mpint(), reader.mpint()];
     return rsaKey({ ...publicKey, privateExponent, prime1, prime2, coefficient: reader.mpint() });
@@ -60,5 +61,5 @@ function readKey(publicKey: PublicKey, reader: SshReader): PrivateKey {
   // To PuTTY the seed is a little-endian number, and some releases leave out its last bytes when they are zero.
   const seed = new Uint8Array(publicKey.point.length);
   seed.set(reader.string());
-  return ed25519Key(seed);
+  return ed25519Key(seed, crypto);
 }
