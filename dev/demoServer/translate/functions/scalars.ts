@@ -35,7 +35,9 @@ const withoutScale = ({ type }: Typed) => (type.precision ? decimalType(type.pre
 
 function substring(value: Typed, start: Typed, length: Typed): Typed {
   const name = isText(value.type) ? textTypeOf([value]).name : 'varbinary';
-  return native('substr', { name, length: value.type.length ?? 'max' }, [value, start, length]);
+  const part = native('substr', { name, length: value.type.length ?? 'max' }, [value, start, length]);
+  // SQLite gives NULL for a part of an empty blob.
+  return native('ifnull', part.type, [part, value]);
 }
 
 function dataLength(value: Typed): Typed {

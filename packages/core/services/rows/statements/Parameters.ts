@@ -38,7 +38,7 @@ export class Parameters {
   addFor(column: TableColumn, given: SqlValue): string {
     const value = fitToColumn(column, given);
     const type = column.type.name === 'sql_variant' ? variantBaseType(value ?? '') : variableType(column.type);
-    if (!column.codePage) return this.add(type, value);
+    if (!column.codePage) return `${this.add(type, value)}${collateClause(column)}`;
 
     // A varchar parameter has the database's code page, which need not be the column's.
     const length = lengthOf(type) <= LONGEST_NVARCHAR ? type.length : 'max';

@@ -4,7 +4,7 @@ import { columnNamed } from '../columns';
 import { MAX_VALUE_BYTES } from '../columnValue';
 import type { RowRef } from '../row';
 import { PAGE_SIZE, type RowQuery } from '../rowQuery';
-import { sizeOf, whereAll } from './expressions';
+import { isLarge, sizeOf, whereAll } from './expressions';
 import { filterCondition } from './filter';
 import { keyOf, whereKey } from './key';
 import { orderBy } from './order';
@@ -18,7 +18,8 @@ export function selectPage(table: TableDescription, query: RowQuery, page: numbe
 
 /** A value's size, then the value unless it is over the limit. For a row without a key, the row itself follows. */
 export function selectValue(table: TableDescription, ref: RowRef, columnName: string): Statement {
-  const size = sizeOf(columnNamed(table, columnName));
+  const column = columnNamed(table, columnName);
+  const size = isLarge(column) ? sizeOf(column) : '0';
   const sizeAndValue = `${size}, CASE WHEN ${size} <= ${MAX_VALUE_BYTES} THEN ${quoteName(columnName)} END`;
   if ('key' in ref) return selectByKey(table, sizeAndValue, ref);
   const selectList = `${sizeAndValue}, ${new RowLayout(table).selectList}`;

@@ -32,6 +32,5 @@ export function readVariantBase(name: string, properties: SqlRow): VariantBase |
     datetimeoffset: scale,
   };
   const type = parseSqlType(base in sizes ? `${base}(${sizes[base]})` : base);
-  if (!type) return undefined;
-  return codePage && !isUnicode(type) ? { name, type, collation, codePage: Number(codePage) } : { name, type };
+  return type && { name, type, collation, codePage: codePage && !isUnicode(type) ? Number(codePage) : undefined };
 }
