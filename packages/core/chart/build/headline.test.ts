@@ -12,6 +12,7 @@ function headlineOf(values: (string | null)[], options = {}) {
 
 it('gives the latest value and its change, whatever the order of the rows', () => {
   expect(headlineOf(['1000', '1250.50'])).toEqual({
+    at: Date.UTC(2026, 0, 2),
     label: '2 Jan 2026',
     text: '1,250.5',
     short: '1.25K',
@@ -38,7 +39,12 @@ it('gives no change from NULL', () => {
 });
 
 it('does not pass an older value off as the latest', () => {
-  expect(headlineOf(['3', null])).toEqual({ label: '2 Jan 2026', text: 'NULL', short: 'NULL' });
+  expect(headlineOf(['3', null])).toEqual({
+    at: Date.UTC(2026, 0, 2),
+    label: '2 Jan 2026',
+    text: 'NULL',
+    short: 'NULL',
+  });
 });
 
 it('gives no change for a truncated result', () => {

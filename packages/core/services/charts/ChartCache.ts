@@ -1,4 +1,4 @@
-import { buildModel } from '@core/chart/buildModel';
+import { buildModel, type ChartInput } from '@core/chart/buildModel';
 import { chartModelSchema } from '@core/chart/model';
 import { hasCode } from '@core/ports/errors';
 import type { KeyValueStore } from '@core/ports/keyValueStore';
@@ -73,11 +73,12 @@ export class ChartCache {
   }
 
   /** A failure that is later than these rows stays. */
-  async keepRows(chart: Key, set: ResultSet, fetchedAt: string): Promise<void> {
+  async keepRows(chart: Key, set: ChartInput, fetchedAt: string): Promise<void> {
     const entry = await this.entryOf(chart);
     const bare = { design: digestOf(chart.design), model: buildModel(chart.design, set), fetchedAt };
     const withColumns = { ...bare, columns: set.columns };
-    const withRows = { ...withColumns, rows: !set.truncated && areSmall(set.rows) ? set.rows : undefined };
+    const keepsRows = !set.truncated && !set.incomplete && areSmall(set.rows);
+    const withRows = { ...withColumns, rows: keepsRows ? set.rows : undefined };
     const failure = entry.failure && entry.failure.at > fetchedAt ? entry.failure : undefined;
     await this.write({ ...entry, data: [withRows, withColumns].find(fits) ?? bare, failure });
   }

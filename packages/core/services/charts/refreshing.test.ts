@@ -178,3 +178,17 @@ it('stores nothing for a chart that was deleted while its query ran', async () =
   await finish();
   expect(ports.storage.items.has(`chartCache:${chart.id}`)).toBe(false);
 });
+
+describe('rows that broke off inside the query’s own TRY', () => {
+  const brokenOff: SqlEvent[] = [startOfNumbers, numberRows(2), { kind: 'uncountedEnd', whole: false }];
+
+  it('are marked Incomplete', async () => {
+    const { first } = await refreshPair(brokenOff);
+    expect(first.data.model.notes).toMatchObject([{ badge: 'Incomplete' }]);
+  });
+
+  it('are not kept for a redesign, which would take them for whole', async () => {
+    const { charts, first } = await refreshPair(brokenOff);
+    expect(await charts.cachedRows(first.id)).toBeUndefined();
+  });
+});
