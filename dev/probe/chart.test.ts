@@ -54,6 +54,8 @@ it('words a column that is gone', async () => {
 it.each([
   [{ columns: [{ name: 'day', sqlType: 'dat' }], rows: [] }, 'dat is not a SQL Server type.'],
   [{ rows: [['2026-02-01']] }, 'Give each row a cell for each column.'],
+  [{ rows: [['2026-02-31', '1']] }, 'with a day that its month has'],
+  [{ type: 'pie', rows: [['soon', '1']] }, 'Write each date as YYYY-MM-DD'],
 ])('refuses a file with %j', async (changes, message) => {
   expect(await probe(changes)).toEqual({
     document: { error: { stage: 'validate', message: expect.stringContaining(message) } },

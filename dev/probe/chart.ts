@@ -1,6 +1,7 @@
 import { buildModel } from '@core/chart/buildModel';
 import { CHART_ROW_LIMIT, CHART_TYPES, columnChoices, DEFAULT_DESIGN, MAX_SERIES } from '@core/chart/design';
 import { toSvg } from '@core/chart/toSvg';
+import { familyOf } from '@core/ports/sqlType';
 import { parseSqlType } from '@core/ports/values/parseSqlType';
 import { USUAL_SIZES } from '@core/services/widgets/face/face';
 import { layOutPlotAlone } from '@core/services/widgets/face/layOutFace';
@@ -16,6 +17,10 @@ const columnSchema = z.object({ name: z.string(), sqlType: z.string() }).transfo
   return z.NEVER;
 });
 
+function startsWithDate(cell: string | null = null): boolean {
+  return cell === null || z.regexes.date.test(cell.slice(0, 'YYYY-MM-DD'.length));
+}
+
 const chartFileSchema = z
   .object({
     type: z.enum(CHART_TYPES),
@@ -27,6 +32,11 @@ const chartFileSchema = z
   .refine(
     ({ columns, rows }) => rows.every((row) => row.length === columns.length),
     'Give each row a cell for each column.',
+  )
+  .refine(
+    ({ columns, rows }) =>
+      columns.every(({ type }, at) => familyOf(type) !== 'date' || rows.every((row) => startsWithDate(row[at]))),
+    'Write each date as YYYY-MM-DD, with a day that its month has.',
   );
 
 export const chart: Command = {
