@@ -101,9 +101,12 @@ describe('a change that gets no answer', () => {
     },
   );
 
-  it.each([new NotSentError(), noNetwork()])('has failed for sure after %s', async (error) => {
-    await expect(failingWith(error).update(tableWith('int'), '7')).rejects.toBe(error);
-  });
+  it.each([new NotSentError(), noNetwork()].map((error) => ({ error, code: error.code })))(
+    'has failed for sure when it was not sent ($code)',
+    async ({ error }) => {
+      await expect(failingWith(error).update(tableWith('int'), '7')).rejects.toBe(error);
+    },
+  );
 });
 
 it('names the cause when a page gives up waiting for a lock', async () => {
