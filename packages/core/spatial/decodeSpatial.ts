@@ -1,6 +1,6 @@
 import type { SqlType } from '@core/ports/sqlType';
-import { type Lists, NONE, readSections } from './readSections';
-import { damagedShape, type Figure, isCollection, type Shape, type Spatial, type Stretch } from './spatial';
+import { type Lists, NONE, readSections, type ShapeEntry } from './readSections';
+import { damagedShape, type Figure, type Shape, type ShapeType, type Spatial, type Stretch } from './spatial';
 
 /** Far more than real data nests, and few enough for the call stack. */
 const MAX_DEPTH = 200;
@@ -9,7 +9,8 @@ const MAX_DEPTH = 200;
 export function decodeSpatial(type: SqlType, bytes: Uint8Array): Spatial {
   const isGeography = type.name === 'geography';
   const { lists, ...value } = readSections(bytes, isGeography);
-  return { ...value, isGeography, root: nestShapes(lists.shapes, joinPoints(lists, value.pointCount)) };
+  handOutFigures(lists.shapes, joinPoints(lists, value.pointCount));
+  return { ...value, isGeography, root: nestShapes(lists.shapes) };
 }
 
 function joinPoints({ figures, segments }: Lists, pointCount: number): Figure[] {
@@ -40,29 +41,32 @@ function followSegments(segments: Iterator<Lists['segments'][number]>, start: nu
   return stretches;
 }
 
-function nestShapes(entries: Lists['shapes'], figures: Figure[]): Shape {
-  const nodes = entries.map((entry) => {
-    const shape: Shape = { type: entry.type, figures: [], members: [] };
-    return { ...entry, shape, depth: 0 };
-  });
-  if (nodes[0]?.parent !== NONE) throw damagedShape();
-
-  const owners = nodes.filter(({ type, firstFigure }) => !isCollection(type) && firstFigure !== NONE);
+/** A collection's first figure is that of its first member, so only the other shapes own any. */
+function handOutFigures(entries: ShapeEntry[], figures: Figure[]): void {
+  const owners = entries.filter(({ shape, firstFigure }) => firstFigure !== NONE && !isCollection(shape.type));
   const starts = owners.map(({ firstFigure }) => firstFigure);
-  for (const [index, { start, end }] of partition(starts, figures.length).entries()) {
+  partition(starts, figures.length).forEach(({ start, end }, index) => {
     const { shape } = owners[index];
     shape.figures = figures.slice(start, end);
     if (!suitsItsFigures(shape)) throw damagedShape();
-  }
+  });
+}
 
-  for (let index = 1; index < nodes.length; index++) {
-    const node = nodes[index];
-    const parent = node.parent < index ? nodes[node.parent] : undefined;
-    if (!parent || !mayHold(parent.shape, node.shape) || parent.depth === MAX_DEPTH) throw damagedShape();
-    node.depth = parent.depth + 1;
-    parent.shape.members.push(node.shape);
+/** Gives the outermost shape. Every other comes after its parent. */
+function nestShapes(entries: ShapeEntry[]): Shape {
+  if (entries[0]?.parent !== NONE) throw damagedShape();
+  const depths = [0];
+  for (const { shape, parent } of entries.slice(1)) {
+    const isPlaced = parent >= 0 && parent < depths.length;
+    if (!isPlaced || depths[parent] === MAX_DEPTH || !mayHold(entries[parent].shape, shape)) throw damagedShape();
+    entries[parent].shape.members.push(shape);
+    depths.push(depths[parent] + 1);
   }
-  return nodes[0].shape;
+  return entries[0].shape;
+}
+
+function isCollection(type: ShapeType): boolean {
+  return type.startsWith('MULTI') || type === 'GEOMETRYCOLLECTION';
 }
 
 function suitsItsFigures({ type, figures }: Shape): boolean {

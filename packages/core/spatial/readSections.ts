@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { damagedShape, type Point, SHAPE_TYPES, type ShapeType } from './spatial';
+import { damagedShape, type Point, SHAPE_TYPES, type Shape, type ShapeType } from './spatial';
 
 /** The serialization properties of [MS-SSCLRT] 2.1.1 and 2.1.2. */
 const HAS_Z = 0x01;
@@ -26,10 +26,17 @@ const SEGMENTS = [
 /** The parent of the outermost shape, and the first figure of an empty one. */
 export const NONE = -1;
 
+/** Its shape has no figures or members yet. */
+export interface ShapeEntry {
+  parent: number;
+  firstFigure: number;
+  shape: Shape;
+}
+
 /** The flat lists that say how the points make up shapes. */
 export interface Lists {
   figures: { kind: (typeof FIGURE_KINDS)[number]; firstPoint: number }[];
-  shapes: { parent: number; firstFigure: number; type: ShapeType }[];
+  shapes: ShapeEntry[];
   segments: (typeof SEGMENTS)[number][];
 }
 
@@ -58,7 +65,7 @@ function singleShapeOf(properties: number): { type: ShapeType; pointCount: numbe
 function listsOfSingle(type: ShapeType): Lists {
   return {
     figures: [{ kind: 'lines', firstPoint: 0 }],
-    shapes: [{ parent: NONE, firstFigure: 0, type }],
+    shapes: [{ parent: NONE, firstFigure: 0, shape: emptyShape(type) }],
     segments: [],
   };
 }
@@ -89,12 +96,16 @@ function readLists(cursor: Cursor, version: number): Lists {
   const shapes = cursor.list(SHAPE_SIZE, (at) => ({
     parent: view.getInt32(at, true),
     firstFigure: view.getInt32(at + 4, true),
-    type: known(SHAPE_TYPES[view.getUint8(at + 8) - 1]),
+    shape: emptyShape(known(SHAPE_TYPES[view.getUint8(at + 8) - 1])),
   }));
   // A value with no compound curve leaves out even the number of segments.
   const hasSegments = version === 2 && !cursor.isAtEnd;
   const segments = hasSegments ? cursor.list(1, (at) => known(SEGMENTS[view.getUint8(at)])) : [];
   return { figures, shapes, segments };
+}
+
+function emptyShape(type: ShapeType): Shape {
+  return { type, figures: [], members: [] };
 }
 
 function known<Meaning>(meaning: Meaning | undefined): Meaning {

@@ -56,10 +56,6 @@ export interface Spatial {
   pointAt(index: number): Point;
 }
 
-export function isCollection(type: ShapeType): boolean {
-  return type.startsWith('MULTI') || type === 'GEOMETRYCOLLECTION';
-}
-
 export function damagedShape(): CulvertError {
   return new CulvertError('damaged', 'This value is not a shape that Culvert can read.', {
     hint: 'Select its STAsText() in the query editor to see what the server makes of it.',

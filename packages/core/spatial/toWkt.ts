@@ -6,14 +6,19 @@ const PART_NAMES = { lines: '', arcs: 'CIRCULARSTRING ', compound: 'COMPOUNDCURV
 
 /** Well-known text with Z and M, laid out as the server's ToString() does, or only its first characters. */
 export function toWkt({ root, pointAt }: Spatial, maxLength = Number.POSITIVE_INFINITY): string {
+  // Each part and each point takes at least one character, so those that are left out lie past the cut.
+  function list<Item>(items: Item[], write: (item: Item) => string): string {
+    return `(${items.slice(0, maxLength).map(write).join(', ')})`;
+  }
+
   function namedShape(shape: Shape): string {
     return shape.type === 'FULLGLOBE' ? shape.type : `${shape.type} ${shapeText(shape)}`;
   }
 
   function shapeText({ type, figures, members }: Shape): string {
-    if (members.length > 0) return list(members.map(type === 'GEOMETRYCOLLECTION' ? namedShape : shapeText));
+    if (members.length > 0) return list(members, type === 'GEOMETRYCOLLECTION' ? namedShape : shapeText);
     if (figures.length === 0) return 'EMPTY';
-    return type.endsWith('POLYGON') ? list(figures.map(namedFigure)) : figureText(figures[0]);
+    return type.endsWith('POLYGON') ? list(figures, namedFigure) : figureText(figures[0]);
   }
 
   function namedFigure(figure: Figure): string {
@@ -21,16 +26,11 @@ export function toWkt({ root, pointAt }: Spatial, maxLength = Number.POSITIVE_IN
   }
 
   function figureText(figure: Figure): string {
-    if (figure.kind === 'compound') return list(figure.stretches.map(namedFigure));
-    // A point takes more than one character, so the points left out here all lie past the cut.
-    return list(range(figure.start, Math.min(figure.end, maxLength)).map((index) => pointText(pointAt(index))));
+    if (figure.kind === 'compound') return list(figure.stretches, namedFigure);
+    return list(range(figure.start, Math.min(figure.end, maxLength)), (index) => pointText(pointAt(index)));
   }
 
   return namedShape(root).slice(0, maxLength);
-}
-
-function list(items: string[]): string {
-  return `(${items.join(', ')})`;
 }
 
 function pointText({ x, y, z, m }: Point): string {

@@ -31,7 +31,7 @@ export function Preview({ bytes, column }: { bytes: Uint8Array; column: string }
         <Text variant="caption" color="textMuted">
           {bytes.length < 1024 ? size : t('blob.exactSize', { size, amount: formatCount(bytes.length) })}
         </Text>
-        <Segmented
+        <Segmented<BlobView>
           label={t('blob.views.label')}
           options={views.map((value) => ({ value, label: t(`blob.views.${value}`) }))}
           value={view}
