@@ -27,6 +27,8 @@ let tableCount = 0;
 
 /** Makes and opens tables in the running test's workspace. */
 export function tablesIn(workspace: () => Workspace) {
+  const created: string[] = [];
+
   async function open(name: string) {
     const { services, connectionId, schema, run } = workspace();
     const { rows } = services;
@@ -49,11 +51,16 @@ export function tablesIn(workspace: () => Workspace) {
   async function create(columns: string, values?: string, name = `t${++tableCount}`) {
     const { schema, run } = workspace();
     await run(`CREATE TABLE ${quoteName(schema, name)} (${columns})`);
+    created.push(quoteName(schema, name));
     if (values) await run(`INSERT INTO ${quoteName(schema, name)} VALUES ${values}`);
     return open(name);
   }
 
-  return { create, open, workspace };
+  async function dropCreated() {
+    for (const name of created.splice(0)) await workspace().run(`DROP TABLE ${name}`);
+  }
+
+  return { create, open, dropCreated, workspace };
 }
 
 export function manyValues(count: number, row: (number: number) => string | number): string {

@@ -18,6 +18,7 @@ beforeEach(async () => {
   const { id } = await demo.saveConnection(services);
   const own = await services.links.open(id);
   workspace = { services, connectionId: id, schema: 'ops', run: (sql) => rowsOf(own, sql) };
+  await tables.dropCreated();
 });
 
 // `test:server` runs the same four against a real server.
