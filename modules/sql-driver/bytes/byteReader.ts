@@ -61,8 +61,10 @@ export class ByteReader {
     return this.view.getInt32(this.skip(4), true);
   }
 
-  int64(): bigint {
-    return this.view.getBigInt64(this.skip(8), true);
+  /** Exact up to 2^53, which is enough for a length, and far quicker than a bigint. */
+  length64(): number {
+    const at = this.skip(8);
+    return this.view.getUint32(at, true) + this.view.getInt32(at + 4, true) * 2 ** 32;
   }
 
   /** A view, not a copy. */

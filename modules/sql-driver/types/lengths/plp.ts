@@ -17,7 +17,7 @@ export function plpReader(decode: Decode): ValueReader {
     if (value) {
       value.gather(input);
     } else {
-      total = Number(input.int64());
+      total = input.length64();
       if (total === PLP_NULL) return null;
       if (total < UNKNOWN_PLP_LEN) throw malformed('a large value has a negative length');
       if (total !== UNKNOWN_PLP_LEN) input.reserve(total);
