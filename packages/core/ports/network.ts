@@ -7,7 +7,7 @@ export interface Address {
 export interface Socket {
   /** The next bytes, which are the caller's to keep, or null once the other side has closed. One call at a time. */
   read(): Promise<Uint8Array | null>;
-  /** Writes go out in the order of the calls. */
+  /** Writes go out in the order of the calls. `bytes` must not be a Buffer, and may be reused once it resolves. */
   write(bytes: Uint8Array): Promise<void>;
   /** Fails pending calls with `linkLost`. Safe to call twice. */
   close(): void;

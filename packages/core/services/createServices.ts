@@ -1,4 +1,5 @@
 import type { Ports } from '@core/ports/ports';
+import { BlobService } from './blobs/BlobService';
 import { CatalogService } from './catalog/CatalogService';
 import { ChartService } from './charts/ChartService';
 import { ConnectionService } from './connections/ConnectionService';
@@ -26,6 +27,7 @@ export function createServices(ports: Ports) {
   const catalog = new CatalogService({ links });
   const structure = new StructureService({ links });
   const rows = new RowService({ links });
+  const blobs = new BlobService({ ...ports, rows });
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
   return {
     ...portsForScreens,
@@ -41,6 +43,7 @@ export function createServices(ports: Ports) {
     catalog,
     structure,
     rows,
+    blobs,
   };
 }
 

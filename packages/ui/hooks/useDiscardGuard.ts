@@ -5,19 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 /** Asks before a screen with unsaved changes closes. Call `allowLeaving` once they are saved, before navigating. */
 export function useDiscardGuard(hasChanges: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const mayLeave = useRef(false);
-
-  const confirmDiscard = () =>
-    confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    });
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (mayLeave.current || (await confirmDiscard())) navigation.dispatch(data.action);
@@ -28,4 +18,17 @@ export function useDiscardGuard(hasChanges: boolean) {
       mayLeave.current = true;
     },
   };
+}
+
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+      destructive: true,
+    });
 }

@@ -1,29 +1,43 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutPage } from '@ui/pages/About';
+import { BlobPage } from '@ui/pages/Blob';
+import { BrowserPage } from '@ui/pages/Browser';
 import { ChartPage } from '@ui/pages/Chart';
 import { ChartBuilderPage } from '@ui/pages/ChartBuilder';
 import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
+import { MapPage } from '@ui/pages/Map';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
+import { RecordEditorPage } from '@ui/pages/RecordEditor';
 import { SshKeyPage } from '@ui/pages/SshKey';
 import { SshKeysPage } from '@ui/pages/SshKeys';
+import { StructurePage } from '@ui/pages/Structure';
+import { TablePage } from '@ui/pages/Table';
 import { TrustedHostsPage } from '@ui/pages/TrustedHosts';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** On iOS 26 a drag anywhere across the screen would otherwise go back. */
+const takesSidewaysDrags = { fullScreenGestureEnabled: false };
+
 export function Router() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ConnectionEditor" component={ConnectionEditorPage} />
-      <Stack.Screen name="QueryEditor" component={QueryEditorPage} />
+      <Stack.Screen name="QueryEditor" component={QueryEditorPage} options={takesSidewaysDrags} />
       <Stack.Screen name="ChartBuilder" component={ChartBuilderPage} />
-      {/* On iOS 26 a drag across the chart would otherwise go back. */}
-      <Stack.Screen name="Chart" component={ChartPage} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="Chart" component={ChartPage} options={takesSidewaysDrags} />
       <Stack.Screen name="TrustedHosts" component={TrustedHostsPage} />
       <Stack.Screen name="SshKeys" component={SshKeysPage} />
       <Stack.Screen name="SshKey" component={SshKeyPage} />
+      <Stack.Screen name="Browser" component={BrowserPage} />
+      <Stack.Screen name="Structure" component={StructurePage} />
+      <Stack.Screen name="Table" component={TablePage} options={takesSidewaysDrags} />
+      <Stack.Screen name="RecordEditor" component={RecordEditorPage} />
+      <Stack.Screen name="Blob" component={BlobPage} />
+      <Stack.Screen name="Map" component={MapPage} options={takesSidewaysDrags} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

@@ -1,3 +1,5 @@
+import type { CellAddress } from '@core/services/blobs/cellAddress';
+import type { RowRef } from '@core/services/rows/row';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -9,6 +11,8 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+type ObjectParams = { connectionId: string; schema: string; name: string };
+
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ConnectionEditor: { connectionId?: string };
@@ -18,7 +22,12 @@ export type Routes = {
   TrustedHosts: undefined;
   SshKeys: undefined;
   SshKey: { keyId: string };
-  Table: { connectionId: string; schema: string; name: string };
+  Table: ObjectParams;
+  Browser: { connectionId: string };
+  Structure: ObjectParams;
+  RecordEditor: ObjectParams & { ref?: RowRef };
+  Blob: CellAddress;
+  Map: CellAddress;
   About: undefined;
 };
 

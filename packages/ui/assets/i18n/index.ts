@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import blob from './en/blob.json';
+import catalog from './en/catalog.json';
 import charts from './en/charts.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
@@ -17,6 +18,7 @@ import widgets from './en/widgets.json';
 
 const english = {
   blob,
+  catalog,
   charts,
   common,
   connections,

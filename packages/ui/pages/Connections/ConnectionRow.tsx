@@ -24,7 +24,7 @@ export function ConnectionRow({ connection }: { connection: Connection }) {
 
   async function open() {
     const isConnected = state === 'connected' || (await connect(connection));
-    if (isConnected) navigation.navigate('QueryEditor', { connectionId: connection.id });
+    if (isConnected) navigation.navigate('Browser', { connectionId: connection.id });
   }
 
   return (

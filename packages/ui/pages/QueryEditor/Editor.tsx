@@ -11,6 +11,7 @@ import { RunKey } from '@ui/modules/CodeInput/RunKey';
 import { useCodeText } from '@ui/modules/CodeInput/useCodeText';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import { Results } from '@ui/modules/Results';
+import { StructureButton } from '@ui/modules/StructurePanel';
 import { useEditorSession } from '@ui/service/editor';
 import Database from 'lucide-react-native/icons/database';
 import Maximize from 'lucide-react-native/icons/maximize-2';
@@ -74,6 +75,11 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
     code.moveCursor(startOfLine(code.text, line));
   };
 
+  const insertName = (name: string) => {
+    setIsSqlHidden(false);
+    code.insert(name);
+  };
+
   const resizeButton = (
     <IconButton
       icon={isSqlHidden ? Minimize : Maximize}
@@ -90,10 +96,11 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
     state.database ?? connection?.database,
   ].flatMap((part) => part || []);
 
-  const actions = canLeaveSession && (
+  const actions = (
     <>
-      <RevertButton draft={draft} code={code} />
-      {connection && canChangeConnection && <IconButton outlined {...connectionAction} />}
+      {canLeaveSession && <RevertButton draft={draft} code={code} />}
+      {canLeaveSession && connection && canChangeConnection && <IconButton outlined {...connectionAction} />}
+      {connection && <StructureButton connectionId={connection.id} onPick={insertName} />}
     </>
   );
 
