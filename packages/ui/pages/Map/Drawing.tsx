@@ -55,7 +55,7 @@ function MapOffer() {
   const change = useChangeSettings();
   return (
     <Banner
-      tone="neutral"
+      tone="info"
       message={t('map.offer.message', { provider: Platform.OS === 'ios' ? 'Apple' : 'Google' })}
       action={{ label: t('map.offer.agree'), onPress: () => change.mutate({ allowsMapTiles: true }) }}
     />
