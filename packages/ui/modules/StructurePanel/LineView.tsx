@@ -166,5 +166,5 @@ function NoColumnsYet({ line }: Pick<Props<'loading' | 'failure'>, 'line'>) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
