@@ -15,7 +15,7 @@ const demo = setUpDemoServer();
 const startBastion = setUpDemoBastion(demo);
 
 const trusted = (services, bastion) => bastion.trust(services);
-const queryEditor = () => screen.findByLabelText('SQL');
+const databaseBrowser = () => screen.findByRole('button', { name: 'Query editor' });
 
 /** Opens the app with a saved connection through a bastion. `ssh` gives the settings that differ. */
 async function openApp({ banner, hostKey = trusted, ssh, passwords } = {}) {
@@ -33,6 +33,7 @@ it('connects and queries from a cold start, once the fingerprint is trusted', as
   await screen.findByText(DEMO_FINGERPRINT);
 
   await press('Trust');
+  await press('Query editor');
   await fill('SQL', 'SELECT 1 AS n');
   await press('Run');
 
@@ -67,7 +68,7 @@ it('shows the banner, and then asks for the one-time code in the server’s word
   await fill('Verification code', bastionLogin.code);
   await press('Sign in');
 
-  expect(await queryEditor()).toBeOnTheScreen();
+  expect(await databaseBrowser()).toBeOnTheScreen();
 });
 
 it('asks for a key’s passphrase when connecting, again after a wrong one, and stores nothing', async () => {
@@ -83,7 +84,7 @@ it('asks for a key’s passphrase when connecting, again after a wrong one, and 
   await screen.findByRole('alert');
   await fill('Passphrase', encryptedDemoKey.passphrase);
   await press('Unlock');
-  await queryEditor();
+  await databaseBrowser();
 
   expect(ports.secrets.items).toEqual(keychain);
 });
@@ -91,6 +92,7 @@ it('asks for a key’s passphrase when connecting, again after a wrong one, and 
 it('says that a transaction was lost with the tunnel', async () => {
   const { bastion } = await openApp();
   await press(/^Shop/);
+  await press('Query editor');
   await fill('SQL', 'BEGIN TRANSACTION; SELECT 1 AS n');
   await press('Run');
   await screen.findByRole('button', { name: 'n: 1' });
@@ -118,7 +120,7 @@ describe('when the host key has changed', () => {
     await toggle(/confirmed the new fingerprint/);
     await press('Replace key');
 
-    expect(await queryEditor()).toBeOnTheScreen();
+    expect(await databaseBrowser()).toBeOnTheScreen();
   });
 });
 
