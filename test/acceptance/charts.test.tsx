@@ -47,6 +47,7 @@ it('makes a chart of a saved query in three taps', async () => {
 it('charts all the rows of a result that the editor’s limit cut short', async () => {
   await renderApp({ ports: demo.createPorts(), arrange: demo.saveConnection });
   await press(/^Shop/);
+  await press('Query editor');
   await fill('SQL', `SELECT TOP 1400 N'all' AS kind, 1 AS n FROM dbo.Orders`);
   await press('Run');
 

@@ -107,6 +107,7 @@ it('connects and queries from a cold start, with no Test first', async () => {
   await openWithShop();
 
   await press(/^Shop/);
+  await press('Query editor');
   await fill('SQL', 'SELECT 1 AS n');
   await press('Run');
 
@@ -120,6 +121,7 @@ describe('after an app switch that killed the sockets', () => {
     const dial = jest.spyOn(network, 'connect');
     const { ports } = await openWithShop({ network });
     await press(/^Shop/);
+    await press('Query editor');
     await fill('SQL', `${sql}; SELECT 1 AS n`);
     await press('Run');
     await screen.findByRole('button', { name: 'n: 1' });

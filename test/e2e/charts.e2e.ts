@@ -13,6 +13,7 @@ async function connectDirectly(page: Page, ports: DevPorts) {
   await enterConnection(page, { host: 'localhost', port: ports.sql });
   await tap(page, 'Save');
   await tap(page, /^Shop/);
+  await tap(page, 'Query editor');
 }
 
 async function connectThroughTunnel(page: Page, ports: DevPorts) {
@@ -23,6 +24,7 @@ async function connectThroughTunnel(page: Page, ports: DevPorts) {
   await tap(page, 'Save');
   await tap(page, /^Shop/);
   await tap(page, 'Trust');
+  await tap(page, 'Query editor');
 }
 
 /** Runs SQL in the open editor, and waits for a cell of its result. */
@@ -58,6 +60,7 @@ async function changeLastReading(page: Page) {
   await tap(page, 'Back to the app');
   await tap(page, 'Back');
   await run(page, 'UPDATE dbo.Readings SET Litres = 777 WHERE Litres = 642; SELECT @@ROWCOUNT AS n', 'n: 1');
+  await tap(page, 'Back');
   await tap(page, 'Back');
 }
 

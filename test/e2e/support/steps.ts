@@ -24,6 +24,7 @@ export async function enterConnection(page: Page, { host, port }: { host: string
 
 /** In the query editor. */
 export async function expectQueryToRun(page: Page) {
+  await tap(page, 'Query editor');
   await fill(page, { SQL: 'SELECT 1 AS n' });
   await tap(page, 'Run');
   await expect(page.getByRole('button', { name: 'n: 1' })).toBeVisible();

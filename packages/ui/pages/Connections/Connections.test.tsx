@@ -51,7 +51,7 @@ it('stops connecting on Cancel', async () => {
   await waitFor(() => expect(status().state).toBe('disconnected'));
 });
 
-it('opens the query editor when a second try connects', async () => {
+it('opens the browser when a second try connects', async () => {
   const { ports } = await openList();
   ports.networkId.set(null);
   await press(/^Shop/);
@@ -60,7 +60,7 @@ it('opens the query editor when a second try connects', async () => {
 
   await press('Try again');
 
-  expect(await screen.findByLabelText('SQL')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Query editor' })).toBeOnTheScreen();
 });
 
 it('leads to the connection’s editor when its password is missing', async () => {

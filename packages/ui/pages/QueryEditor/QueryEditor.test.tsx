@@ -1,3 +1,4 @@
+import { LIST_OBJECTS } from '@core/services/catalog/listObjects';
 import { numbers, printed, serverError } from '@test/fakes/replyEvents';
 import { createFakeServer, type Replies } from '@test/support/fakeServer';
 import { renderApp } from '@test/support/renderApp';
@@ -7,9 +8,11 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 const sqlInput = () => screen.findByLabelText('SQL');
+const sentByEditor = (server) => server.sent().filter((sql) => sql !== LIST_OBJECTS);
 
 async function enterEditor() {
   await press(/^Shop/);
+  await press('Query editor');
   await sqlInput();
 }
 
@@ -69,7 +72,7 @@ it('runs only the selection', async () => {
   await select(0, 8);
   await press('Run selection');
   await screen.findByText('Finished');
-  expect(server.sent()).toEqual(['SELECT 2']);
+  expect(sentByEditor(server)).toEqual(['SELECT 2']);
 });
 
 it('inserts the key row’s symbols at the cursor', async () => {
@@ -148,6 +151,6 @@ describe('with a transaction open', () => {
       await press('Run');
       await press(answer);
     }
-    await waitFor(() => expect(server.sent()).toEqual(['BEGIN TRAN', 'PRINT 2']));
+    await waitFor(() => expect(sentByEditor(server)).toEqual(['BEGIN TRAN', 'PRINT 2']));
   });
 });
