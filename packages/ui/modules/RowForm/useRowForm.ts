@@ -6,7 +6,7 @@ import { showError, showSuccess } from '@ui/components/Toast';
 import { type Entry, isSameEntry } from '@ui/modules/ValueField/entry';
 import { useSaveRow } from '@ui/service/rows';
 import { useEffect, useRef } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { changeOf } from './edits';
@@ -72,13 +72,19 @@ export function useRowForm(table: OpenTable, row?: Row) {
     else showSuccess(t(saved ? 'table.row.addedFirst' : 'table.row.added'));
   }
 
+  /** A text box with an error takes the focus, which scrolls it into view. A bit's control cannot. */
+  function reportMissingBit({ edits }: FieldErrors<Fields>) {
+    const column = columns.find(({ type }, index) => type.name === 'bit' && edits?.[index]);
+    if (column) showError(t('table.record.bitRequired', { name: column.name }));
+  }
+
   const form: RowForm = { table, row, columns, control, fillKey };
   return {
     form,
     hasChanges,
     isSaving: saving.isPending,
     failure: saving.error,
-    save: (onSaved: () => void) => handleSubmit((fields) => send(fields, onSaved))(),
+    save: (onSaved: () => void) => handleSubmit((fields) => send(fields, onSaved), reportMissingBit)(),
   };
 }
 

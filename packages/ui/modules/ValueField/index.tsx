@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choices } from './Choices';
 import { Control, type ControlProps } from './Control';
-import { type Choice, takesEmptyText } from './entry';
+import { type Choice, shownText, takesEmptyText } from './entry';
 import { FieldFrame } from './FieldFrame';
 import { PATTERNS } from './typing';
+
+/** In a small phone's box. A longer number, date or GUID is repeated below it, so that its end is never missed. */
+const CHARACTERS_IN_SIGHT = 28;
 
 interface Props extends ControlProps {
   /** Text types offer empty text besides. */
@@ -19,13 +22,15 @@ interface Props extends ControlProps {
 export function ValueField({ offers, hint, error, accessory, ...control }: Props) {
   const { name, type, entry, onChange } = control;
   const choices: Choice[] = takesEmptyText(type) ? ['empty', ...offers] : offers;
+  const text = shownText(entry);
+  const isClipped = !takesEmptyText(type) && text.length > CHARACTERS_IN_SIGHT;
 
   return (
     <FieldFrame
       name={name}
       type={type}
       choices={<Choices name={name} choices={choices} entry={entry} onChange={onChange} />}
-      hint={hint ?? PATTERNS[type.name]}
+      hint={hint ?? (isClipped ? text : PATTERNS[type.name])}
       error={error}
     >
       <View style={styles.fill}>
