@@ -10,8 +10,10 @@ import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
+import { browserPdfPrinter } from './browserPdfPrinter';
 import { browserPhotos } from './browserPhotos';
 import { previewBackgroundTask } from './previewBackgroundTask';
+import { sqlJsSqlite } from './sqlJsSqlite';
 
 /** The ports as a browser can provide them. Driver and tunnel are the real ones, over the relay's sockets. */
 export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
@@ -25,6 +27,8 @@ export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
     backgroundTask: previewBackgroundTask,
     keyFiles: createKeyFiles(nobleCrypto, nobleKeyDerivations),
     photos: browserPhotos,
+    sqlite: sqlJsSqlite,
+    pdfPrinter: browserPdfPrinter,
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

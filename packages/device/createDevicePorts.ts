@@ -11,6 +11,8 @@ import { deviceBackgroundTask } from './backgroundTask';
 import { deviceCrypto } from './deviceCrypto';
 import { deviceKeyDerivations } from './deviceKeyDerivations';
 import { createDeviceFiles } from './files/createDeviceFiles';
+import { devicePdfPrinter } from './files/devicePdfPrinter';
+import { deviceSqlite } from './files/deviceSqlite';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
 import { localKeychain } from './keychain/localKeychain';
@@ -31,6 +33,8 @@ export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
     keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations),
     appLinks: deviceAppLinks,
     photos: devicePhotos,
+    sqlite: deviceSqlite,
+    pdfPrinter: devicePdfPrinter,
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

@@ -5,10 +5,12 @@ import { nodeCrypto } from '@dev/crypto/nodeCrypto';
 import { nobleKeyDerivations } from '@dev/keys/nobleKeyDerivations';
 import { MemoryAppLinks } from '@dev/standIns/MemoryAppLinks';
 import { MemoryHomeScreen } from '@dev/standIns/MemoryHomeScreen';
+import { sqlJsSqlite } from '@dev/standIns/sqlJsSqlite';
 import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
 import { FakeFiles } from '@test/fakes/FakeFiles';
+import { FakePdfPrinter } from '@test/fakes/FakePdfPrinter';
 import { FakePhotos } from '@test/fakes/FakePhotos';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
@@ -27,6 +29,8 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     homeScreen: new MemoryHomeScreen(),
     appLinks: new MemoryAppLinks(),
     photos: new FakePhotos(),
+    sqlite: sqlJsSqlite,
+    pdfPrinter: new FakePdfPrinter(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

@@ -4,9 +4,11 @@ import type { Files } from './files';
 import type { HomeScreen } from './homeScreen';
 import type { KeyFiles } from './keyFiles';
 import type { KeyValueStore } from './keyValueStore';
+import type { PdfPrinter } from './pdfPrinter';
 import type { Photos } from './photos';
 import type { SecretStore } from './secretStore';
 import type { SqlClient } from './sqlClient';
+import type { Sqlite } from './sqlite';
 import type { TunnelClient } from './tunnelClient';
 import type { Watched } from './watched';
 
@@ -22,6 +24,8 @@ export interface Ports {
   homeScreen: HomeScreen;
   appLinks: AppLinks;
   photos: Photos;
+  sqlite: Sqlite;
+  pdfPrinter: PdfPrinter;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;
