@@ -1,5 +1,6 @@
 import { onAbort } from '@core/ports/abort';
 import { atStage, type StagedError } from '@core/ports/errors';
+import { Pacer } from '@core/ports/pacer';
 import type { QueryOptions, SqlRequest } from '@core/ports/sqlClient';
 import { connectionClosed, sessionEnded, withLastError } from '../errors';
 import { rpcMessage } from '../messages/rpc';
@@ -8,7 +9,6 @@ import type { Message } from '../packets/packet';
 import type { Transport } from '../packets/transport';
 import type { Environment } from '../tokens/envChange';
 import { Exchange } from './exchange';
-import { Pacer } from './pacer';
 import { Reply } from './reply';
 
 /** A logged-in connection. It runs requests in turn, and reads all the time, so it sees a close while idle too. */

@@ -1,6 +1,6 @@
 const BUSY_LIMIT_MS = 16;
 
-/** Lets touches and timers run while a fast server keeps the reader from ever having to wait. */
+/** Lets touches and timers run during long work that never has to wait, such as reading from a fast server. */
 export class Pacer {
   private nextTurn?: Promise<void>;
   private busySince = 0;
