@@ -12,6 +12,7 @@ import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
 import { browserPdfPrinter } from './browserPdfPrinter';
 import { browserPhotos } from './browserPhotos';
+import { previewAiClient } from './previewAiClient';
 import { previewBackgroundTask } from './previewBackgroundTask';
 import { sqlJsSqlite } from './sqlJsSqlite';
 
@@ -21,6 +22,7 @@ export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
   return {
     createSqlClient: () => new TdsClient(network),
     createTunnelClient: () => new SshTunnel(network, nobleCrypto),
+    createAiClient: () => previewAiClient,
     secrets: browserKeychain,
     storage: AsyncStorage,
     files: browserFiles,

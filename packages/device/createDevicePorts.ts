@@ -6,6 +6,7 @@ import { createKeyFiles } from '@modules/ssh-tunnel/keys';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
+import { ChatAiClient } from './ai/ChatAiClient';
 import { deviceAppLinks } from './appLinks';
 import { deviceBackgroundTask } from './backgroundTask';
 import { deviceCrypto } from './deviceCrypto';
@@ -26,6 +27,7 @@ export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
   return {
     createSqlClient: () => new TdsClient(deviceNetwork),
     createTunnelClient: () => new SshTunnel(deviceNetwork, deviceCrypto),
+    createAiClient: (endpoint) => new ChatAiClient(endpoint),
     secrets: new DeviceSecretStore(localKeychain, Platform.OS === 'ios' ? iCloudKeychain : undefined),
     storage: AsyncStorage,
     files: createDeviceFiles(inForeground),

@@ -7,6 +7,7 @@ import { MemoryAppLinks } from '@dev/standIns/MemoryAppLinks';
 import { MemoryHomeScreen } from '@dev/standIns/MemoryHomeScreen';
 import { sqlJsSqlite } from '@dev/standIns/sqlJsSqlite';
 import { createKeyFiles } from '@modules/ssh-tunnel/keys';
+import { FakeAiClient } from '@test/fakes/FakeAiClient';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
 import { FakeFiles } from '@test/fakes/FakeFiles';
@@ -21,6 +22,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
   const fakes = {
     createSqlClient: () => new FakeSqlClient(),
     createTunnelClient: new FakeBastion().createTunnelClient,
+    createAiClient: new FakeAiClient().create,
     secrets: new MemorySecretStore(),
     storage: new MemoryStorage(),
     files: new FakeFiles(),

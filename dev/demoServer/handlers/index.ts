@@ -3,9 +3,11 @@ import { columnViews } from './columnViews';
 import type { Handler, SystemView } from './handler';
 import { keyViews } from './keyViews';
 import { objectListViews } from './objectLists';
+import { planHandlers } from './plans';
 import { structureHandlers } from './structure';
 
-export const handlers: Handler[] = [browseMetadataHandler, ...structureHandlers];
+/** The plans come first, because under SHOWPLAN nothing else may run. */
+export const handlers: Handler[] = [...planHandlers, browseMetadataHandler, ...structureHandlers];
 
 /** Of two views with one name, the first is used. */
 export const systemViews: SystemView[] = [...objectListViews, ...columnViews, ...keyViews];

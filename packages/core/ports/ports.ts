@@ -1,3 +1,4 @@
+import type { AiClient, AiEndpoint } from './aiClient';
 import type { AppLinks } from './appLinks';
 import type { BackgroundTask } from './backgroundTask';
 import type { Files } from './files';
@@ -16,6 +17,7 @@ import type { Watched } from './watched';
 export interface Ports {
   createSqlClient(): SqlClient;
   createTunnelClient(): TunnelClient;
+  createAiClient(endpoint: AiEndpoint): AiClient;
   secrets: SecretStore;
   storage: KeyValueStore;
   files: Files;

@@ -1,4 +1,5 @@
 import type { Ports } from '@core/ports/ports';
+import { AiService } from './ai/AiService';
 import { BlobService } from './blobs/BlobService';
 import { CatalogService } from './catalog/CatalogService';
 import { ChartService } from './charts/ChartService';
@@ -28,6 +29,7 @@ export function createServices(ports: Ports) {
   const structure = new StructureService({ links });
   const rows = new RowService({ links });
   const blobs = new BlobService({ ...ports, rows });
+  const ai = new AiService({ ...ports, links });
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
   return {
     ...portsForScreens,
@@ -44,6 +46,7 @@ export function createServices(ports: Ports) {
     structure,
     rows,
     blobs,
+    ai,
   };
 }
 

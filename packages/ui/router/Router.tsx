@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutPage } from '@ui/pages/About';
+import { AiSettingsPage } from '@ui/pages/AiSettings';
 import { BlobPage } from '@ui/pages/Blob';
 import { BrowserPage } from '@ui/pages/Browser';
 import { ChartPage } from '@ui/pages/Chart';
@@ -38,6 +39,7 @@ export function Router() {
       <Stack.Screen name="RecordEditor" component={RecordEditorPage} />
       <Stack.Screen name="Blob" component={BlobPage} />
       <Stack.Screen name="Map" component={MapPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="AiSettings" component={AiSettingsPage} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

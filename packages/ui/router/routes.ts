@@ -28,6 +28,7 @@ export type Routes = {
   RecordEditor: ObjectParams & { ref?: RowRef };
   Blob: CellAddress;
   Map: CellAddress;
+  AiSettings: undefined;
   About: undefined;
 };
 

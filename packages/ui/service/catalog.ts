@@ -3,12 +3,15 @@ import type { Services } from '@core/services/createServices';
 import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
-export function useObjects(connectionId: string) {
-  const { catalog } = useServices();
-  return useQuery({
+export function objectsQuery({ catalog }: Services, connectionId: string) {
+  return queryOptions({
     queryKey: ['catalog', connectionId],
     queryFn: ({ signal }) => catalog.listObjects(connectionId, signal),
   });
+}
+
+export function useObjects(connectionId: string) {
+  return useQuery(objectsQuery(useServices(), connectionId));
 }
 
 function descriptionQuery({ catalog }: Services, connectionId: string, { schema, name }: ObjectName) {

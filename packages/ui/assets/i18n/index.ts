@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import ai from './en/ai.json';
 import blob from './en/blob.json';
 import catalog from './en/catalog.json';
 import charts from './en/charts.json';
@@ -8,6 +9,7 @@ import connections from './en/connections.json';
 import editor from './en/editor.json';
 import grid from './en/grid.json';
 import map from './en/map.json';
+import plan from './en/plan.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
@@ -17,6 +19,7 @@ import valueField from './en/valueField.json';
 import widgets from './en/widgets.json';
 
 const english = {
+  ai,
   blob,
   catalog,
   charts,
@@ -25,6 +28,7 @@ const english = {
   editor,
   grid,
   map,
+  plan,
   queries,
   settings,
   sshKeys,

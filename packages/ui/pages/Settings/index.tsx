@@ -13,6 +13,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { AiRow } from './AiRow';
 import { RowLimitRow } from './RowLimitRow';
 
 export function SettingsPage() {
@@ -39,6 +40,7 @@ export function SettingsPage() {
             </Section>
             <Section title={t('settings.queries')}>
               <RowLimitRow rowLimit={settings.rowLimit} />
+              <AiRow />
             </Section>
             <Section title={t('map.setting.section')}>
               <SwitchRow
