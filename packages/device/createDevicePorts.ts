@@ -1,8 +1,10 @@
 import type { Ports } from '@core/ports/ports';
 import { deviceNetwork } from '@modules/device-net';
+import { deviceChip } from '@modules/secure-chip';
 import { TdsClient } from '@modules/sql-driver';
 import { SshTunnel } from '@modules/ssh-tunnel';
 import { createKeyFiles } from '@modules/ssh-tunnel/keys';
+import { createChipKeys } from '@modules/ssh-tunnel/keys/hardware/chipKeys';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
@@ -17,6 +19,7 @@ import { deviceSqlite } from './files/deviceSqlite';
 import { DeviceSecretStore } from './keychain/DeviceSecretStore';
 import { iCloudKeychain } from './keychain/iCloudKeychain';
 import { localKeychain } from './keychain/localKeychain';
+import { deviceNfcReader } from './nfcReader';
 import { devicePhotos } from './photos/devicePhotos';
 import { watchForeground } from './watchForeground';
 import { watchNetworkId } from './watchNetworkId';
@@ -32,7 +35,8 @@ export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
     storage: AsyncStorage,
     files: createDeviceFiles(inForeground),
     backgroundTask: deviceBackgroundTask,
-    keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations),
+    keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations, deviceNfcReader),
+    chipKeys: createChipKeys(deviceChip),
     appLinks: deviceAppLinks,
     photos: devicePhotos,
     sqlite: deviceSqlite,

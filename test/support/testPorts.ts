@@ -5,8 +5,11 @@ import { nodeCrypto } from '@dev/crypto/nodeCrypto';
 import { nobleKeyDerivations } from '@dev/keys/nobleKeyDerivations';
 import { MemoryAppLinks } from '@dev/standIns/MemoryAppLinks';
 import { MemoryHomeScreen } from '@dev/standIns/MemoryHomeScreen';
+import { SoftwareNfcReader } from '@dev/standIns/SoftwareNfcReader';
+import { createSoftwareChip } from '@dev/standIns/softwareChip';
 import { sqlJsSqlite } from '@dev/standIns/sqlJsSqlite';
 import { createKeyFiles } from '@modules/ssh-tunnel/keys';
+import { createChipKeys } from '@modules/ssh-tunnel/keys/hardware/chipKeys';
 import { FakeAiClient } from '@test/fakes/FakeAiClient';
 import { FakeBackgroundTask } from '@test/fakes/FakeBackgroundTask';
 import { FakeBastion } from '@test/fakes/FakeBastion';
@@ -27,7 +30,8 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     storage: new MemoryStorage(),
     files: new FakeFiles(),
     backgroundTask: new FakeBackgroundTask(),
-    keyFiles: createKeyFiles(nodeCrypto, nobleKeyDerivations),
+    keyFiles: createKeyFiles(nodeCrypto, nobleKeyDerivations, new SoftwareNfcReader()),
+    chipKeys: createChipKeys(createSoftwareChip(new MemoryStorage())),
     homeScreen: new MemoryHomeScreen(),
     appLinks: new MemoryAppLinks(),
     photos: new FakePhotos(),

@@ -43,6 +43,8 @@ export interface KeyFiles {
   read(text: string): KeyFile;
   /** A new ed25519 key. */
   generate(): Promise<UnlockedKey>;
+  /** A new key on the security key that is tapped next. */
+  enrol(signal?: AbortSignal): Promise<UnlockedKey>;
 }
 
 export function unlockCancelled(): CulvertError {

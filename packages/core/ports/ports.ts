@@ -8,6 +8,7 @@ import type { KeyValueStore } from './keyValueStore';
 import type { PdfPrinter } from './pdfPrinter';
 import type { Photos } from './photos';
 import type { SecretStore } from './secretStore';
+import type { ChipKeys } from './secureChip';
 import type { SqlClient } from './sqlClient';
 import type { Sqlite } from './sqlite';
 import type { TunnelClient } from './tunnelClient';
@@ -23,6 +24,7 @@ export interface Ports {
   files: Files;
   backgroundTask: BackgroundTask;
   keyFiles: KeyFiles;
+  chipKeys: ChipKeys;
   homeScreen: HomeScreen;
   appLinks: AppLinks;
   photos: Photos;
