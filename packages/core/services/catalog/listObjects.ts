@@ -3,7 +3,7 @@ import type { DatabaseObject, ObjectKind } from './databaseObject';
 import { readRecords } from './readRecords';
 
 /** By the type code of `sys.objects`. FS, FT and PC are the CLR kinds. */
-const KINDS: Record<string, ObjectKind> = {
+export const KINDS: Record<string, ObjectKind> = {
   U: 'table',
   V: 'view',
   FN: 'scalarFunction',

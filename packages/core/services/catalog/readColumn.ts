@@ -39,7 +39,7 @@ function readGeneration(fields: Fields): Generation | undefined {
   return fields.number('generated_always_type') === 0 ? undefined : 'period';
 }
 
-function readType(fields: Fields): SqlType {
+export function readType(fields: Fields): SqlType {
   const name = fields.optionalText('system_type') ?? 'udt';
   // Types that are newer than TDS 7.4, such as json and vector, travel as text.
   if (!isSqlTypeName(name)) return parseSqlType(name) ?? { name: 'nvarchar', length: 'max' };

@@ -16,8 +16,10 @@ export const MAX_VALUE_BYTES = 50 * 1024 * 1024;
 
 const HEX_LITERAL = /^0x[\da-f]*$/i;
 
+type ValueHolder = Pick<TableColumn, 'name' | 'type' | 'codePage'>;
+
 /** The value to send for what was typed. Throws a `ColumnError` if the column would not hold it exactly. */
-export function fitToColumn(column: TableColumn, given: SqlValue): SqlValue {
+export function fitToColumn(column: ValueHolder, given: SqlValue): SqlValue {
   try {
     const value = typeof given === 'string' && takesBytes(column.type) ? parseBytes(column.type, given.trim()) : given;
     if (value !== null) requireFit(column, value);
@@ -37,7 +39,7 @@ function parseBytes(type: SqlType, text: string): Uint8Array {
   return refuse('Enter 0x and two hex digits for each byte, such as 0x1F2A.');
 }
 
-function requireFit({ type, codePage }: TableColumn, value: string | Uint8Array): void {
+function requireFit({ type, codePage }: ValueHolder, value: string | Uint8Array): void {
   const problem = checkValue(type, value);
   if (problem) refuse(problem);
   if (typeof value !== 'string') requireByteCount(type, value.length);
