@@ -9,6 +9,7 @@ import { nobleCrypto } from '../crypto/nobleCrypto';
 import { nobleKeyDerivations } from '../keys/nobleKeyDerivations';
 import { createRelayNetwork } from '../network/relayNetwork';
 import { devPorts } from '../preview/devPorts';
+import { browserCloudFile } from './browserCloudFile';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
 import { browserPdfPrinter } from './browserPdfPrinter';
@@ -38,6 +39,7 @@ export function createPreviewPorts(): Omit<Ports, 'homeScreen' | 'appLinks'> {
     photos: browserPhotos,
     sqlite: sqlJsSqlite,
     pdfPrinter: browserPdfPrinter,
+    cloudFile: browserCloudFile,
     networkId: watchWindow(['online', 'offline'], () => (navigator.onLine ? 'browser' : null)),
     inForeground: watchWindow(['visibilitychange'], () => !document.hidden),
     newId: () => crypto.randomUUID(),

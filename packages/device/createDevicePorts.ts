@@ -9,8 +9,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
 import { ChatAiClient } from './ai/ChatAiClient';
-import { deviceAppLinks } from './appLinks';
+import { createDeviceAppLinks } from './appLinks';
 import { deviceBackgroundTask } from './backgroundTask';
+import { iCloudFile } from './cloud/iCloudFile';
+import { pickedCloudFile } from './cloud/pickedCloudFile';
 import { deviceCrypto } from './deviceCrypto';
 import { deviceKeyDerivations } from './deviceKeyDerivations';
 import { createDeviceFiles } from './files/createDeviceFiles';
@@ -37,10 +39,11 @@ export function createDevicePorts(): Omit<Ports, 'homeScreen'> {
     backgroundTask: deviceBackgroundTask,
     keyFiles: createKeyFiles(deviceCrypto, deviceKeyDerivations, deviceNfcReader),
     chipKeys: createChipKeys(deviceChip),
-    appLinks: deviceAppLinks,
+    appLinks: createDeviceAppLinks(),
     photos: devicePhotos,
     sqlite: deviceSqlite,
     pdfPrinter: devicePdfPrinter,
+    cloudFile: Platform.OS === 'ios' ? iCloudFile : pickedCloudFile,
     networkId: watchNetworkId(inForeground),
     inForeground,
     newId: () => randomUUID(),

@@ -17,6 +17,7 @@ import { FakeFiles } from '@test/fakes/FakeFiles';
 import { FakePdfPrinter } from '@test/fakes/FakePdfPrinter';
 import { FakePhotos } from '@test/fakes/FakePhotos';
 import { FakeSqlClient } from '@test/fakes/FakeSqlClient';
+import { MemoryCloudFile } from '@test/fakes/MemoryCloudFile';
 import { MemorySecretStore } from '@test/fakes/MemorySecretStore';
 import { MemoryStorage } from '@test/fakes/MemoryStorage';
 
@@ -37,6 +38,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     photos: new FakePhotos(),
     sqlite: sqlJsSqlite,
     pdfPrinter: new FakePdfPrinter(),
+    cloudFile: new MemoryCloudFile(),
     networkId: new WatchedValue<string | null>('wifi'),
     inForeground: new WatchedValue(true),
     newId: randomUUID,

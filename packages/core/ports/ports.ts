@@ -1,6 +1,7 @@
 import type { AiClient, AiEndpoint } from './aiClient';
 import type { AppLinks } from './appLinks';
 import type { BackgroundTask } from './backgroundTask';
+import type { CloudFile } from './cloudFile';
 import type { Files } from './files';
 import type { HomeScreen } from './homeScreen';
 import type { KeyFiles } from './keyFiles';
@@ -30,6 +31,7 @@ export interface Ports {
   photos: Photos;
   sqlite: Sqlite;
   pdfPrinter: PdfPrinter;
+  cloudFile: CloudFile;
   /** Tells one network from the next, and is null when there is none. A network with no internet still counts. */
   networkId: Watched<string | null>;
   inForeground: Watched<boolean>;

@@ -1,6 +1,6 @@
 export type KeychainScope = 'local' | 'synced';
 
-export type SecretKind = 'dbPassword' | 'sshPassword' | 'jumpPassword' | 'sshKey' | 'aiKey';
+export type SecretKind = 'dbPassword' | 'sshPassword' | 'jumpPassword' | 'sshKey' | 'aiKey' | 'connection';
 
 export interface SecretId {
   /** The id of the connection or SSH key that the secret belongs to. */
@@ -19,4 +19,6 @@ export interface SecretStore {
   get(id: SecretId): Promise<string | null>;
   set(id: SecretId, value: string, access: SecretAccess): Promise<void>;
   delete(id: SecretId): Promise<void>;
+  /** The owners of the synced items of a kind, from any of the user's devices. None where there is no such keychain. */
+  listSynced(kind: SecretKind): Promise<string[]>;
 }

@@ -10,8 +10,11 @@ import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { RowService } from './rows/RowService';
 import { SettingsService } from './settings/SettingsService';
+import { RecentConnections } from './shortcuts/RecentConnections';
 import { SshKeyService } from './sshKeys/SshKeyService';
 import { StructureService } from './structure/StructureService';
+import { ConnectionSyncService } from './sync/ConnectionSyncService';
+import { QuerySyncService } from './sync/QuerySyncService';
 import { WidgetService } from './widgets/WidgetService';
 
 /** Builds every service. Each takes the ports and the other services that its constructor names. */
@@ -30,6 +33,9 @@ export function createServices(ports: Ports) {
   const rows = new RowService({ links });
   const blobs = new BlobService({ ...ports, rows });
   const ai = new AiService({ ...ports, links });
+  const querySync = new QuerySyncService({ ...ports, queries });
+  const connectionSync = new ConnectionSyncService({ ...ports, connections });
+  const recentConnections = new RecentConnections(ports);
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
   return {
     ...portsForScreens,
@@ -47,6 +53,9 @@ export function createServices(ports: Ports) {
     rows,
     blobs,
     ai,
+    querySync,
+    connectionSync,
+    recentConnections,
   };
 }
 

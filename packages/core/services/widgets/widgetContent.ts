@@ -2,6 +2,7 @@ import { clamp } from '@core/chart/layout/frame';
 import { tidyLabel } from '@core/chart/text';
 import type { WidgetChart, WidgetContent } from '@core/ports/homeScreen';
 import type { Chart } from '../charts/chart';
+import { linkTo } from '../shortcuts/appLink';
 
 const STALE_WITHOUT_BACKGROUND_MINUTES = 24 * 60;
 /** The system wakes the app when it likes, so a refresh may be late by its own interval, within these bounds. */
@@ -26,7 +27,7 @@ export function isStale(content: WidgetContent, now: Date): boolean {
 
 /** What a tap on the widget opens. */
 export function linkOf(content: WidgetContent): string {
-  return content.kind === 'chart' ? `culvert://chart/${content.chartId}` : 'culvert://charts';
+  return content.kind === 'chart' ? linkTo('chart', content.chartId) : 'culvert://charts';
 }
 
 function staleAt(fetchedAt: string, interval: number | undefined): string {

@@ -13,6 +13,7 @@ import plan from './en/plan.json';
 import queries from './en/queries.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
+import sync from './en/sync.json';
 import table from './en/table.json';
 import tunnel from './en/tunnel.json';
 import valueField from './en/valueField.json';
@@ -32,6 +33,7 @@ const english = {
   queries,
   settings,
   sshKeys,
+  sync,
   table,
   tunnel,
   valueField,

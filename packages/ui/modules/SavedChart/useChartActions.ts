@@ -2,6 +2,7 @@ import type { Chart } from '@core/services/charts/chart';
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { showSuccess } from '@ui/components/Toast';
+import { useCopyLinkAction } from '@ui/hooks/useCopyLinkAction';
 import { useDeleteChart, useDuplicateChart } from '@ui/service/charts';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,6 +14,7 @@ export function useChartActions({ id, title, isPinned }: Chart, onDelete?: () =>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const copyLink = useCopyLinkAction('chart', id);
   const duplicating = useDuplicateChart();
   const deleting = useDeleteChart();
 
@@ -35,6 +37,7 @@ export function useChartActions({ id, title, isPinned }: Chart, onDelete?: () =>
   return {
     edit: { label: t('common.edit'), icon: Pencil, onPress: edit },
     duplicate: { label: t('common.duplicate'), icon: Copy, onPress: duplicate },
+    copyLink,
     remove: { label: t('common.delete'), icon: Trash, onPress: askAndDelete, destructive: true },
   };
 }

@@ -28,7 +28,7 @@ export function ChartScreen({ chart }: { chart: Chart }) {
   const navigation = useNavigation();
   const openMenu = useMenu();
   const openPin = usePinChart();
-  const { edit, duplicate, remove } = useChartActions(chart, navigation.goBack);
+  const { edit, duplicate, copyLink, remove } = useChartActions(chart, navigation.goBack);
   const connectionName = useConnectionName(query);
   const series = useShownSeries(data?.model);
   const isRefreshing = useIsRefreshing(id);
@@ -37,7 +37,7 @@ export function ChartScreen({ chart }: { chart: Chart }) {
   const refreshControl = usePullToRefresh(pulling.isPending, () => pulling.mutate({ id }));
 
   const refresh = () => refreshing.mutate({ id });
-  const showMore = () => openMenu(title, [edit, duplicate, remove]);
+  const showMore = () => openMenu(title, [edit, duplicate, copyLink, remove]);
   const openQuery = () => navigation.navigate('QueryEditor', { queryId });
 
   const footer = (

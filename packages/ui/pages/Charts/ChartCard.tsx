@@ -26,7 +26,7 @@ export function ChartCard({ chart, onReorder }: { chart: Chart; onReorder?(): vo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMenu = useMenu();
-  const { edit, duplicate, remove } = useChartActions(chart);
+  const { edit, duplicate, copyLink, remove } = useChartActions(chart);
   const reorder = onReorder ? [{ label: t('charts.reorder.title'), icon: ArrowUpDown, onPress: onReorder }] : [];
 
   return (
@@ -44,7 +44,7 @@ export function ChartCard({ chart, onReorder }: { chart: Chart; onReorder?(): vo
           icon={Ellipsis}
           color="textMuted"
           label={t('common.moreFor', { name: chart.title })}
-          onPress={() => openMenu(chart.title, [edit, duplicate, ...reorder, remove])}
+          onPress={() => openMenu(chart.title, [edit, duplicate, copyLink, ...reorder, remove])}
         />
       </View>
     </Panel>

@@ -1,6 +1,7 @@
 import type { Connection } from '@core/services/connections/connection';
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
+import { useCopyLinkAction } from '@ui/hooks/useCopyLinkAction';
 import { useDeleteConnection, useDuplicateConnection } from '@ui/service/connections';
 import { useDisconnect, useLinkStatus } from '@ui/service/links';
 import Copy from 'lucide-react-native/icons/copy';
@@ -13,6 +14,7 @@ export function useConnectionActions({ id, name, keychainScope }: Connection) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const copyLink = useCopyLinkAction('connection', id);
   const duplicate = useDuplicateConnection();
   const remove = useDeleteConnection();
   const disconnect = useDisconnect(id);
@@ -33,6 +35,7 @@ export function useConnectionActions({ id, name, keychainScope }: Connection) {
   const actions = [
     { label: t('common.edit'), icon: Pencil, onPress: edit, onSwipe: true },
     { label: t('common.duplicate'), icon: Copy, onPress: () => duplicate.mutate(id), onSwipe: true },
+    copyLink,
     { label: t('common.delete'), icon: Trash, onPress: askAndDelete, onSwipe: true, destructive: true },
   ];
   if (state === 'disconnected') return actions;

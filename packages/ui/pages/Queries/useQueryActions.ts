@@ -3,6 +3,7 @@ import type { Query } from '@core/services/queries/savedQuery';
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { useRename } from '@ui/components/Sheet/useRename';
+import { useCopyLinkAction } from '@ui/hooks/useCopyLinkAction';
 import { useChooseConnection } from '@ui/modules/ChooseConnection';
 import { useDeleteQuery, useDuplicateQuery, useRenameQuery, useSetQueryConnection } from '@ui/service/queries';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -16,6 +17,7 @@ export function useQueryActions({ id, title, connectionId }: Query, charts: Char
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const copyLink = useCopyLinkAction('query', id);
   const askForName = useRename();
   const chooseConnection = useChooseConnection();
   const rename = useRenameQuery(id);
@@ -46,6 +48,7 @@ export function useQueryActions({ id, title, connectionId }: Query, charts: Char
     { label: t('queries.connection.choose'), icon: Database, onPress: changeConnection },
     { label: t('common.rename'), icon: Pencil, onPress: () => askForName(title, rename), onSwipe: true },
     { label: t('common.duplicate'), icon: Copy, onPress: () => duplicate.mutate(id), onSwipe: true },
+    copyLink,
     { label: t('common.delete'), icon: Trash, onPress: askAndDelete, onSwipe: true, destructive: true },
   ];
 }

@@ -15,6 +15,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { AiRow } from './AiRow';
 import { RowLimitRow } from './RowLimitRow';
+import { SyncSection } from './SyncSection';
 
 export function SettingsPage() {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function SettingsPage() {
               <RowLimitRow rowLimit={settings.rowLimit} />
               <AiRow />
             </Section>
+            <SyncSection />
             <Section title={t('map.setting.section')}>
               <SwitchRow
                 title={t('map.setting.title')}
