@@ -5,8 +5,9 @@ import { Axes } from '@ui/pages/Map/Axes';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import { StyleSheet, View } from 'react-native';
+import { SandboxFrame } from './SandboxFrame';
 
-export const previewViews: NativeViews = { TileMap: MapWithoutTiles };
+export const previewViews: NativeViews = { TileMap: MapWithoutTiles, ScriptSandbox: SandboxFrame };
 
 function MapWithoutTiles(props: TileMapProps) {
   const colors = useColors();

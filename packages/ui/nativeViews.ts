@@ -1,3 +1,4 @@
+import type { SandboxProps } from '@core/services/scripts/sandbox/messages';
 import type { TileMapProps } from '@core/spatial/tileMap';
 import { type ComponentType, createContext, use } from 'react';
 
@@ -5,6 +6,8 @@ import { type ComponentType, createContext, use } from 'react';
 export interface NativeViews {
   /** Absent from an Android build that has no maps key. */
   TileMap?: ComponentType<TileMapProps>;
+  /** Hosts the script sandbox's page, unseen, for as long as it is mounted. */
+  ScriptSandbox: ComponentType<SandboxProps>;
 }
 
 export const NativeViewsContext = createContext<NativeViews | null>(null);

@@ -4,10 +4,16 @@ import type { Handler, SystemView } from './handler';
 import { keyViews } from './keyViews';
 import { objectListViews } from './objectLists';
 import { planHandlers } from './plans';
+import { routineDefinitionHandler, routineViews } from './routines';
 import { structureHandlers } from './structure';
 
 /** The plans come first, because under SHOWPLAN nothing else may run. */
-export const handlers: Handler[] = [...planHandlers, browseMetadataHandler, ...structureHandlers];
+export const handlers: Handler[] = [
+  ...planHandlers,
+  browseMetadataHandler,
+  ...structureHandlers,
+  routineDefinitionHandler,
+];
 
 /** Of two views with one name, the first is used. */
-export const systemViews: SystemView[] = [...objectListViews, ...columnViews, ...keyViews];
+export const systemViews: SystemView[] = [...objectListViews, ...columnViews, ...keyViews, ...routineViews];

@@ -2,7 +2,7 @@ import type { CatalogObject } from '../catalog';
 import { DATABASES, SHOP } from '../product';
 import type { SystemView } from './handler';
 
-const TYPE_CODES: Record<CatalogObject['kind'], string> = {
+export const TYPE_CODES: Record<CatalogObject['kind'], string> = {
   table: 'U',
   view: 'V',
   procedure: 'P',

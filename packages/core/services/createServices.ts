@@ -8,7 +8,9 @@ import { EditorService } from './editor/EditorService';
 import { HostKeyService } from './hostKeys/HostKeyService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
+import { RoutineService } from './routines/RoutineService';
 import { RowService } from './rows/RowService';
+import { ScriptService } from './scripts/ScriptService';
 import { SettingsService } from './settings/SettingsService';
 import { RecentConnections } from './shortcuts/RecentConnections';
 import { SshKeyService } from './sshKeys/SshKeyService';
@@ -36,6 +38,8 @@ export function createServices(ports: Ports) {
   const querySync = new QuerySyncService({ ...ports, queries });
   const connectionSync = new ConnectionSyncService({ ...ports, connections });
   const recentConnections = new RecentConnections(ports);
+  const scripts = new ScriptService({ ...ports, links });
+  const routines = new RoutineService({ ...ports, links, settings });
   const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
   return {
     ...portsForScreens,
@@ -56,6 +60,8 @@ export function createServices(ports: Ports) {
     querySync,
     connectionSync,
     recentConnections,
+    scripts,
+    routines,
   };
 }
 

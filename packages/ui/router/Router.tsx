@@ -9,6 +9,8 @@ import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
 import { MapPage } from '@ui/pages/Map';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
 import { RecordEditorPage } from '@ui/pages/RecordEditor';
+import { RoutinePage } from '@ui/pages/Routine';
+import { ScriptEditorPage } from '@ui/pages/ScriptEditor';
 import { SshKeyPage } from '@ui/pages/SshKey';
 import { SshKeysPage } from '@ui/pages/SshKeys';
 import { StructurePage } from '@ui/pages/Structure';
@@ -40,6 +42,8 @@ export function Router() {
       <Stack.Screen name="Blob" component={BlobPage} />
       <Stack.Screen name="Map" component={MapPage} options={takesSidewaysDrags} />
       <Stack.Screen name="AiSettings" component={AiSettingsPage} />
+      <Stack.Screen name="ScriptEditor" component={ScriptEditorPage} />
+      <Stack.Screen name="Routine" component={RoutinePage} options={takesSidewaysDrags} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

@@ -29,6 +29,8 @@ export type Routes = {
   Blob: CellAddress;
   Map: CellAddress;
   AiSettings: undefined;
+  ScriptEditor: { scriptId: string };
+  Routine: ObjectParams;
   About: undefined;
 };
 

@@ -11,6 +11,8 @@ import grid from './en/grid.json';
 import map from './en/map.json';
 import plan from './en/plan.json';
 import queries from './en/queries.json';
+import routines from './en/routines.json';
+import scripts from './en/scripts.json';
 import settings from './en/settings.json';
 import sshKeys from './en/sshKeys.json';
 import sync from './en/sync.json';
@@ -31,6 +33,8 @@ const english = {
   map,
   plan,
   queries,
+  routines,
+  scripts,
   settings,
   sshKeys,
   sync,

@@ -5,9 +5,9 @@ import { useEditText } from './useEditText';
 export function useRename() {
   const { t } = useTranslation();
   const editText = useEditText();
-  return (name: string, save: (name: string) => Promise<unknown>) =>
+  return (name: string, save: (name: string) => Promise<unknown>, title: string = t('common.rename')) =>
     editText({
-      title: t('common.rename'),
+      title,
       label: t('common.name'),
       initial: name,
       autoCapitalize: 'sentences',

@@ -1,5 +1,5 @@
 import { messageOf } from '@core/ports/errors';
-import { hasRows, type ObjectKind, type ObjectName } from '@core/services/catalog/databaseObject';
+import { type DatabaseObject, hasRows, type ObjectKind, type ObjectName } from '@core/services/catalog/databaseObject';
 import type { Branch } from '@core/services/catalog/objectTree';
 import { declarationOf } from '@core/services/catalog/tableDescription';
 import { quoteName } from '@core/tsql/quoteName';
@@ -37,7 +37,7 @@ interface Props<Type extends Line['type'] = Line['type']> {
     toggleBranch(branch: Branch): void;
     toggleColumns(table: ObjectName): void;
     showsColumns(table: ObjectName): boolean;
-    onOpen?(table: ObjectName): void;
+    onOpen?(object: DatabaseObject): void;
     onPick?(quotedName: string): void;
   };
 }
@@ -110,7 +110,7 @@ function ObjectView({ line: { key, object }, actions }: Props<'object'>) {
     </>
   );
 
-  if (!hasRows(object)) return <LineFrame {...frame}>{content}</LineFrame>;
+  if (!hasRows(object) && !onOpen) return <LineFrame {...frame}>{content}</LineFrame>;
   const isOpen = actions.showsColumns(object);
   return (
     <LineFrame

@@ -22,7 +22,7 @@ interface Props {
   /** Starts with this table searched for and its columns shown. */
   startAt?: ObjectName;
   /** Takes a tap on a table or view, which otherwise shows its columns. */
-  onOpen?(table: ObjectName): void;
+  onOpen?(object: DatabaseObject): void;
   onPick?(quotedName: string): void;
 }
 

@@ -1,3 +1,4 @@
+import { type DatabaseObject, hasRows } from '@core/services/catalog/databaseObject';
 import { formatServerName } from '@core/services/connections/serverName';
 import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
@@ -32,6 +33,13 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
   };
   const showMenu = () => openMenu(title, [queryEditor]);
 
+  function openObject(object: DatabaseObject) {
+    const params = { connectionId, schema: object.schema, name: object.name };
+    if (hasRows(object)) return navigation.navigate('Table', params);
+    reloadOnReturn();
+    navigation.navigate('Routine', params);
+  }
+
   return (
     <Screen
       title={title}
@@ -40,10 +48,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
       footer={!isTyping && <Button grow kind="primary" {...queryEditor} />}
     >
       <LinkNotice connectionId={connectionId} />
-      <ObjectTree
-        connectionId={connectionId}
-        onOpen={({ schema, name }) => navigation.navigate('Table', { connectionId, schema, name })}
-      />
+      <ObjectTree connectionId={connectionId} onOpen={openObject} />
     </Screen>
   );
 }
