@@ -10,6 +10,9 @@ const KEPT_FOR_MS = 60 * 60 * 1000;
 
 let lastNumber = 0;
 
+/** When each folder of this run was last needed. A long export is still in use well after its folder was made. */
+const neededUntil = new Map<string, number>();
+
 const outbox = () => new Directory(Paths.cache, 'outgoing');
 
 /** Each file has a folder of its own, whose name starts with the time, so two may share a name. */
@@ -18,6 +21,7 @@ export function createOutgoingFile(name: string, mimeType: string): OutgoingFile
   const file = new File(folder, safeFileName(name));
   let isShared = false;
   writing(() => file.create({ intermediates: true }));
+  neededUntil.set(folder.name, Number.POSITIVE_INFINITY);
 
   return {
     uri: file.uri,
@@ -28,6 +32,7 @@ export function createOutgoingFile(name: string, mimeType: string): OutgoingFile
         throw new CulvertError('storage', 'The file could not be shared.', { hint: 'Try again.', cause });
       });
       isShared = true;
+      neededUntil.set(folder.name, Date.now());
       if (Platform.OS === 'ios') folder.delete();
     },
 
@@ -41,7 +46,8 @@ export function createOutgoingFile(name: string, mimeType: string): OutgoingFile
 export function removeOldOutgoingFiles(): void {
   if (!outbox().exists) return;
   for (const folder of outbox().list()) {
-    if (Date.now() - Number.parseInt(folder.name, 10) > KEPT_FOR_MS) folder.delete();
+    const lastNeeded = neededUntil.get(folder.name) ?? Number.parseInt(folder.name, 10);
+    if (Date.now() - lastNeeded > KEPT_FOR_MS) folder.delete();
   }
 }
 

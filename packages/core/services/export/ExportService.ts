@@ -1,0 +1,64 @@
+import type { SqlClient, SqlRequest, SqlRow } from '@core/ports/sqlClient';
+import { quoteName } from '@core/tsql/quoteName';
+import type { ObjectName } from '../catalog/databaseObject';
+import { shownColumns } from '../rows/columns';
+import type { OpenTable } from '../rows/RowService';
+import { type Cell, isCut, type Row } from '../rows/row';
+import type { RowQuery } from '../rows/rowQuery';
+import { readCall } from '../rows/statements/calls';
+import { selectUncutPage } from '../rows/statements/reads';
+import { ExportFile, type ExportOptions, type FilePorts } from './ExportFile';
+import { copyLoadedRows, copyReply, type LoadedRows } from './sources';
+
+interface Needs extends FilePorts {
+  links: { open(connectionId: string, options: { signal?: AbortSignal }): Promise<SqlClient> };
+}
+
+/** A page as the table grid shows it. */
+export interface ShownPage {
+  query: RowQuery;
+  page: number;
+  rows: Row[];
+}
+
+const isUncut = (cells: Cell[]): cells is SqlRow => !cells.some(isCut);
+
+/** Writes rows to a file and opens the share sheet. Each call gives the number of rows. A failure leaves no file. */
+export class ExportService {
+  constructor(private readonly needs: Needs) {}
+
+  shareRows(name: string, rows: LoadedRows, options: ExportOptions): Promise<number> {
+    return this.share(name, options, (file) => copyLoadedRows(rows, file));
+  }
+
+  /** A page that holds only the start of some value is read again, whole. */
+  sharePage(table: OpenTable, { query, page, rows }: ShownPage, options: ExportOptions): Promise<number> {
+    const cells = rows.map((row) => row.cells);
+    if (cells.every(isUncut)) return this.shareRows(table.name, { columns: shownColumns(table), rows: cells }, options);
+    return this.shareQuery(table.connectionId, table.name, [readCall(selectUncutPage(table, query, page))], options);
+  }
+
+  shareTable({ connectionId, schema, name }: ObjectName & { connectionId: string }, options: ExportOptions) {
+    return this.shareQuery(connectionId, name, `SELECT * FROM ${quoteName(schema, name)};`, options);
+  }
+
+  /** Streams past the row limit, on a session of its own, so that no screen waits behind it. */
+  shareQuery(connectionId: string, name: string, request: SqlRequest, options: ExportOptions): Promise<number> {
+    const { signal } = options;
+    return this.share(name, options, async (file) => {
+      const session = await this.needs.links.open(connectionId, { signal });
+      await copyReply(session, request, file, signal).finally(() => session.close());
+    });
+  }
+
+  private async share(name: string, options: ExportOptions, fill: (file: ExportFile) => Promise<void>) {
+    const file = new ExportFile(this.needs, name, options);
+    try {
+      await fill(file);
+      await file.share();
+      return file.rowCount;
+    } finally {
+      file.close();
+    }
+  }
+}

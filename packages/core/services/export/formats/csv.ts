@@ -1,0 +1,52 @@
+import { familyOf, type SqlType } from '@core/ports/sqlType';
+import { exactText } from '@core/values/exactText';
+import { valueText } from '@core/values/valueText';
+import { type CellWriter, NOT_UTF8, refusing, rowConverter } from './cells';
+import type { Format } from './format';
+import { textWriter } from './textWriter';
+
+const BYTE_ORDER_MARK = '\ufeff';
+/** Empty text is quoted to differ from NULL. Semicolons and tabs are separators to some readers. */
+const NEEDS_QUOTES = /[",;\t\r\n]|^$|^\s|\s$/;
+/** A spreadsheet runs text that starts so, unless it is a plain negative number. */
+const FORMULA = /^(?!-\d+(\.\d+)?$)([\t\r]|\s*[=+\-@＝＋－＠])/;
+
+function field(text: string): string {
+  refusing(NOT_UTF8, text);
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+function guardedField(text: string): string {
+  return field(FORMULA.test(text) ? `'${text}` : text);
+}
+
+function fieldWriter(type: SqlType, raw: boolean): CellWriter<string> {
+  const textField = raw ? field : guardedField;
+  switch (familyOf(type)) {
+    case 'text':
+    case 'xml':
+    case 'variant':
+      return (value) => textField(valueText(value));
+    case 'spatial':
+      // WKT leaves the SRID out, so only the bytes can be loaded again unchanged.
+      return raw ? valueText : (value) => field(exactText(type, value));
+    case 'clr':
+      return (value) => exactText(type, value);
+    default:
+      return valueText;
+  }
+}
+
+/** RFC 4180. */
+export const csv: Format = {
+  mimeType: 'text/csv',
+  start(target) {
+    const { columns, raw } = target;
+    const header = columns.map(({ name }) => name).map(raw ? field : guardedField);
+    const fieldsOf = rowConverter(columns, ({ type }) => fieldWriter(type, raw));
+    return textWriter(target, {
+      head: `${raw ? '' : BYTE_ORDER_MARK}${header.join(',')}\r\n`,
+      row: (row) => `${fieldsOf(row).join(',')}\r\n`,
+    });
+  },
+};
