@@ -1,10 +1,12 @@
 import { atStage, CulvertError } from '@core/ports/errors';
 import { chart } from './chart';
 import type { Command } from './command';
+import { exportFile } from './exportFile';
 import { query } from './query';
 
 const COMMANDS = new Map<string, Command>([
   ['query', query],
+  ['export', exportFile],
   ['chart', chart],
 ]);
 

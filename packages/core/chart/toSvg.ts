@@ -1,3 +1,4 @@
+import { escapeMarkup } from '@core/values/markup';
 import { type ChartColors, colorOf, type Drawing, type LabelMark, type Mark } from './marks';
 import { linePath, rounded, slicePath } from './paths';
 
@@ -50,7 +51,7 @@ function markToSvg(mark: Mark, fill: string): string {
 
 function labelToSvg(mark: LabelMark, fill: string): string {
   const font = { 'font-size': mark.fontSize, 'font-weight': mark.isBold ? 600 : 400 };
-  return element('text', { ...textAnchorOf(mark), ...font, 'text-anchor': mark.align, fill }, escaped(mark.text));
+  return element('text', { ...textAnchorOf(mark), ...font, 'text-anchor': mark.align, fill }, escapeMarkup(mark.text));
 }
 
 function element(name: string, attributes: Record<string, string | number>, content = ''): string {
@@ -58,8 +59,4 @@ function element(name: string, attributes: Record<string, string | number>, cont
     ([key, value]) => ` ${key}="${typeof value === 'number' ? rounded(value) : value}"`,
   );
   return `<${name}${list.join('')}>${content}</${name}>`;
-}
-
-function escaped(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 }

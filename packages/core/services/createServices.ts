@@ -4,7 +4,9 @@ import { BlobService } from './blobs/BlobService';
 import { CatalogService } from './catalog/CatalogService';
 import { ChartService } from './charts/ChartService';
 import { ConnectionService } from './connections/ConnectionService';
+import { DiagramService } from './diagram/DiagramService';
 import { EditorService } from './editor/EditorService';
+import { ExportService } from './export/ExportService';
 import { HostKeyService } from './hostKeys/HostKeyService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
@@ -27,41 +29,34 @@ export function createServices(ports: Ports) {
   const connections = new ConnectionService({ ...ports, sshKeys });
   const links = new LinkService({ ...ports, connections, hostKeys, sshKeys });
   const queries = new QueryService(ports);
-  const editor = new EditorService({ ...ports, connections, links, queries, settings });
   const charts = new ChartService({ ...ports, connections, links, queries });
-  const widgets = new WidgetService({ ...ports, charts });
-  const catalog = new CatalogService({ links });
-  const structure = new StructureService({ links });
   const rows = new RowService({ links });
-  const blobs = new BlobService({ ...ports, rows });
-  const ai = new AiService({ ...ports, links });
-  const querySync = new QuerySyncService({ ...ports, queries });
-  const connectionSync = new ConnectionSyncService({ ...ports, connections });
-  const recentConnections = new RecentConnections(ports);
-  const scripts = new ScriptService({ ...ports, links });
-  const routines = new RoutineService({ ...ports, links, settings });
-  const portsForScreens = { networkId: ports.networkId, files: ports.files, appLinks: ports.appLinks };
+
   return {
-    ...portsForScreens,
+    networkId: ports.networkId,
+    files: ports.files,
+    appLinks: ports.appLinks,
     settings,
     hostKeys,
     sshKeys,
     connections,
     links,
     queries,
-    editor,
     charts,
-    widgets,
-    catalog,
-    structure,
     rows,
-    blobs,
-    ai,
-    querySync,
-    connectionSync,
-    recentConnections,
-    scripts,
-    routines,
+    editor: new EditorService({ ...ports, connections, links, queries, settings }),
+    widgets: new WidgetService({ ...ports, charts }),
+    catalog: new CatalogService({ links }),
+    structure: new StructureService({ links }),
+    blobs: new BlobService({ ...ports, rows }),
+    ai: new AiService({ ...ports, links }),
+    querySync: new QuerySyncService({ ...ports, queries }),
+    connectionSync: new ConnectionSyncService({ ...ports, connections }),
+    recentConnections: new RecentConnections(ports),
+    scripts: new ScriptService({ ...ports, links }),
+    routines: new RoutineService({ ...ports, links, settings }),
+    diagrams: new DiagramService({ ...ports, links }),
+    exports: new ExportService({ ...ports, links }),
   };
 }
 

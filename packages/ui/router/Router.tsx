@@ -6,6 +6,7 @@ import { BrowserPage } from '@ui/pages/Browser';
 import { ChartPage } from '@ui/pages/Chart';
 import { ChartBuilderPage } from '@ui/pages/ChartBuilder';
 import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
+import { DiagramPage } from '@ui/pages/Diagram';
 import { MapPage } from '@ui/pages/Map';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
 import { RecordEditorPage } from '@ui/pages/RecordEditor';
@@ -44,6 +45,7 @@ export function Router() {
       <Stack.Screen name="AiSettings" component={AiSettingsPage} />
       <Stack.Screen name="ScriptEditor" component={ScriptEditorPage} />
       <Stack.Screen name="Routine" component={RoutinePage} options={takesSidewaysDrags} />
+      <Stack.Screen name="Diagram" component={DiagramPage} options={takesSidewaysDrags} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

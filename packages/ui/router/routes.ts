@@ -31,6 +31,7 @@ export type Routes = {
   AiSettings: undefined;
   ScriptEditor: { scriptId: string };
   Routine: ObjectParams;
+  Diagram: { connectionId: string };
   About: undefined;
 };
 

@@ -14,7 +14,7 @@ export function readColumn(fields: Fields): TableColumn {
   return {
     name: fields.text('name'),
     type,
-    declaredType: fields.optionalText('user_type') ?? systemTypeText(fields, type),
+    declaredType: readDeclaredType(fields),
     isNullable: fields.flag('is_nullable'),
     hasDefault: fields.number('default_object_id') !== 0,
     default: fields.optionalText('default_definition'),
@@ -26,7 +26,10 @@ export function readColumn(fields: Fields): TableColumn {
   };
 }
 
-function systemTypeText(fields: Fields, type: SqlType): string {
+export function readDeclaredType(fields: Fields): string {
+  const alias = fields.optionalText('user_type');
+  if (alias !== undefined) return alias;
+  const type = readType(fields);
   const name = fields.optionalText('system_type') ?? type.name;
   if (name === TIMESTAMP) return 'rowversion';
   return name === type.name ? formatSqlType(type) : name;

@@ -6,7 +6,9 @@ import catalog from './en/catalog.json';
 import charts from './en/charts.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
+import diagram from './en/diagram.json';
 import editor from './en/editor.json';
+import exporting from './en/exporting.json';
 import grid from './en/grid.json';
 import map from './en/map.json';
 import plan from './en/plan.json';
@@ -28,7 +30,9 @@ const english = {
   charts,
   common,
   connections,
+  diagram,
   editor,
+  exporting,
   grid,
   map,
   plan,

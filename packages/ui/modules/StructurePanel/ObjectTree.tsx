@@ -21,7 +21,7 @@ interface Props {
   connectionId: string;
   /** Starts with this table searched for and its columns shown. */
   startAt?: ObjectName;
-  /** Takes a tap on a table or view, which otherwise shows its columns. */
+  /** Takes a tap on any object. Without it, a table or view shows its columns. */
   onOpen?(object: DatabaseObject): void;
   onPick?(quotedName: string): void;
 }

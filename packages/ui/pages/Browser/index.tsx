@@ -12,6 +12,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDatabaseActions } from './useDatabaseActions';
 import { useReloadOnReturn } from './useReloadOnReturn';
 
 export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
@@ -19,6 +20,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
   const { t } = useTranslation();
   const connection = useConnection(connectionId).data;
   const openMenu = useMenu();
+  const databaseActions = useDatabaseActions(connectionId);
   const reloadOnReturn = useReloadOnReturn(connectionId);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const title = connection?.name ?? '';
@@ -31,7 +33,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
       navigation.navigate('QueryEditor', { connectionId });
     },
   };
-  const showMenu = () => openMenu(title, [queryEditor]);
+  const showMenu = () => openMenu(title, [queryEditor, ...databaseActions]);
 
   function openObject(object: DatabaseObject) {
     const params = { connectionId, schema: object.schema, name: object.name };

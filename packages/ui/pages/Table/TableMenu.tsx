@@ -2,15 +2,19 @@ import type { OpenTable } from '@core/services/rows/RowService';
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '@ui/components/IconButton';
 import { type MenuAction, useMenu } from '@ui/components/Sheet/useMenu';
+import { type LoadedPage, useExportActions } from '@ui/modules/Export/useExportActions';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 
-export function TableMenu({ table: { connectionId, schema, name } }: { table: OpenTable }) {
+export function TableMenu({ table, loaded }: { table: OpenTable; loaded?: LoadedPage }) {
+  const { connectionId, schema, name } = table;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showMenu = useMenu();
+  const exportActions = useExportActions(table, loaded);
   const actions: MenuAction[] = [
+    ...exportActions,
     {
       label: t('table.structure'),
       icon: Columns3,

@@ -26,6 +26,7 @@ export function TableScreen({ table, describeAgain }: { table: OpenTable; descri
   const { connectionId, schema, name, readOnly } = table;
   const [{ query, page }, setView] = useState<{ query: RowQuery; page: number }>({ query: {}, page: 0 });
   const rowPage = useRowPage(table, query, page);
+  const loaded = rowPage.isSuccess && !rowPage.isPlaceholderData ? rowPage.data : undefined;
   const changeQuery = (change: RowQuery) => setView({ query: { ...query, ...change }, page: 0 });
 
   function refresh() {
@@ -42,16 +43,12 @@ export function TableScreen({ table, describeAgain }: { table: OpenTable; descri
         disabled={rowPage.isFetching}
         onPress={refresh}
       />
-      <TableMenu table={table} />
+      <TableMenu table={table} loaded={loaded && { ...loaded, query, page }} />
     </>
   );
   const footer = (
     <>
-      <Pager
-        page={page}
-        loaded={rowPage.isSuccess && !rowPage.isPlaceholderData ? rowPage.data : undefined}
-        onTurn={(next) => setView({ query, page: next })}
-      />
+      <Pager page={page} loaded={loaded} onTurn={(next) => setView({ query, page: next })} />
       {!readOnly && (
         <Button
           kind="primary"

@@ -1,6 +1,6 @@
 import { quoteName } from '@core/tsql/quoteName';
 import type { TableDescription } from '../../catalog/tableDescription';
-import { columnNamed } from '../columns';
+import { columnNamed, shownColumns } from '../columns';
 import { MAX_VALUE_BYTES } from '../columnValue';
 import type { RowRef } from '../row';
 import { PAGE_SIZE, type RowQuery } from '../rowQuery';
@@ -14,6 +14,12 @@ import { RowLayout } from './RowLayout';
 /** One row more than a page, which tells whether another page follows without counting the table. */
 export function selectPage(table: TableDescription, query: RowQuery, page: number): Statement {
   return selectRange(table, new RowLayout(table).selectList, query, { skip: page * PAGE_SIZE, take: PAGE_SIZE + 1 });
+}
+
+/** The same page with every value whole. */
+export function selectUncutPage(table: TableDescription, query: RowQuery, page: number): Statement {
+  const names = shownColumns(table).map(({ name }) => quoteName(name));
+  return selectRange(table, names.join(', '), query, { skip: page * PAGE_SIZE, take: PAGE_SIZE });
 }
 
 /** A value's size, then the value unless it is over the limit. For a row without a key, the row itself follows. */
