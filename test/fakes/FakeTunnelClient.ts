@@ -69,6 +69,7 @@ export class FakeTunnelClient implements TunnelClient {
     hop.onStage?.('sshSignIn');
     signIns.push(`${hop.user}@${hop.host}`);
     if (banner) hop.onBanner?.(banner);
+    await hop.signer?.sign(new Uint8Array(), hop.signer.algorithms[0]);
     if (state === 'refusing') throw new StagedError('sshSignIn', 'signInRefused', `${hop.host} refused ${hop.user}.`);
     if (challenge) await hop.answerChallenge(challenge);
     if (verdictAfterMs) await pass(verdictAfterMs);
