@@ -1,6 +1,6 @@
 import { createTestPorts } from '@test/support/testPorts';
 import { QueryService } from './QueryService';
-import { searchQueries } from './savedQuery';
+import { markOf, searchQueries } from './savedQuery';
 
 async function setUp() {
   const clock = { time: '2026-03-02T10:00:00.000Z' };
@@ -42,6 +42,7 @@ it('leaves a tombstone without the title or the SQL', async () => {
     sql: '',
     updatedAt: '2026-03-02T10:00:00.001Z',
     deleted: true,
+    replaces: [markOf(query)],
     synced: false,
   });
 });

@@ -1,12 +1,12 @@
 import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
-import type { Watched } from '@core/ports/watched';
+import { type Watched, WatchedValue } from '@core/ports/watched';
 import { z } from 'zod';
 import { digestOf } from '../storage/digestOf';
 import { nameForCopy } from '../storage/nameForCopy';
 import { type RecordList, RecordStore } from '../storage/RecordStore';
-import { type Query, type QueryContent, type SavedQuery, savedQuerySchema } from './savedQuery';
+import { markOf, type Query, type QueryContent, type SavedQuery, savedQuerySchema } from './savedQuery';
 
 /** `seen` is the digest of the version that the user last saw. It never leaves this phone. */
 const storedQuerySchema = savedQuerySchema.extend({ seen: z.string().optional() });
@@ -15,6 +15,8 @@ type StoredQuery = z.infer<typeof storedQuerySchema>;
 
 export class QueryService {
   readonly revision: Watched<number>;
+  /** Rises with each change that has yet to reach the user's cloud. */
+  readonly edits = new WatchedValue(0);
   private readonly store: RecordStore<StoredQuery>;
   private readonly turns = new TaskQueue();
   private readonly deletionListeners: ((id: string) => Promise<void>)[] = [];
@@ -29,6 +31,11 @@ export class QueryService {
     const { records, unreadable } = await this.store.list();
     const queries = records.filter(({ deleted }) => !deleted).map(toQuery);
     return { records: queries.sort((first, second) => first.title.localeCompare(second.title)), unreadable };
+  }
+
+  /** All that sync has to carry, tombstones too. */
+  async listWithTombstones(): Promise<SavedQuery[]> {
+    return (await this.store.list()).records;
   }
 
   async find(id: string): Promise<Query | undefined> {
@@ -87,24 +94,39 @@ export class QueryService {
     await this.turns.run(() => this.store.update(shown.id, (stored) => ({ ...stored, seen: versionOf(shown) })));
   }
 
-  /** Stores a version that was written on another device, with its own stamp. */
-  receive(query: SavedQuery): Promise<Query> {
-    return this.write(query.id, (before) => ({ ...query, seen: before?.seen }));
+  /**
+   * Stores a version that a sync gave, with its own stamp. `mergedWith` is this phone's version as that sync read it:
+   * an edit made since stays, for the next sync to merge.
+   */
+  receive(query: SavedQuery, mergedWith?: SavedQuery): Promise<Query> {
+    return this.write(query.id, (before) => {
+      const wasEditedSince = before && mergedWith && before.updatedAt !== mergedWith.updatedAt;
+      return wasEditedSince ? before : { ...query, seen: before?.seen };
+    });
   }
 
   private edit(id: string, change: (before: StoredQuery) => Partial<StoredQuery>): Promise<Query> {
     const stamped = (before: StoredQuery) => ({ ...before, ...change(before), ...this.stampAfter(before) });
-    return this.turns.run(async () => toQuery(await this.store.update(id, stamped)));
+    return this.turns.run(async () => this.announce(await this.store.update(id, stamped)));
   }
 
   private write(id: string, build: (before?: StoredQuery) => StoredQuery): Promise<Query> {
-    return this.turns.run(async () => toQuery(await this.store.put(build(await this.store.find(id)))));
+    return this.turns.run(async () => this.announce(await this.store.put(build(await this.store.find(id)))));
+  }
+
+  private announce(written: StoredQuery): Query {
+    if (!written.synced) this.edits.set(this.edits.current() + 1);
+    return toQuery(written);
   }
 
   /** The latest stamp wins a sync, so an edit must be later than the version it changed, whatever the clock says. */
-  private stampAfter(before?: SavedQuery): Pick<SavedQuery, 'updatedAt' | 'synced'> {
+  private stampAfter(before?: SavedQuery): Pick<SavedQuery, 'updatedAt' | 'replaces' | 'synced'> {
     const earliest = before ? Date.parse(before.updatedAt) + 1 : 0;
-    return { updatedAt: new Date(Math.max(this.ports.now().getTime(), earliest)).toISOString(), synced: false };
+    return {
+      updatedAt: new Date(Math.max(this.ports.now().getTime(), earliest)).toISOString(),
+      replaces: before ? [...before.replaces, markOf(before)].sort() : [],
+      synced: false,
+    };
   }
 }
 

@@ -1,7 +1,9 @@
 import { StagedError } from '@core/ports/errors';
 import { z } from 'zod';
+import { digestOf } from '../storage/digestOf';
 
-export const savedQuerySchema = z.object({
+/** A version of a query, as all of the user's devices know it. */
+export const sharedQuerySchema = z.object({
   id: z.string(),
   title: z.string(),
   sql: z.string(),
@@ -10,10 +12,16 @@ export const savedQuerySchema = z.object({
   updatedAt: z.iso.datetime(),
   /** A tombstone, which tells other devices of the deletion. It keeps no title or SQL. */
   deleted: z.boolean(),
+  /** The marks of the versions that led to this one. Any other version was written without knowing of it. */
+  replaces: z.array(z.string()).default([]),
+});
+
+export const savedQuerySchema = sharedQuerySchema.extend({
   /** Whether this version has reached the user's cloud. */
   synced: z.boolean(),
 });
 
+export type SharedQuery = z.infer<typeof sharedQuerySchema>;
 export type SavedQuery = z.infer<typeof savedQuerySchema>;
 
 export type QueryContent = Pick<SavedQuery, 'title' | 'sql' | 'connectionId'>;
@@ -21,6 +29,11 @@ export type QueryContent = Pick<SavedQuery, 'title' | 'sql' | 'connectionId'>;
 export interface Query extends SavedQuery {
   /** Whether the user has had this SQL, with this connection, before them on this phone. */
   isSeen: boolean;
+}
+
+/** Names a version. Its stamp alone would not, since two slow clocks give their edits the same one. */
+export function markOf({ updatedAt, title, sql, connectionId, deleted }: SharedQuery): string {
+  return digestOf(updatedAt, title, sql, connectionId, deleted).slice(0, 12);
 }
 
 export function noConnection(): StagedError {
