@@ -8,4 +8,6 @@ export const browserKeychain: SecretStore = {
   get: async (id) => localStorage.getItem(keyOf(id)),
   set: async (id, value) => localStorage.setItem(keyOf(id), value),
   delete: async (id) => localStorage.removeItem(keyOf(id)),
+  listSynced: async (kind) =>
+    Object.keys(localStorage).flatMap((key) => key.match(`^preview-keychain/synced/(.+)/${kind}$`)?.[1] ?? []),
 };

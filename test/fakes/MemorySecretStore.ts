@@ -1,5 +1,5 @@
 import { CulvertError } from '@core/ports/errors';
-import type { SecretAccess, SecretId, SecretStore } from '@core/ports/secretStore';
+import type { SecretAccess, SecretId, SecretKind, SecretStore } from '@core/ports/secretStore';
 
 const keyOf = ({ scope, ownerId, kind }: SecretId) => `${scope}/${ownerId}/${kind}`;
 
@@ -22,6 +22,16 @@ export class MemorySecretStore implements SecretStore {
   async delete(id: SecretId) {
     this.admit();
     this.items.delete(keyOf(id));
+  }
+
+  async listSynced(kind: SecretKind) {
+    this.admit();
+    return [...this.items.keys()].flatMap((key) => key.match(`^synced/(.+)/${kind}$`)?.[1] ?? []);
+  }
+
+  /** Does what iCloud Keychain does in its own time. */
+  deliverTo(other: MemorySecretStore) {
+    for (const [key, item] of this.items) if (key.startsWith('synced/')) other.items.set(key, item);
   }
 
   private admit(access?: SecretAccess) {

@@ -48,14 +48,16 @@ export const reactNativeKeychain = {
     AUTH_CANCELED: 'E_AUTH_CANCELED',
     AUTH_ERROR: 'E_AUTH_ERROR',
   },
-  resetGenericPassword: async ({ service, cloudSync = false }) => remove(service, cloudSync),
-  async getGenericPassword({ service, cloudSync = false }) {
-    const password = read(service, cloudSync);
+  getAllInternetCredentialServers: async ({ cloudSync = false }) =>
+    [...iosKeychain.items].filter(([, item]) => item.isSynced === cloudSync).map(([name]) => name),
+  resetInternetCredentials: async ({ server, cloudSync = false }) => remove(server, cloudSync),
+  async getInternetCredentials(server, { cloudSync = false }) {
+    const password = read(server, cloudSync);
     return password !== null && { password };
   },
-  async setGenericPassword(_account, value, { service, cloudSync = false, accessible }) {
-    remove(service, cloudSync);
+  async setInternetCredentials(server, _account, value, { cloudSync = false, accessible }) {
+    remove(server, cloudSync);
     requireAccess(accessible);
-    iosKeychain.items.set(service, { value, accessClass: accessible, isSynced: cloudSync });
+    iosKeychain.items.set(server, { value, accessClass: accessible, isSynced: cloudSync });
   },
 };

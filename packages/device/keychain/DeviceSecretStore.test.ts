@@ -81,6 +81,14 @@ describe.each(['local', 'synced'])('a %s secret', (scope) => {
   });
 });
 
+it('lists the owners of synced items of one kind', async () => {
+  await store.set({ ownerId: 'c2', kind: 'connection', scope: 'synced' }, 'new', 'whenUnlocked');
+  await store.set({ ownerId: 'c3', kind: 'connection', scope: 'local' }, 'new', 'whenUnlocked');
+  await store.set(idIn('synced'), 'new', 'whenUnlocked');
+
+  expect(await store.listSynced('connection')).toEqual(['c2']);
+});
+
 it('reports a local delete that silently did nothing', async () => {
   await store.set(idIn('local'), 'old', 'whenUnlocked');
   iosKeychain.ignoresDeletes = true;

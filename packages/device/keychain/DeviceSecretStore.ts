@@ -1,5 +1,5 @@
-import type { SecretAccess, SecretId, SecretStore } from '@core/ports/secretStore';
-import type { Keychain } from './Keychain';
+import type { SecretAccess, SecretId, SecretKind, SecretStore } from '@core/ports/secretStore';
+import type { Keychain, SyncedKeychain } from './Keychain';
 
 /** The one that a locked phone can read comes first. */
 const ACCESSES: SecretAccess[] = ['afterFirstUnlock', 'whenUnlocked'];
@@ -16,7 +16,7 @@ function itemName({ scope, ownerId, kind }: SecretId, access: SecretAccess): str
 export class DeviceSecretStore implements SecretStore {
   constructor(
     private readonly local: Keychain,
-    private readonly synced?: Keychain,
+    private readonly synced?: SyncedKeychain,
   ) {}
 
   get canSync(): boolean {
@@ -39,6 +39,11 @@ export class DeviceSecretStore implements SecretStore {
 
   async delete(id: SecretId): Promise<void> {
     for (const access of ACCESSES) await this.keychainOf(id).remove(itemName(id, access));
+  }
+
+  async listSynced(wanted: SecretKind): Promise<string[]> {
+    const names = (await this.synced?.names()) ?? [];
+    return names.map((name) => name.split('.')).flatMap(([, ownerId, kind]) => (kind === wanted ? ownerId : []));
   }
 
   private keychainOf({ scope }: SecretId): Keychain {

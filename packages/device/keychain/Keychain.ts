@@ -9,6 +9,11 @@ export interface Keychain {
   remove(name: string): Promise<void>;
 }
 
+/** Other devices add to it, so its items have to be found. */
+export interface SyncedKeychain extends Keychain {
+  names(): Promise<string[]>;
+}
+
 export function keychainLocked(cause: unknown): CulvertError {
   return new CulvertError('deviceLocked', 'The keychain is closed while the phone is locked.', {
     hint: 'Unlock the phone, then try again.',

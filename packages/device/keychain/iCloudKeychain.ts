@@ -2,11 +2,12 @@ import { platformCodeOf } from '@core/ports/networkErrors';
 import {
   ACCESSIBLE,
   ERROR_CODE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
+  getAllInternetCredentialServers,
+  getInternetCredentials,
+  resetInternetCredentials,
+  setInternetCredentials,
 } from 'react-native-keychain';
-import { type Keychain, keychainFailed, keychainLocked, keychainRefused } from './Keychain';
+import { keychainFailed, keychainLocked, keychainRefused, type SyncedKeychain } from './Keychain';
 
 const ACCOUNT = 'Culvert';
 
@@ -22,21 +23,26 @@ function explain(error: unknown): never {
   throw keychainFailed(error);
 }
 
-/** Items that iCloud Keychain carries to the user's other devices. */
-export const iCloudKeychain: Keychain = {
-  async read(service) {
-    const item = await getGenericPassword({ service, cloudSync: true }).catch(explain);
+/**
+ * Items that iCloud Keychain carries to the user's other devices. They are internet passwords, with their name as the
+ * server, because the library can list no other synced items.
+ */
+export const iCloudKeychain: SyncedKeychain = {
+  names: () => getAllInternetCredentialServers({ cloudSync: true }).catch(explain),
+
+  async read(server) {
+    const item = await getInternetCredentials(server, { cloudSync: true }).catch(explain);
     return item ? item.password : null;
   },
 
-  async write(service, value, access) {
+  async write(server, value, access) {
     // The library deletes and then adds. Reading first makes a locked phone fail before the old value is gone.
-    if ((await iCloudKeychain.read(service)) === value) return;
-    const options = { service, cloudSync: true, accessible: ACCESS_CLASSES[access] };
-    await setGenericPassword(ACCOUNT, value, options).catch(explain);
+    if ((await iCloudKeychain.read(server)) === value) return;
+    const options = { cloudSync: true, accessible: ACCESS_CLASSES[access] };
+    await setInternetCredentials(server, ACCOUNT, value, options).catch(explain);
   },
 
-  async remove(service) {
-    await resetGenericPassword({ service, cloudSync: true }).catch(explain);
+  async remove(server) {
+    await resetInternetCredentials({ server, cloudSync: true }).catch(explain);
   },
 };

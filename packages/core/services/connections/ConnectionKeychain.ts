@@ -1,5 +1,5 @@
-import type { KeychainScope, SecretStore } from '@core/ports/secretStore';
-import { type Connection, KEYCHAIN_SCOPES } from './connection';
+import type { SecretId, SecretStore } from '@core/ports/secretStore';
+import type { Connection } from './connection';
 import { PASSWORD_KINDS, type PasswordKind, type Passwords, passwordKindsOf } from './passwords';
 
 export interface UnlockedConnection {
@@ -7,13 +7,9 @@ export interface UnlockedConnection {
   passwords: Passwords;
 }
 
-/** A connection's items in the keychain. */
+/** The passwords that this phone signs in with. They are local items in either scope, each phone having its own access. */
 export class ConnectionKeychain {
-  readonly scopes: readonly KeychainScope[];
-
-  constructor(private readonly secrets: SecretStore) {
-    this.scopes = secrets.canSync ? KEYCHAIN_SCOPES : ['local'];
-  }
+  constructor(private readonly secrets: SecretStore) {}
 
   async read(connection: Connection): Promise<UnlockedConnection> {
     const passwords: Passwords = {};
@@ -31,17 +27,14 @@ export class ConnectionKeychain {
     }
   }
 
-  /** Deletes every item of the connection, in either scope, but those that hold these passwords. */
+  /** Deletes every item of the connection but those that hold these passwords. */
   async keepOnly({ connection, passwords }: UnlockedConnection): Promise<void> {
-    for (const scope of this.scopes) {
-      for (const kind of PASSWORD_KINDS) {
-        const isKept = scope === connection.keychainScope && kind in passwords;
-        if (!isKept) await this.secrets.delete({ ...itemOf(connection, kind), scope });
-      }
+    for (const kind of PASSWORD_KINDS) {
+      if (!(kind in passwords)) await this.secrets.delete(itemOf(connection, kind));
     }
   }
 }
 
-function itemOf({ id, keychainScope }: Connection, kind: PasswordKind) {
-  return { ownerId: id, kind, scope: keychainScope };
+function itemOf({ id }: Connection, kind: PasswordKind): SecretId {
+  return { ownerId: id, kind, scope: 'local' };
 }

@@ -17,6 +17,7 @@ import {
 } from './connection';
 import { type HopRole, hopsOf, keyIdsOf } from './hops';
 import { mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
+import { SyncedConnections } from './SyncedConnections';
 
 type Needs = Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'> & { sshKeys: SshKeyService };
 
@@ -37,6 +38,7 @@ export class ConnectionService {
   readonly canSync: boolean;
   private readonly store: RecordStore<Connection>;
   private readonly keychain: ConnectionKeychain;
+  private readonly synced: SyncedConnections;
   /** Keeps a record and its passwords in step, for readers too. */
   private readonly turns = new TaskQueue();
   private readonly outdatedListeners: ((id: string) => void)[] = [];
@@ -44,6 +46,7 @@ export class ConnectionService {
   constructor(private readonly needs: Needs) {
     this.store = new RecordStore(needs.storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
     this.keychain = new ConnectionKeychain(needs.secrets);
+    this.synced = new SyncedConnections(needs);
     this.revision = this.store.revision;
     this.canSync = needs.secrets.canSync;
   }
@@ -85,7 +88,10 @@ export class ConnectionService {
       const before = await this.read(draft.id);
       const { id, secretAccess, createdAt } = before.connection;
       const passwords = mergePasswords(settings, draft.passwords, before.passwords);
-      return this.replace(before, { connection: { ...settings, id, secretAccess, createdAt }, passwords });
+      const connection = { ...settings, id, secretAccess, createdAt, editId: this.newEditId(settings) };
+      const after = { connection, passwords };
+      await this.synced.share({ id, before, after }, () => this.write(before, after));
+      return this.tidyAfterChange(before, after);
     });
   }
 
@@ -108,13 +114,16 @@ export class ConnectionService {
   remove(id: string): Promise<void> {
     return this.turns.run(async () => {
       const before = await this.read(id);
-      await this.restoringOnFailure(before, async () => {
-        await this.keychain.keepOnly({ ...before, passwords: {} });
-        await this.store.remove(id);
-      });
-      this.announceOutdated(id);
+      await this.synced.share({ id, before }, () => this.erase(before));
       await this.updateKeyAccess();
     });
+  }
+
+  /** Follows what other devices have saved and deleted. A connection that fails does not hold up the others. */
+  async receiveSynced(): Promise<void> {
+    const receipts = (await this.synced.ids()).map((id) => this.turns.run(() => this.receive(id)));
+    await Promise.allSettled(receipts);
+    await Promise.all(receipts);
   }
 
   /** Tells when a connection is deleted, or changed so that its open sessions no longer match it. */
@@ -128,14 +137,37 @@ export class ConnectionService {
 
   private async add(settings: ConnectionSettings, passwords: Passwords): Promise<Connection> {
     const createdAt = this.needs.now().toISOString();
-    const connection: Connection = { ...settings, id: this.needs.newId(), secretAccess: 'whenUnlocked', createdAt };
-    await this.restoringOnFailure({ connection, passwords: {} }, () => this.write({ connection, passwords }));
+    const id = this.needs.newId();
+    const editId = this.newEditId(settings);
+    const connection: Connection = { ...settings, id, secretAccess: 'whenUnlocked', createdAt, editId };
+    const added = { connection, passwords };
+    await this.synced.share({ id, after: added }, () => this.write(undefined, added));
     return connection;
   }
 
-  /** The old items go last, so the record never points at passwords that are gone. */
+  private newEditId({ keychainScope }: ConnectionSettings): string | undefined {
+    return keychainScope === 'synced' ? this.needs.newId() : undefined;
+  }
+
+  private async receive(id: string): Promise<void> {
+    const own = await this.store.find(id);
+    const news = await this.synced.collect(id, own);
+    if (news === 'nothingNew') return;
+    if (news === 'withdrawn') {
+      await this.erase(await this.read(id));
+      await this.updateKeyAccess();
+      return;
+    }
+    await (own ? this.replace(await this.read(id), news) : this.write(undefined, news));
+  }
+
   private async replace(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
-    await this.restoringOnFailure(before, () => this.write(after));
+    await this.write(before, after);
+    return this.tidyAfterChange(before, after);
+  }
+
+  /** The old items go last, so the record never points at passwords that are gone. */
+  private async tidyAfterChange(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
     if (!signInAlike(before, after)) this.announceOutdated(after.connection.id);
     await this.keychain.keepOnly(after);
     await this.updateKeyAccess();
@@ -149,9 +181,19 @@ export class ConnectionService {
     await this.needs.sshKeys.setBackgroundKeys(inBackground.flatMap(keyIdsOf));
   }
 
-  private async write(unlocked: UnlockedConnection): Promise<void> {
-    await this.keychain.write(unlocked);
-    await this.store.put(unlocked.connection);
+  private write(before: UnlockedConnection | undefined, after: UnlockedConnection): Promise<void> {
+    return this.restoringOnFailure(before ?? { ...after, passwords: {} }, async () => {
+      await this.keychain.write(after);
+      await this.store.put(after.connection);
+    });
+  }
+
+  private async erase(before: UnlockedConnection): Promise<void> {
+    await this.restoringOnFailure(before, async () => {
+      await this.keychain.keepOnly({ ...before, passwords: {} });
+      await this.store.remove(before.connection.id);
+    });
+    this.announceOutdated(before.connection.id);
   }
 
   private async restoringOnFailure(before: UnlockedConnection, change: () => Promise<void>): Promise<void> {

@@ -62,6 +62,8 @@ export const storedConnectionSchema = settings.extend({
   id: z.string(),
   secretAccess: z.enum(['whenUnlocked', 'afterFirstUnlock']),
   createdAt: z.iso.datetime(),
+  /** New with each save of a synced connection. It tells a device whether it already has what the keychain holds. */
+  editId: z.string().optional(),
 });
 
 export type ColorTag = (typeof COLOR_TAGS)[number];

@@ -1,5 +1,5 @@
 import type { Address } from '@core/ports/network';
-import type { ConnectionSettings, SshHop } from './connection';
+import type { ConnectionSettings, SshConfig, SshHop } from './connection';
 
 export type HopRole = 'jump' | 'bastion';
 
@@ -26,4 +26,14 @@ export function savesPassword({ method, withPassword }: Pick<SshHop, 'method' | 
 /** The ids of the keys that a connection signs in with. */
 export function keyIdsOf(settings: ConnectionSettings): string[] {
   return hopsOf(settings).flatMap(({ method, keyRef }) => (method !== 'password' && keyRef ? keyRef : []));
+}
+
+/** A hardware key does not travel, so a tunnel that arrives from another device keeps the one chosen on this phone. */
+export function withOwnHardwareKeys(arrived: SshConfig, own?: SshConfig): SshConfig {
+  return { ...withOwnHardwareKey(arrived, own), jump: arrived.jump && withOwnHardwareKey(arrived.jump, own?.jump) };
+}
+
+function withOwnHardwareKey(arrived: SshHop, own?: SshHop): SshHop {
+  const isHardware = arrived.method === 'secureChip' || arrived.method === 'nfcKey';
+  return isHardware && own?.method === arrived.method ? { ...arrived, keyRef: own.keyRef } : arrived;
 }
