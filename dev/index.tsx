@@ -12,6 +12,7 @@ import { MemoryHomeScreen } from './standIns/MemoryHomeScreen';
 import { definePreviewBackgroundTask } from './standIns/previewBackgroundTask';
 import { createPreviewPorts } from './standIns/previewPorts';
 import { previewViews } from './standIns/previewViews';
+import { QuickActionList } from './widgets/QuickActionList';
 import { WidgetPage } from './widgets/WidgetPage';
 
 const homeScreen = new MemoryHomeScreen();
@@ -40,7 +41,11 @@ function Preview() {
   return (
     <PhoneFrame bar={bar}>
       <App />
-      {isHome && <WidgetPage homeScreen={homeScreen} Setup={WidgetSetup} onOpenApp={openApp} />}
+      {isHome && (
+        <WidgetPage homeScreen={homeScreen} Setup={WidgetSetup} onOpenApp={openApp}>
+          <QuickActionList appLinks={appLinks} onOpen={openApp} />
+        </WidgetPage>
+      )}
     </PhoneFrame>
   );
 }

@@ -8,7 +8,7 @@ import dayjs from 'dayjs';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { Image, Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 import type { MemoryHomeScreen } from '../standIns/MemoryHomeScreen';
 import { Dock } from './Dock';
@@ -20,10 +20,11 @@ interface Props {
   /** Android's configuration screen. */
   Setup: ComponentType<ChooserProps>;
   onOpenApp(link?: string): void;
+  children: ReactNode;
 }
 
 /** A home screen that draws what the app has published for a slot, in each size. */
-export function WidgetPage({ homeScreen, Setup, onOpenApp }: Props) {
+export function WidgetPage({ homeScreen, Setup, onOpenApp, children }: Props) {
   const shown = useWatched(homeScreen.shown);
   const [slot, setSlot] = useState(1);
   const [isDark, setIsDark] = useState(useColorScheme() === 'dark');
@@ -62,6 +63,7 @@ export function WidgetPage({ homeScreen, Setup, onOpenApp }: Props) {
         </View>
         {widget('medium')}
         {widget('large')}
+        {children}
       </ScrollView>
       <Dock slots={Object.keys(shown).map(Number)} chosen={slot} onChoose={setSlot} />
       {isChoosing && (

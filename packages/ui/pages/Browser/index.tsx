@@ -8,6 +8,7 @@ import { LinkNotice } from '@ui/modules/LinkNotice';
 import { ObjectTree } from '@ui/modules/StructurePanel/ObjectTree';
 import type { PageProps } from '@ui/router/routes';
 import { useConnection } from '@ui/service/connections';
+import { useNoteOpened } from '@ui/service/shortcuts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
   const reloadOnReturn = useReloadOnReturn(connectionId);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const title = connection?.name ?? '';
+  useNoteOpened(connectionId);
 
   const queryEditor = {
     icon: SquareTerminal,
