@@ -1,7 +1,31 @@
-import { Header } from '@ui/components/Screen/Header';
+import { useNavigation } from '@react-navigation/native';
+import { ListScreen } from '@ui/components/Screen/ListScreen';
+import { useRename } from '@ui/components/Sheet/useRename';
+import { useCreateScript, useScripts } from '@ui/service/scripts';
+import Braces from 'lucide-react-native/icons/braces';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { ScriptRow } from './ScriptRow';
 
 export function ScriptsPage() {
   const { t } = useTranslation();
-  return <Header title={t('common.tabs.Scripts')} />;
+  const navigation = useNavigation();
+  const scripts = useScripts();
+  const askForName = useRename();
+  const create = useCreateScript();
+
+  async function createAndOpen(name: string) {
+    navigation.navigate('ScriptEditor', { scriptId: (await create(name)).id });
+  }
+
+  return (
+    <ListScreen
+      title={t('common.tabs.Scripts')}
+      query={scripts}
+      add={{ label: t('scripts.add'), onPress: () => askForName('', createAndOpen, t('scripts.add')) }}
+      empty={{ icon: Braces, title: t('scripts.empty.title'), message: t('scripts.empty.message') }}
+    >
+      {(records) => <FlatList data={records} renderItem={({ item }) => <ScriptRow script={item} />} />}
+    </ListScreen>
+  );
 }

@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useConfirm } from '@ui/components/Sheet/useConfirm';
+import { useTranslation } from 'react-i18next';
+
+/** Asks before a screen closes and so stops the SQL that it is running. */
+export function useStopGuard(isRunning: boolean, title: string) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const question = {
+    title,
+    message: t('editor.running.leaveMessage'),
+    confirmLabel: t('editor.running.leave'),
+    cancelLabel: t('editor.stay'),
+    destructive: true,
+  };
+
+  usePreventRemove(isRunning, async ({ data }) => {
+    if (await confirm(question)) navigation.dispatch(data.action);
+  });
+}
