@@ -1,0 +1,80 @@
+import { atStage, hasCode, type StagedError } from '@core/ports/errors';
+import type { Ports } from '@core/ports/ports';
+import type { SqlCall, SqlClient, SqlColumn, SqlEvent, SqlValue } from '@core/ports/sqlClient';
+import { fetchReply } from '@core/results/fetchReply';
+import { RunRecorder } from '@core/results/RunRecorder';
+import type { Run } from '@core/results/run';
+import { quoteName } from '@core/tsql/quoteName';
+import type { ObjectName } from '../catalog/databaseObject';
+import { textParameter } from '../catalog/parameters';
+import type { LinkService } from '../links/LinkService';
+import { NotSentError } from '../links/linkErrors';
+import type { SettingsService } from '../settings/SettingsService';
+import { type Argument, callOf } from './callOf';
+import { DESCRIBE_ROUTINE, readRoutine } from './describeRoutine';
+import type { Routine } from './routine';
+
+export interface CallResult {
+  /** A function's value is its one result set. */
+  run: Run;
+  outputs: (SqlColumn & { value: SqlValue })[];
+  returnValue?: number;
+  /** `rolledBack`: the procedure left a transaction open. `unknown`: the link was lost while it ran. */
+  changes?: 'rolledBack' | 'unknown';
+}
+
+/** Describes and calls procedures and functions. */
+export class RoutineService {
+  constructor(private readonly needs: Pick<Ports, 'now'> & { links: LinkService; settings: SettingsService }) {}
+
+  async describe(connectionId: string, object: ObjectName, signal?: AbortSignal): Promise<Routine> {
+    const session = await this.needs.links.client(connectionId, 'browse', signal);
+    const parameters = [textParameter('@quotedName', quoteName(object.schema, object.name))];
+    const { resultSets } = await fetchReply(session, [{ sql: DESCRIBE_ROUTINE, parameters }], signal);
+    return readRoutine(object, resultSets);
+  }
+
+  /**
+   * Each call has a session of its own, so a transaction or SET that it leaves reaches nothing else.
+   * It rejects only when nothing was sent.
+   */
+  async call(connectionId: string, routine: Routine, values: Argument[], signal?: AbortSignal): Promise<CallResult> {
+    const call = callOf(routine, values);
+    const session = await this.needs.links.open(connectionId, { signal });
+    try {
+      return await this.record(session, call, signal);
+    } finally {
+      session.close();
+    }
+  }
+
+  private async record(session: SqlClient, call: SqlCall, signal?: AbortSignal): Promise<CallResult> {
+    const { now, settings } = this.needs;
+    const recorder = new RunRecorder((await settings.get()).rowLimit);
+    const isProcedure = 'procedure' in call;
+    const result: Omit<CallResult, 'run'> = { outputs: [] };
+    const startedAt = now().getTime();
+    let failure: StagedError | undefined;
+
+    const onEvent = (event: SqlEvent) => {
+      recorder.record(event);
+      if (event.kind === 'output') result.outputs.push({ name: event.name, type: event.type, value: event.value });
+      if (event.kind === 'returnStatus' && isProcedure) result.returnValue = event.value;
+      // A function only reads, so it can stop at the row limit. A procedure has to run to its end.
+      if (recorder.isDroppingRows && !isProcedure) session.cancel();
+    };
+
+    try {
+      await session.query([call], { onEvent, signal });
+      recorder.endReply('whole');
+    } catch (error) {
+      if (error instanceof NotSentError || hasCode(error, 'offline', 'invalid')) throw error;
+      const stoppedAtLimit = hasCode(error, 'cancelled') && !signal?.aborted;
+      recorder.endReply(stoppedAtLimit ? 'skipped' : 'brokenOff');
+      if (!stoppedAtLimit) failure = atStage('query', error);
+    }
+    if (session.inTransaction) result.changes = 'rolledBack';
+    if (isProcedure && failure && !session.isOpen) result.changes = 'unknown';
+    return { ...result, run: recorder.toRun({ durationMs: now().getTime() - startedAt, failure }) };
+  }
+}
