@@ -11,6 +11,8 @@ import { ConnectPrompts } from './modules/ConnectPrompts';
 import { useLinking } from './router/linking';
 import { Router } from './router/Router';
 import { useRefreshChartsOnOpening } from './service/charts';
+import { useQuickActions } from './service/shortcuts';
+import { useKeepSynced } from './service/sync';
 
 /** Holds the splash screen until the fonts and the chosen appearance are known, then shows the screens. */
 export function Shell() {
@@ -19,6 +21,8 @@ export function Shell() {
   const isReady = theme !== undefined;
 
   useRefreshChartsOnOpening();
+  useKeepSynced();
+  useQuickActions();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
