@@ -1,4 +1,5 @@
 import { CulvertError } from '@core/ports/errors';
+import { SECURITY_KEY_TYPE } from '@core/ports/keyFiles';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { p256, p384, p521 } from '@noble/curves/nist.js';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -18,6 +19,13 @@ export type PublicKey =
   | { type: 'ssh-ed25519'; point: Uint8Array }
   | { type: EcdsaKeyType; point: Uint8Array }
   | { type: 'ssh-rsa'; exponent: Uint8Array; modulus: Uint8Array };
+
+export type SecurityPublicKey = { type: typeof SECURITY_KEY_TYPE; point: Uint8Array; application: Uint8Array };
+
+/** A user's key may also be on a security key, which a host's never is. */
+export type UserPublicKey = PublicKey | SecurityPublicKey;
+
+const SECURITY_KEY_CURVE = ECDSA_CURVES['ecdsa-sha2-nistp256'].name;
 
 export function isEcdsaKeyType(type: string): type is EcdsaKeyType {
   return Object.hasOwn(ECDSA_CURVES, type);
@@ -40,13 +48,25 @@ export function parsePublicKey(blob: Uint8Array): PublicKey {
   if (type === 'ssh-ed25519') return { type, point: reader.string() };
   if (type === 'ssh-rsa') return { type, exponent: reader.mpint(), modulus: reader.mpint() };
   if (!isEcdsaKeyType(type)) throw new CulvertError('unsupported', `Keys of the type ${type} are not supported.`);
-  if (reader.text() !== ECDSA_CURVES[type].name) throw new MalformedError('a key names two different curves');
-  return { type, point: reader.string() };
+  return { type, point: readPoint(reader, ECDSA_CURVES[type].name) };
 }
 
-export function encodePublicKey(key: PublicKey): Uint8Array {
+/** Reads what follows the type (OpenSSH's PROTOCOL.u2f). */
+export function readSecurityPublicKey(reader: SshReader): SecurityPublicKey {
+  return { type: SECURITY_KEY_TYPE, point: readPoint(reader, SECURITY_KEY_CURVE), application: reader.string() };
+}
+
+function readPoint(reader: SshReader, curveName: string): Uint8Array {
+  if (reader.text() !== curveName) throw new MalformedError('a key names two different curves');
+  return reader.string();
+}
+
+export function encodePublicKey(key: UserPublicKey): Uint8Array {
   const writer = new SshWriter().text(key.type);
   if (key.type === 'ssh-ed25519') return writer.string(key.point).finish();
   if (key.type === 'ssh-rsa') return writer.mpint(key.exponent).mpint(key.modulus).finish();
+  if (key.type === SECURITY_KEY_TYPE) {
+    return writer.text(SECURITY_KEY_CURVE).string(key.point).string(key.application).finish();
+  }
   return writer.text(ECDSA_CURVES[key.type].name).string(key.point).finish();
 }

@@ -1,4 +1,5 @@
-import type { KeyFile, KeyFiles, UnlockedKey } from '@core/ports/keyFiles';
+import { type KeyFile, type KeyFiles, SECURITY_KEY_TYPE, type UnlockedKey } from '@core/ports/keyFiles';
+import type { NfcReader } from '@core/ports/nfcReader';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { equalBytes } from '@noble/curves/utils.js';
 import { encodePublicKey } from '../crypto/publicKey';
@@ -7,16 +8,18 @@ import type { KeyDerivations } from './encryption/derivation';
 import { damaged, explain } from './errors';
 import { findKey } from './findKey';
 import { writeOpenSsh } from './formats/openSsh';
-import { describePublicKey, ed25519Key, type PrivateKey } from './privateKey';
+import { createSecurityKeySigner, enrolSecurityKey } from './hardware/securityKey';
+import { describePublicKey, ed25519Key, type FileKey } from './privateKey';
 import { createSigner } from './signer';
 
 export type { KeyDerivations };
 
 const ED25519_SEED_LENGTH = 32;
 
-export function createKeyFiles(crypto: SshCrypto, derivations: KeyDerivations): KeyFiles {
-  function unlocked(key: PrivateKey, comment = ''): UnlockedKey {
-    return { ...describePublicKey(key), comment, plainFile: writeOpenSsh(key), signer: createSigner(key, crypto) };
+export function createKeyFiles(crypto: SshCrypto, derivations: KeyDerivations, nfc: NfcReader): KeyFiles {
+  function unlocked(key: FileKey, comment = ''): UnlockedKey {
+    const signer = key.type === SECURITY_KEY_TYPE ? createSecurityKeySigner(key, nfc) : createSigner(key, crypto);
+    return { ...describePublicKey(key), comment, plainFile: writeOpenSsh(key), signer };
   }
 
   function read(wholeText: string): KeyFile {
@@ -43,5 +46,6 @@ export function createKeyFiles(crypto: SshCrypto, derivations: KeyDerivations): 
       }
     },
     generate: async () => unlocked(ed25519Key(crypto.randomBytes(ED25519_SEED_LENGTH), crypto)),
+    enrol: async (signal) => unlocked(await enrolSecurityKey(nfc, crypto, signal)),
   };
 }

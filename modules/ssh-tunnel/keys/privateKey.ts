@@ -1,11 +1,18 @@
-import type { PublicKeyInfo, UnlockOptions } from '@core/ports/keyFiles';
+import { type PublicKeyInfo, SECURITY_KEY_TYPE, type UnlockOptions } from '@core/ports/keyFiles';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { bitLen, bytesToNumberBE } from '@noble/curves/utils.js';
-import { ECDSA_CURVES, type EcdsaKeyType, encodePublicKey, fingerprintOf, type PublicKey } from '../crypto/publicKey';
+import {
+  ECDSA_CURVES,
+  type EcdsaKeyType,
+  encodePublicKey,
+  fingerprintOf,
+  type UserPublicKey,
+} from '../crypto/publicKey';
 import type { SshCrypto } from '../crypto/sshCrypto';
 import { withLeadingZeros, withoutLeadingZeros } from '../wire/magnitude';
 import type { KeyDerivations } from './encryption/derivation';
 import { damaged, unsupportedType } from './errors';
+import type { SecurityKey } from './hardware/securityKey';
 
 /** The sizes that OpenSSH accepts. */
 const MIN_RSA_BITS = 1024;
@@ -24,6 +31,9 @@ export type RsaKey = { type: 'ssh-rsa' } & RsaNumbers;
 /** Made only by the functions below, so its public half always belongs to its private half. */
 export type PrivateKey = Ed25519Key | EcdsaKey | RsaKey;
 
+/** What a key file can hold. */
+export type FileKey = PrivateKey | SecurityKey;
+
 export interface Unlocking extends UnlockOptions {
   passphrase: Uint8Array;
   derivations: KeyDerivations;
@@ -33,8 +43,8 @@ export interface Unlocking extends UnlockOptions {
 export interface ParsedFile {
   isEncrypted: boolean;
   /** Where the format keeps it outside the encryption. */
-  publicKey?: PublicKey;
-  open(unlocking: Unlocking): Promise<{ key: PrivateKey; comment?: string }>;
+  publicKey?: UserPublicKey;
+  open(unlocking: Unlocking): Promise<{ key: FileKey; comment?: string }>;
 }
 
 export function ed25519Key(seed: Uint8Array, crypto: SshCrypto): Ed25519Key {
@@ -60,13 +70,13 @@ export function rsaKey(numbers: RsaNumbers): RsaKey {
   return { type: 'ssh-rsa', ...numbers };
 }
 
-export function describePublicKey(key: PublicKey): PublicKeyInfo {
+export function describePublicKey(key: UserPublicKey): PublicKeyInfo {
   const blob = encodePublicKey(key);
   return { type: key.type, bits: bitsOf(key), publicKey: toBase64(blob), fingerprint: fingerprintOf(blob) };
 }
 
-function bitsOf(key: PublicKey): number {
-  if (key.type === 'ssh-ed25519') return 256;
+function bitsOf(key: UserPublicKey): number {
+  if (key.type === 'ssh-ed25519' || key.type === SECURITY_KEY_TYPE) return 256;
   if (key.type === 'ssh-rsa') return bitLen(bytesToNumberBE(key.modulus));
   return ECDSA_CURVES[key.type].curve.Point.Fn.BITS;
 }

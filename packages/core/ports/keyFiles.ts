@@ -3,6 +3,9 @@ import type { SshSigner } from './sshSigner';
 
 const MAX_KEY_FILE_BYTES = 64 * 1024;
 
+/** A file of this type holds only a handle, and its signer waits for the security key to be tapped. */
+export const SECURITY_KEY_TYPE = 'sk-ecdsa-sha2-nistp256@openssh.com';
+
 export interface UnlockOptions {
   /** From 0 to 1, while the key is derived from the passphrase. */
   onProgress?(fraction: number): void;

@@ -1,13 +1,15 @@
+import { SECURITY_KEY_TYPE } from '@core/ports/keyFiles';
 import { equalBytes } from '@noble/curves/utils.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { encodePublicKey, isEcdsaKeyType } from '../../crypto/publicKey';
+import { encodePublicKey, isEcdsaKeyType, readSecurityPublicKey, type UserPublicKey } from '../../crypto/publicKey';
 import type { SshCrypto } from '../../crypto/sshCrypto';
 import { SshReader } from '../../wire/sshReader';
 import { SshWriter } from '../../wire/sshWriter';
 import { withBcrypt } from '../encryption/bcrypt';
 import { aesCbc, aesCtr, aesGcm, chaChaPoly, checkSizes, tripleDesCbc } from '../encryption/ciphers';
 import { damaged, lookUp, refusalOf, unsupportedEncryption, wrongPassphrase } from '../errors';
-import { ecdsaKey, ed25519Key, type ParsedFile, type PrivateKey, rsaKey } from '../privateKey';
+import { needsFido2, readSecurityKey, writeSecurityKey } from '../hardware/securityKey';
+import { ecdsaKey, ed25519Key, type FileKey, type ParsedFile, rsaKey } from '../privateKey';
 import { writePem } from './pem';
 import { readPublicKey } from './readPublicKey';
 
@@ -37,7 +39,7 @@ export function readOpenSsh(bytes: Uint8Array, crypto: SshCrypto): ParsedFile {
   const kdfOptions = new SshReader(reader.string());
   const keyCount = reader.uint32();
   if (keyCount !== 1) throw damaged();
-  const publicKey = readPublicKey(reader.string());
+  const publicKey = readUserPublicKey(reader.string());
   const section = reader.string();
   if (cipherName === 'none')
     return { isEncrypted: false, publicKey, open: async () => readSection(section, crypto, damaged) };
@@ -58,6 +60,13 @@ export function readOpenSsh(bytes: Uint8Array, crypto: SshCrypto): ParsedFile {
   };
 }
 
+function readUserPublicKey(blob: Uint8Array): UserPublicKey {
+  const reader = new SshReader(blob);
+  const type = reader.text();
+  if (type === 'sk-ssh-ed25519@openssh.com') throw needsFido2();
+  return type === SECURITY_KEY_TYPE ? readSecurityPublicKey(reader) : readPublicKey(blob);
+}
+
 /** The private section starts with the same number twice, which tells whether it was decrypted right. */
 function readSection(section: Uint8Array, crypto: SshCrypto, mismatch: () => Error) {
   const reader = new SshReader(section);
@@ -66,8 +75,9 @@ function readSection(section: Uint8Array, crypto: SshCrypto, mismatch: () => Err
   return { key: readKey(reader, crypto), comment: reader.text() };
 }
 
-function readKey(reader: SshReader, crypto: SshCrypto): PrivateKey {
+function readKey(reader: SshReader, crypto: SshCrypto): FileKey {
   const type = reader.text();
+  if (type === SECURITY_KEY_TYPE) return readSecurityKey(reader);
   if (type === 'ssh-ed25519') {
     const [point, seedAndPoint] = [reader.string(), reader.string()];
     return ed25519Key(seedAndPoint.subarray(0, -point.length), crypto);
@@ -88,7 +98,7 @@ function readKey(reader: SshReader, crypto: SshCrypto): PrivateKey {
 }
 
 /** The key with no passphrase and no comment. */
-export function writeOpenSsh(key: PrivateKey): string {
+export function writeOpenSsh(key: FileKey): string {
   const unpadded = new SshWriter().uint32(0).uint32(0).raw(writeKey(key)).text('').finish();
   const paddingLength = (PLAIN_BLOCK_LENGTH - (unpadded.length % PLAIN_BLOCK_LENGTH)) % PLAIN_BLOCK_LENGTH;
   const padding = Uint8Array.from({ length: paddingLength }, (_, index) => index + 1);
@@ -98,7 +108,8 @@ export function writeOpenSsh(key: PrivateKey): string {
   return writePem('OPENSSH PRIVATE KEY', writer.finish());
 }
 
-function writeKey(key: PrivateKey): Uint8Array {
+function writeKey(key: FileKey): Uint8Array {
+  if (key.type === SECURITY_KEY_TYPE) return writeSecurityKey(key);
   const writer = new SshWriter();
   if (key.type === 'ssh-rsa') {
     writer.text(key.type).mpint(key.modulus).mpint(key.exponent).mpint(key.privateExponent);

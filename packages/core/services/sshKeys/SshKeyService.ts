@@ -1,6 +1,12 @@
 import { shareFile } from '@core/files/shareFile';
 import { atStage, CulvertError, hasCode } from '@core/ports/errors';
-import { checkKeyFileSize, type KeyFile, type UnlockOptions, unlockCancelled } from '@core/ports/keyFiles';
+import {
+  checkKeyFileSize,
+  type KeyFile,
+  type PublicKeyInfo,
+  type UnlockOptions,
+  unlockCancelled,
+} from '@core/ports/keyFiles';
 import type { Ports } from '@core/ports/ports';
 import type { SshSigner } from '@core/ports/sshSigner';
 import type { Watched } from '@core/ports/watched';
@@ -8,13 +14,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { RecordList } from '../storage/RecordStore';
 import { SshKeyStore } from './SshKeyStore';
-import {
-  authorizedKeysLine,
-  formatKeyType,
-  type PassphraseAnswer,
-  type PassphraseQuestion,
-  type SshKey,
-} from './sshKey';
+import { authorizedKeysLine, type PassphraseAnswer, type PassphraseQuestion, type SshKey } from './sshKey';
 
 export interface ImportOptions extends UnlockOptions {
   /** The key's comment or its type, if left out. */
@@ -29,12 +29,17 @@ export interface SignerOptions extends UnlockOptions {
   askPassphrase?(question: PassphraseQuestion): Promise<PassphraseAnswer | undefined>;
 }
 
+/** A key file on its way to the user's other devices. */
+export type CarriedKey = PublicKeyInfo & { name: string; text: string };
+
 /** The key library. To remember a passphrase is to keep the unlocked key: the passphrase itself is never stored. */
 export class SshKeyService {
   readonly revision: Watched<number>;
   private readonly store: SshKeyStore;
 
-  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'keyFiles' | 'files' | 'newId' | 'now'>) {
+  constructor(
+    private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'keyFiles' | 'chipKeys' | 'files' | 'newId' | 'now'>,
+  ) {
     this.store = new SshKeyStore(ports);
     this.revision = this.store.revision;
   }
@@ -67,17 +72,17 @@ export class SshKeyService {
     }
   }
 
-  async importText(text: string, { name, passphrase, remember, ...options }: ImportOptions = {}): Promise<SshKey> {
+  async importText(text: string, { name = '', passphrase, remember, ...options }: ImportOptions = {}): Promise<SshKey> {
     const file = this.inspect(text);
     const { publicInfo } = file;
     if (file.isEncrypted && !passphrase && publicInfo) {
       // Nothing shows that this file can be unlocked, so it never replaces a key that is here.
       const known = await this.store.findWhole(publicInfo);
-      return known ?? this.store.add(publicInfo, name || formatKeyType(publicInfo), { encrypted: file.text });
+      return known ?? this.store.add(publicInfo, name, { encrypted: file.text });
     }
 
     const { plainFile, comment, signer: _signer, ...info } = await file.unlock(passphrase, options);
-    return this.store.add(info, name || comment || formatKeyType(info), {
+    return this.store.add(info, name || comment, {
       plain: remember || !file.isEncrypted ? plainFile : undefined,
       encrypted: file.isEncrypted ? file.text : undefined,
     });
@@ -88,9 +93,21 @@ export class SshKeyService {
     return this.importText(plainFile, { name });
   }
 
+  generateInChip(name: string): Promise<SshKey> {
+    return this.store.addChipKey(name);
+  }
+
+  /** Makes a key on the security key that is tapped next. */
+  async enrol(name: string, signal?: AbortSignal): Promise<SshKey> {
+    const { plainFile } = await this.ports.keyFiles.enrol(signal);
+    return this.importText(plainFile, { name });
+  }
+
   /** The signer for a connect attempt. Every failure has the stage `sshKey`. */
   async signer(id: string, options: SignerOptions = {}): Promise<SshSigner> {
     try {
+      const { chipAlias } = await this.get(id);
+      if (chipAlias) return await this.ports.chipKeys.signer(chipAlias);
       const { key, text } = await this.store.read(id);
       const file = this.inspect(text);
       return file.isEncrypted ? await this.askAndUnlock(key, file, options) : (await file.unlock()).signer;
@@ -112,6 +129,20 @@ export class SshKeyService {
   /** Makes these keys, and no others, readable while the phone is locked. */
   setBackgroundKeys(ids: readonly string[]): Promise<void> {
     return this.store.setBackgroundKeys(ids);
+  }
+
+  /** The key as it was imported, so with its passphrase still on. Undefined for a hardware key, or one that is gone. */
+  async carry(id: string): Promise<CarriedKey | undefined> {
+    const found = await this.store.findAsImported(id);
+    if (found?.key.kind !== 'keyFile') return undefined;
+    const { type, bits, publicKey, fingerprint, name } = found.key;
+    return { type, bits, publicKey, fingerprint, name, text: found.text };
+  }
+
+  /** Takes in a key from another device, unless this one has it. */
+  async adopt({ name, text, ...info }: CarriedKey): Promise<void> {
+    if (await this.store.findWhole(info)) return;
+    await this.store.add(info, name, this.inspect(text).isEncrypted ? { encrypted: text } : { plain: text });
   }
 
   async sharePublicKey(id: string): Promise<void> {

@@ -1,13 +1,13 @@
 import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
-import type { PublicKeyInfo } from '@core/ports/keyFiles';
+import { type PublicKeyInfo, SECURITY_KEY_TYPE } from '@core/ports/keyFiles';
 import type { Ports } from '@core/ports/ports';
 import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
 import { z } from 'zod';
 import { type RecordList, RecordStore } from '../storage/RecordStore';
 import { SplitKeychain } from './SplitKeychain';
-import { idOfKey, type KeychainEntry, type SshKey, sshKeySchema } from './sshKey';
+import { formatKeyType, idOfKey, type KeychainEntry, type KeyKind, type SshKey, sshKeySchema } from './sshKey';
 
 const FORMS = ['plain', 'encrypted'] as const;
 
@@ -15,7 +15,7 @@ type Form = (typeof FORMS)[number];
 type KeyTexts = Partial<Record<Form, string>>;
 type KeyEntries = Partial<Record<Form, KeychainEntry>>;
 
-/** Keeps each key's record in storage and its private half in the keychain, in step. */
+/** Keeps each key's record in storage and its private half in the keychain or the secure chip, in step. */
 export class SshKeyStore {
   readonly revision: Watched<number>;
   private readonly records: RecordStore<SshKey>;
@@ -24,7 +24,7 @@ export class SshKeyStore {
   private readonly keychain: SplitKeychain;
   private readonly turns = new TaskQueue();
 
-  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'>) {
+  constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'chipKeys' | 'newId' | 'now'>) {
     const { storage } = ports;
     const idOnly = z.object({ id: z.string() });
     this.records = new RecordStore(storage, { name: 'sshKey', version: 1, schema: sshKeySchema });
@@ -60,13 +60,23 @@ export class SshKeyStore {
   /** A key that is already here keeps its name. */
   add(info: PublicKeyInfo, name: string, texts: KeyTexts): Promise<SshKey> {
     return this.turns.run(async () => {
-      const id = idOfKey(info);
-      const before = await this.findReadable(id);
-      const key = before ?? { ...info, id, name, kind: 'keyFile', createdAt: this.ports.now().toISOString() };
+      const before = await this.findReadable(idOfKey(info));
+      const key = before ?? this.newRecord(info, name, info.type === SECURITY_KEY_TYPE ? 'nfcKey' : 'keyFile');
       const after = await this.write({ ...key, plain: undefined, encrypted: undefined }, texts);
       if (before) await this.removeEntries(before);
       return after;
     });
+  }
+
+  async addChipKey(name: string): Promise<SshKey> {
+    const chipAlias = this.ports.newId();
+    const info = await this.ports.chipKeys.create(chipAlias);
+    try {
+      return await this.records.put({ ...this.newRecord(info, name, 'secureChip'), chipAlias });
+    } catch (error) {
+      await Promise.allSettled([this.ports.chipKeys.remove(chipAlias)]);
+      throw error;
+    }
   }
 
   /** The key with this public half, if the phone has its private half too. */
@@ -74,6 +84,16 @@ export class SshKeyStore {
     return this.turns.run(async () => {
       const key = await this.findReadable(idOfKey(info));
       return key && (await this.textOf(key)) ? key : undefined;
+    });
+  }
+
+  /** The key with its file: the encrypted one if there is one, else the plain one. */
+  findAsImported(id: string): Promise<{ key: SshKey; text: string } | undefined> {
+    return this.turns.run(async () => {
+      const key = await this.findReadable(id);
+      const entry = key?.encrypted ?? key?.plain;
+      const text = entry && (await this.keychain.read(entry));
+      return key && text ? { key, text } : undefined;
     });
   }
 
@@ -102,7 +122,9 @@ export class SshKeyStore {
   /** The record goes last, so a secret is never left with nothing that points at it. */
   remove(id: string): Promise<void> {
     return this.turns.run(async () => {
-      await this.removeEntries(await this.get(id));
+      const key = await this.get(id);
+      if (key.chipAlias) await this.ports.chipKeys.remove(key.chipAlias);
+      await this.removeEntries(key);
       await this.records.remove(id);
     });
   }
@@ -119,6 +141,11 @@ export class SshKeyStore {
         await this.backgroundKeys.put({ id });
       }
     });
+  }
+
+  private newRecord(info: PublicKeyInfo, name: string, kind: KeyKind): SshKey {
+    const createdAt = this.ports.now().toISOString();
+    return { ...info, id: idOfKey(info), name: name || formatKeyType(info), kind, createdAt };
   }
 
   /** A damaged record counts as none, so that importing the key again mends it. */

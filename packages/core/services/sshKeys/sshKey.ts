@@ -1,4 +1,4 @@
-import type { PublicKeyInfo } from '@core/ports/keyFiles';
+import { type PublicKeyInfo, SECURITY_KEY_TYPE } from '@core/ports/keyFiles';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
@@ -6,28 +6,26 @@ import { z } from 'zod';
 /** Where the keychain holds a text. */
 const keychainEntry = z.object({ id: z.string(), parts: z.int().positive() });
 
-const everyKey = z.object({
+export const sshKeySchema = z.object({
   id: z.string(),
+  /** The sign-in method that it serves. */
+  kind: z.enum(['keyFile', 'secureChip', 'nfcKey']),
   name: z.string(),
   type: z.string(),
   bits: z.int(),
   publicKey: z.string(),
   fingerprint: z.string(),
   createdAt: z.iso.datetime(),
-});
-
-const fileKey = everyKey.extend({
-  kind: z.literal('keyFile'),
   /** The key ready to sign. Absent while its passphrase is asked each time. */
   plain: keychainEntry.optional(),
   /** The file as it was imported, if it has a passphrase. */
   encrypted: keychainEntry.optional(),
+  /** What the secure chip calls it. Such a key has nothing in the keychain. */
+  chipAlias: z.string().optional(),
 });
 
-/** A key's kind is the sign-in method that it serves. */
-export const sshKeySchema = z.discriminatedUnion('kind', [fileKey]);
-
 export type SshKey = z.infer<typeof sshKeySchema>;
+export type KeyKind = SshKey['kind'];
 export type KeychainEntry = z.infer<typeof keychainEntry>;
 
 export interface PassphraseQuestion {
@@ -54,9 +52,10 @@ export function authorizedKeysLine({ type, publicKey, name }: SshKey): string {
 /** Such as `RSA 4096`. */
 export function formatKeyType({ type, bits }: PublicKeyInfo): string {
   if (type === 'ssh-ed25519') return 'Ed25519';
+  if (type === SECURITY_KEY_TYPE) return 'ECDSA-SK';
   return type === 'ssh-rsa' ? `RSA ${bits}` : `ECDSA P-${bits}`;
 }
 
 export function asksForPassphrase(key: SshKey): boolean {
-  return key.plain === undefined;
+  return key.encrypted !== undefined && key.plain === undefined;
 }

@@ -65,12 +65,34 @@ export class TunnelOpening {
       port: hop.port,
       user: hop.user,
       password: savesPassword(hop) ? requirePassword(target.passwords, HOP_PASSWORD_KINDS[hop.role]) : undefined,
-      signer: hop.method === 'password' ? undefined : await this.unlockKey(hop),
+      signer: hop.method === 'password' ? undefined : await this.signerFor(hop),
       trustedKeyTypes: await this.needs.hostKeys.trustedKeyTypes(hop),
       checkHostKey: (key) => this.checkHostKey(hop, key),
       answerChallenge: (challenge) => this.answerChallenge(hop, challenge),
       onBanner: (text) => this.showBanner(hop, text),
       onStage: (stage) => attempt.steps.begin(stage, hop.role),
+    };
+  }
+
+  private async signerFor(hop: Hop): Promise<SshSigner> {
+    this.order.attempt.steps.begin('sshKey', hop.role);
+    const { kind, name } = await this.needs.sshKeys.get(hop.keyRef ?? '');
+    return kind === 'nfcKey' ? this.signerByTap(hop, name) : this.unlockKey(hop);
+  }
+
+  private async signerByTap(hop: Hop, keyName: string): Promise<SshSigner> {
+    const ask = this.asking(this.order.prompts?.askForTap);
+    const message = `The key ${keyName} needs a tap of its security key.`;
+    if (!ask) throw new StagedError('sshKey', 'needsUser', message, { hint: 'Connect in Culvert and tap it.' });
+
+    const signer = await this.unlockKey(hop);
+    return {
+      ...signer,
+      async sign(data, algorithm) {
+        const signature = await ask({ keyName, tap: (signal) => signer.sign(data, algorithm, signal) });
+        if (signature) return signature;
+        throw new StagedError('sshSignIn', 'cancelled', message, { hint: 'Connect again to tap it.' });
+      },
     };
   }
 
@@ -81,7 +103,6 @@ export class TunnelOpening {
     const tryTypedFirst = async (question: PassphraseQuestion) =>
       question.wasWrong ? ask?.(question) : { passphrase: typed, remember: false };
 
-    attempt.steps.begin('sshKey', role);
     const unlock = () =>
       this.needs.sshKeys.signer(keyRef, {
         askPassphrase: typed ? tryTypedFirst : ask,

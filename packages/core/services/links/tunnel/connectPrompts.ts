@@ -7,6 +7,12 @@ export interface ChallengeQuestion extends Challenge {
   user: string;
 }
 
+export interface TapQuestion {
+  keyName: string;
+  /** Waits for the security key and gives its signature. It may be called again after a failure. */
+  tap(signal: AbortSignal): Promise<Uint8Array>;
+}
+
 export interface SshBanner {
   server: SshHost;
   text: string;
@@ -16,6 +22,7 @@ export interface SshBanner {
 export interface ConnectPrompts {
   trustHostKey(question: HostKeyQuestion, signal: AbortSignal): Promise<boolean | undefined>;
   askPassphrase(question: PassphraseQuestion, signal: AbortSignal): Promise<PassphraseAnswer | undefined>;
+  askForTap(question: TapQuestion, signal: AbortSignal): Promise<Uint8Array | undefined>;
   answerChallenge(question: ChallengeQuestion, signal: AbortSignal): Promise<string[] | undefined>;
   /** Resolves once the user has put it away. Signing in goes on meanwhile. */
   showBanner(banner: SshBanner): Promise<void>;
