@@ -32,9 +32,17 @@ export function useImportKey(text: string) {
   return useUnlocking((choices: ImportOptions, options) => sshKeys.importText(text, { ...choices, ...options }));
 }
 
-export function useGenerateKey() {
+export function useGenerateKey({ inChip }: { inChip: boolean }) {
   const { sshKeys } = useServices();
-  return useMutation({ mutationFn: (name: string) => sshKeys.generate(name), meta: { showsOwnError: true } });
+  return useMutation({
+    mutationFn: (name: string) => (inChip ? sshKeys.generateInChip(name) : sshKeys.generate(name)),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useEnrolKey(name: string) {
+  const { sshKeys } = useServices();
+  return (signal: AbortSignal) => sshKeys.enrol(name, signal);
 }
 
 export function useRememberPassphrase(keyId: string) {

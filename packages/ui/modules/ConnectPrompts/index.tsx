@@ -1,6 +1,7 @@
 import { hostIdOf } from '@core/services/hostKeys/trustedHost';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { PassphraseSheet } from '@ui/modules/KeyPicker/PassphraseSheet';
+import { TapSheet } from '@ui/modules/KeyPicker/TapSheet';
 import { usePromptWith } from '@ui/service/links';
 import { useRef } from 'react';
 import { BannerSheet } from './BannerSheet';
@@ -20,6 +21,9 @@ export function ConnectPrompts() {
     },
     askPassphrase(question, signal) {
       return openSheet((close) => <PassphraseSheet question={question} onAnswer={close} />, signal);
+    },
+    askForTap(question, signal) {
+      return openSheet<Uint8Array>((close) => <TapSheet {...question} onDone={close} />, signal);
     },
     answerChallenge(question, signal) {
       return openSheet((close) => <ChallengeSheet question={question} onAnswer={close} />, signal);

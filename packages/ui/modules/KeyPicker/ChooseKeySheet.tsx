@@ -1,3 +1,4 @@
+import type { KeyKind, SshKey } from '@core/services/sshKeys/sshKey';
 import { Icon } from '@ui/components/Icon';
 import { Loaded } from '@ui/components/Loaded';
 import { Row } from '@ui/components/Row';
@@ -9,23 +10,31 @@ import { useTranslation } from 'react-i18next';
 import { KeyRow } from './KeyRow';
 import { useWaysToAddKey } from './useWaysToAddKey';
 
-export function ChooseKeySheet({ chosenId, onChoose }: { chosenId?: string; onChoose(keyId: string): void }) {
+interface Props {
+  kind: KeyKind;
+  chosenId?: string;
+  onChoose(key: SshKey): void;
+}
+
+export function ChooseKeySheet({ kind, chosenId, onChoose }: Props) {
   const { t } = useTranslation();
   const keys = useSshKeys();
-  const ways = useWaysToAddKey((key) => onChoose(key.id));
+  const ways = useWaysToAddKey(onChoose)[kind];
 
   return (
     <Sheet title={t('sshKeys.picker.choose')}>
       <Loaded query={keys}>
         {({ records }) =>
-          records.map((key) => (
-            <KeyRow
-              key={key.id}
-              sshKey={key}
-              trailing={key.id === chosenId ? <Icon glyph={Check} color="accent" /> : null}
-              onPress={() => onChoose(key.id)}
-            />
-          ))
+          records
+            .filter((key) => key.kind === kind)
+            .map((key) => (
+              <KeyRow
+                key={key.id}
+                sshKey={key}
+                trailing={key.id === chosenId ? <Icon glyph={Check} color="accent" /> : null}
+                onPress={() => onChoose(key)}
+              />
+            ))
         }
       </Loaded>
       <Section title={t('sshKeys.add')}>

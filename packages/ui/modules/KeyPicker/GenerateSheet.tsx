@@ -1,30 +1,45 @@
-import type { SshKey } from '@core/services/sshKeys/sshKey';
+import type { KeyKind, SshKey } from '@core/services/sshKeys/sshKey';
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Field } from '@ui/components/Field/Field';
 import { Sheet } from '@ui/components/Sheet/Sheet';
-import { useGenerateKey } from '@ui/service/sshKeys';
+import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
+import { useEnrolKey, useGenerateKey } from '@ui/service/sshKeys';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TapSheet } from './TapSheet';
 
-export function GenerateSheet({ onGenerated }: { onGenerated(key: SshKey): void }) {
+export function GenerateSheet({ kind, onGenerated }: { kind: KeyKind; onGenerated(key: SshKey): void }) {
   const { t } = useTranslation();
-  const [name, setName] = useState<string>(t('sshKeys.generate.name'));
-  const generate = useGenerateKey();
-  const submit = () => generate.mutate(name.trim(), { onSuccess: onGenerated });
+  const [name, setName] = useState<string>(t(`sshKeys.generate.${kind}.name`));
+  const openSheet = useOpenSheet();
+  const generate = useGenerateKey({ inChip: kind === 'secureChip' });
+  const enrol = useEnrolKey(name.trim());
+
+  async function submit() {
+    if (kind !== 'nfcKey') return generate.mutate(name.trim(), { onSuccess: onGenerated });
+    const key = await openSheet<SshKey>((close) => <TapSheet keyName={name.trim()} tap={enrol} onDone={close} />);
+    if (key) onGenerated(key);
+  }
 
   return (
     <Sheet
-      title={t('sshKeys.generate.action')}
+      title={t(`sshKeys.generate.${kind}.action`)}
       footer={
-        <Button grow kind="primary" label={t('sshKeys.generate.confirm')} busy={generate.isPending} onPress={submit} />
+        <Button
+          grow
+          kind="primary"
+          label={t(`sshKeys.generate.${kind}.confirm`)}
+          busy={generate.isPending}
+          onPress={submit}
+        />
       }
     >
       <Block>
         <Field
           label={t('common.name')}
-          hint={t('sshKeys.generate.hint')}
+          hint={t(`sshKeys.generate.${kind}.hint`)}
           autoCapitalize="sentences"
           value={name}
           onChangeText={setName}

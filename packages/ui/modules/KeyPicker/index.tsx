@@ -1,4 +1,4 @@
-import { formatKeyType } from '@core/services/sshKeys/sshKey';
+import { formatKeyType, type KeyKind, type SshKey } from '@core/services/sshKeys/sshKey';
 import { Labelled, type LabelledProps } from '@ui/components/Field/Labelled';
 import { useFieldBox } from '@ui/components/Field/useFieldBox';
 import { Icon } from '@ui/components/Icon';
@@ -13,13 +13,15 @@ import { StyleSheet } from 'react-native';
 import { ChooseKeySheet } from './ChooseKeySheet';
 
 interface Props extends LabelledProps {
+  /** The kind of keys that it offers. An imported file may still turn out to be of another. */
+  kind: KeyKind;
   /** The chosen key's id. */
   value?: string;
-  onChange(keyId: string): void;
+  onChange(key: SshKey): void;
 }
 
 /** A form's field for a key. Choosing, importing and generating all happen in sheets, so the form stays as it is. */
-export function KeyPicker({ label, hint, error, value, onChange }: Props) {
+export function KeyPicker({ label, hint, error, kind, value, onChange }: Props) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const keys = useSshKeys().data?.records;
@@ -29,8 +31,8 @@ export function KeyPicker({ label, hint, error, value, onChange }: Props) {
   const text = chosen?.name ?? t('sshKeys.picker.choose');
 
   async function choose() {
-    const keyId = await openSheet<string>((close) => <ChooseKeySheet chosenId={value} onChoose={close} />);
-    if (keyId) onChange(keyId);
+    const key = await openSheet<SshKey>((close) => <ChooseKeySheet kind={kind} chosenId={value} onChoose={close} />);
+    if (key) onChange(key);
   }
 
   return (

@@ -1,10 +1,13 @@
 import type { KeyFile } from '@core/ports/keyFiles';
-import type { SshKey } from '@core/services/sshKeys/sshKey';
+import type { KeyKind, SshKey } from '@core/services/sshKeys/sshKey';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { showSuccess } from '@ui/components/Toast';
 import { usePickKeyFile } from '@ui/service/sshKeys';
+import type { LucideIcon } from 'lucide-react-native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Cpu from 'lucide-react-native/icons/cpu';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Nfc from 'lucide-react-native/icons/nfc';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { GenerateSheet } from './GenerateSheet';
@@ -12,7 +15,7 @@ import { ImportSheet } from './ImportSheet';
 import { PasteSheet } from './PasteSheet';
 import { PublicKeySheet } from './PublicKey';
 
-/** The ways into the key library, as the actions of a menu. */
+/** The ways into the key library, as the actions of a menu, by the kind of key that they lead to. */
 export function useWaysToAddKey(onAdded?: (key: SshKey) => void) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
@@ -34,16 +37,33 @@ export function useWaysToAddKey(onAdded?: (key: SshKey) => void) {
     if (file) await finishImport(file);
   }
 
-  async function generate() {
-    const key = await openSheet<SshKey>((close) => <GenerateSheet onGenerated={close} />);
+  async function generate(kind: KeyKind) {
+    const key = await openSheet<SshKey>((close) => <GenerateSheet kind={kind} onGenerated={close} />);
     if (!key) return;
     onAdded?.(key);
     await openSheet(() => <PublicKeySheet sshKey={key} />);
   }
 
-  return [
-    { label: t('sshKeys.file.action'), detail: t('sshKeys.file.detail'), icon: FolderOpen, onPress: importFile },
-    { label: t('sshKeys.paste.action'), detail: t('sshKeys.paste.detail'), icon: ClipboardPaste, onPress: paste },
-    { label: t('sshKeys.generate.action'), detail: t('sshKeys.generate.detail'), icon: Plus, onPress: generate },
+  function way(
+    name: 'file' | 'securityKeyFile' | 'paste' | `generate.${KeyKind}`,
+    icon: LucideIcon,
+    onPress: () => void,
+  ) {
+    return { label: t(`sshKeys.${name}.action`), detail: t(`sshKeys.${name}.detail`), icon, onPress };
+  }
+
+  const fromText = way('paste', ClipboardPaste, paste);
+  const inChip = way('generate.secureChip', Cpu, () => generate('secureChip'));
+  const onSecurityKey = way('generate.nfcKey', Nfc, () => generate('nfcKey'));
+  const keyFile = [
+    way('file', FolderOpen, importFile),
+    fromText,
+    way('generate.keyFile', Plus, () => generate('keyFile')),
   ];
+  return {
+    keyFile,
+    secureChip: [inChip],
+    nfcKey: [onSecurityKey, way('securityKeyFile', FolderOpen, importFile), fromText],
+    all: [...keyFile, inChip, onSecurityKey],
+  };
 }

@@ -10,7 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-export function KeyMenu({ sshKey: { id, name } }: { sshKey: SshKey }) {
+export function KeyMenu({ sshKey: { id, name, kind } }: { sshKey: SshKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMenu = useMenu();
@@ -25,7 +25,7 @@ export function KeyMenu({ sshKey: { id, name } }: { sshKey: SshKey }) {
       users.length > 0 ? [t('sshKeys.delete.inUse', { count: users.length, names: users.join(', ') })] : [];
     const agreed = await confirm({
       title: t('sshKeys.delete.title', { name }),
-      message: [...warnings, t('sshKeys.delete.message')].join('\n\n'),
+      message: [...warnings, t(`sshKeys.delete.message.${kind}`)].join('\n\n'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

@@ -2,6 +2,7 @@ import { Block } from '@ui/components/Block';
 import { Loaded } from '@ui/components/Loaded';
 import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { Section } from '@ui/components/Section';
+import { Text } from '@ui/components/Text';
 import { Fingerprint, PublicKeyButtons, PublicKeyLine } from '@ui/modules/KeyPicker/PublicKey';
 import type { PageProps } from '@ui/router/routes';
 import { useSshKeys } from '@ui/service/sshKeys';
@@ -28,6 +29,11 @@ export function SshKeyPage({ route }: PageProps<'SshKey'>) {
             <>
               <Block>
                 <Fingerprint info={key} />
+                {key.kind !== 'keyFile' && (
+                  <Text variant="caption" color="textMuted">
+                    {t(`sshKeys.keptIn.${key.kind}`)}
+                  </Text>
+                )}
               </Block>
               <Section title={t('sshKeys.publicKey.title')}>
                 <PublicKeyLine sshKey={key} />

@@ -2,27 +2,21 @@ import { DEFAULT_SSH_PORT } from '@core/services/connections/connection';
 import { HOP_PASSWORD_KINDS, type HopRole, savesPassword } from '@core/services/connections/hops';
 import { Block } from '@ui/components/Block';
 import { FormField } from '@ui/components/Field/FormField';
-import { Labelled } from '@ui/components/Field/Labelled';
-import { Segmented } from '@ui/components/Segmented';
 import { SwitchRow } from '@ui/components/SwitchRow';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldPair } from '../FieldPair';
 import { PasswordField, type PasswordProps } from '../PasswordField';
-import { KeyFields } from './KeyFields';
+import { MethodFields } from './MethodFields';
 import { HOP_PATHS } from './sshForm';
-
-const METHODS = ['password', 'keyFile'] as const;
 
 /** An SSH server's address and the way to sign in to it. */
 export function HopFields({ control, savedKinds, hop }: PasswordProps & { hop: HopRole }) {
   const { t } = useTranslation();
   const path = HOP_PATHS[hop];
-  const method = useController({ control, name: `${path}.method` }).field;
+  const method = useWatch({ control, name: `${path}.method` });
   const withPassword = useController({ control, name: `${path}.withPassword` }).field;
-  const byKey = method.value !== 'password';
-  const methodLabel = t(`connections.ssh.${hop}.method`);
-  const methods = METHODS.map((value) => ({ value, label: t(`connections.ssh.methods.${value}`) }));
+  const byKey = method !== 'password';
 
   return (
     <>
@@ -46,10 +40,7 @@ export function HopFields({ control, savedKinds, hop }: PasswordProps & { hop: H
           }
           wide={<FormField control={control} name={`${path}.user`} label={t(`connections.ssh.${hop}.user`)} />}
         />
-        <Labelled label={methodLabel}>
-          <Segmented label={methodLabel} options={methods} value={method.value} onChange={method.onChange} />
-        </Labelled>
-        {byKey && <KeyFields control={control} hop={hop} />}
+        <MethodFields control={control} hop={hop} />
       </Block>
       {byKey && (
         <SwitchRow
@@ -59,7 +50,7 @@ export function HopFields({ control, savedKinds, hop }: PasswordProps & { hop: H
           onChange={withPassword.onChange}
         />
       )}
-      {savesPassword({ method: method.value, withPassword: withPassword.value }) && (
+      {savesPassword({ method, withPassword: withPassword.value }) && (
         <Block>
           <PasswordField
             control={control}
