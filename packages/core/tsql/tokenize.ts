@@ -1,3 +1,5 @@
+import type { TextRange } from './lines';
+
 export type TokenKind = 'word' | 'variable' | 'quotedName' | 'string' | 'number' | 'comment' | 'symbol';
 
 export interface Token {
@@ -9,6 +11,7 @@ export interface Token {
 }
 
 const COMMENT_MARK = /\/\*|\*\//g;
+const QUOTE_OR_COMMENT = /['"[]|--|\/\*/g;
 const REST_OF_NAME = /[\p{L}\p{M}\p{Nd}_@#$]*/uy;
 const REST_OF_LINE = /[^\r\n]*/y;
 // A number needs no space after it: SQL Server reads `SELECT 1DELETE t` as two statements.
@@ -34,10 +37,16 @@ const KIND_BY_CODE = Array.from({ length: 0x80 }, (_, code) => {
 
 /** Splits any text, half-typed SQL too, and leaves out white space. What is left open runs to the end of the text. */
 export function tokenize(sql: string): Token[] {
+  return tokenizeRange(sql, { start: 0, end: sql.length });
+}
+
+/** The tokens that reach into a range. Strings and comments are whole, but the first word may lack its beginning. */
+export function tokenizeRange(sql: string, range: TextRange): Token[] {
   const tokens: Token[] = [];
-  for (let start = 0, end = 0; start < sql.length; start = end) {
-    const kind = KIND_BY_CODE[sql.charCodeAt(start)] ?? kindOf(sql.slice(start, start + 2));
-    end = kind === 'space' || kind === 'symbol' ? start + 1 : endOfToken(sql, start, kind);
+  const last = Math.min(range.end, sql.length);
+  for (let start = outsideQuotes(sql, range.start), end = 0; start < last; start = end) {
+    const kind = kindAt(sql, start);
+    end = endOfToken(sql, start, kind);
     if (kind !== 'space') tokens.push({ kind, text: sql.slice(start, end), start, end });
   }
   return tokens;
@@ -53,8 +62,26 @@ export function termsOf(tokens: Token[]): string[] {
     .map(({ kind, text }) => (kind === 'word' ? text.toUpperCase() : text));
 }
 
-function endOfToken(sql: string, start: number, kind: Exclude<TokenKind, 'symbol'>): number {
+/** The offset, or the start of the string, quoted name or comment around it. It leaps over all other text. */
+function outsideQuotes(sql: string, offset: number): number {
+  QUOTE_OR_COMMENT.lastIndex = 0;
+  for (let mark = QUOTE_OR_COMMENT.exec(sql); mark && mark.index < offset; mark = QUOTE_OR_COMMENT.exec(sql)) {
+    const end = endOfToken(sql, mark.index, kindAt(sql, mark.index));
+    if (end > offset) return mark.index;
+    QUOTE_OR_COMMENT.lastIndex = end;
+  }
+  return offset;
+}
+
+function kindAt(sql: string, start: number): TokenKind | 'space' {
+  return KIND_BY_CODE[sql.charCodeAt(start)] ?? kindOf(sql.slice(start, start + 2));
+}
+
+function endOfToken(sql: string, start: number, kind: TokenKind | 'space'): number {
   switch (kind) {
+    case 'space':
+    case 'symbol':
+      return start + 1;
     case 'word':
     case 'variable':
       return endOfMatch(sql, start, REST_OF_NAME);
