@@ -5,6 +5,7 @@ import type { LinkService } from '../links/LinkService';
 import type { QueryService } from '../queries/QueryService';
 import { noConnection } from '../queries/savedQuery';
 import type { SettingsService } from '../settings/SettingsService';
+import { digestOf } from '../storage/digestOf';
 import { RecordStore } from '../storage/RecordStore';
 import { Draft, type DraftRecord, draftOf, draftSchema } from './Draft';
 import { EditorSession } from './EditorSession';
@@ -22,6 +23,8 @@ interface Needs extends Pick<Ports, 'storage' | 'now'> {
 export interface DraftTarget {
   queryId?: string;
   connectionId?: string;
+  /** A ready script for the connection. It has a draft of its own, so the scratch text stays. */
+  sql?: string;
 }
 
 export class EditorService {
@@ -44,10 +47,10 @@ export class EditorService {
   }
 
   /** The text last typed. One that cannot be read is kept aside, and the editor starts without it. */
-  async openDraft({ queryId, connectionId }: DraftTarget): Promise<Draft> {
+  async openDraft({ queryId, ...unsaved }: DraftTarget): Promise<Draft> {
     const needs = { drafts: this.drafts, queries: this.needs.queries };
     const query = queryId === undefined ? undefined : await needs.queries.get(queryId);
-    const fresh = query ? draftOf(query) : { id: connectionId ?? NEW_QUERY_DRAFT, text: '', connectionId };
+    const fresh = query ? draftOf(query) : unsavedDraft(unsaved);
     try {
       return new Draft(needs, (await this.drafts.find(fresh.id)) ?? fresh, query);
     } catch (error) {
@@ -60,6 +63,14 @@ export class EditorService {
 
   private async removeDraftIfOrphaned(connectionId: string): Promise<void> {
     const { records } = await this.needs.connections.list();
-    if (!records.some(({ id }) => id === connectionId)) await this.drafts.remove(connectionId);
+    if (records.some(({ id }) => id === connectionId)) return;
+    await this.drafts.remove(connectionId);
+    const scripts = (await this.drafts.list()).records.filter(({ id }) => id.startsWith(`${connectionId}.`));
+    for (const { id } of scripts) await this.drafts.remove(id);
   }
+}
+
+function unsavedDraft({ connectionId, sql }: DraftTarget): DraftRecord {
+  const id = connectionId ?? NEW_QUERY_DRAFT;
+  return { id: sql ? `${id}.${digestOf(sql)}` : id, text: sql ?? '', connectionId };
 }

@@ -6,6 +6,8 @@ import type { Run, RunProgress } from '@core/results/run';
 import { countLineBreaks, type TextRange } from '@core/tsql/lines';
 import { type Batch, splitBatches } from '@core/tsql/splitBatches';
 import type { Session } from '../links/Session';
+import type { PlanStatement } from '../plans/plan';
+import { readPlans } from '../plans/readPlans';
 import { ServerSession, type SessionLoss } from './ServerSession';
 
 /** What a chart needs to know of a run, since the text and the session change after it. */
@@ -17,7 +19,7 @@ export interface RunOrigin {
 }
 
 export interface EditorState {
-  activity: 'idle' | 'connecting' | 'running' | 'cancelling';
+  activity: 'idle' | 'connecting' | 'running' | 'planning' | 'cancelling';
   /** The latest run, once it is over. */
   run?: Run;
   origin?: RunOrigin;
@@ -26,6 +28,11 @@ export interface EditorState {
   inTransaction: boolean;
   /** Nothing runs until `acceptLoss` has cleared it. */
   loss?: SessionLoss;
+}
+
+interface Running {
+  stop: AbortController;
+  recorder?: RunRecorder;
 }
 
 interface Needs {
@@ -38,7 +45,7 @@ interface Needs {
 export class EditorSession {
   readonly state = new WatchedValue<EditorState>({ activity: 'idle', inTransaction: false });
   private session?: ServerSession;
-  private running?: { stop: AbortController; recorder?: RunRecorder };
+  private running?: Running;
 
   constructor(private readonly needs: Needs) {}
 
@@ -49,26 +56,36 @@ export class EditorSession {
 
   /** Runs the selection, or all the text when none is selected. It rejects only when nothing was sent. */
   async run(text: string, selection?: TextRange): Promise<Run> {
-    if (this.running) throw new StagedError('validate', 'conflict', 'A query is already running.');
     const { sql, batches } = partToRun(text, selection);
-    const stop = new AbortController();
-    this.running = { stop };
-    try {
-      this.update({ activity: this.session ? 'running' : 'connecting', run: undefined });
-      const session = await this.liveSession(stop.signal);
+    return this.occupy('running', async (session, running) => {
       const recorder = new RunRecorder(await this.needs.rowLimit());
-      this.running = { stop, recorder };
+      running.recorder = recorder;
       const { inTransaction } = session.client;
       const origin = { sql: session.standingAlone(sql), startedAt: this.needs.now().toISOString(), inTransaction };
-      this.update({ activity: 'running', origin });
-      const run = await this.send(session, batches, recorder, stop.signal);
+      this.update({ origin });
+      const run = await this.send(session, batches, recorder, running.stop.signal);
       this.update({ run });
       return run;
-    } finally {
-      this.running = undefined;
-      this.noticeEnd();
-      this.update({ activity: 'idle' });
-    }
+    });
+  }
+
+  /** The estimated plan of what `run` would run. If the server finds errors there is none, and they are the latest run. */
+  async plan(text: string, selection?: TextRange): Promise<PlanStatement[] | undefined> {
+    const { batches } = partToRun(text, selection);
+    return this.occupy('planning', async (session, { stop }) => {
+      const startedAt = this.needs.now().getTime();
+      const recorder = new RunRecorder(Number.POSITIVE_INFINITY);
+      await session.plan(batches, recorder, stop.signal);
+      const run = recorder.toRun({ durationMs: this.needs.now().getTime() - startedAt });
+      const errors = run.messages.filter(({ kind }) => kind === 'error');
+      if (errors.length > 0) {
+        this.update({ run: { ...run, resultSets: [], messages: errors }, origin: undefined });
+        return undefined;
+      }
+      // The results of a run stay. The errors of an earlier plan, which have no origin, go.
+      if (!this.state.current().origin) this.update({ run: undefined });
+      return readPlans(run);
+    });
   }
 
   cancel(): void {
@@ -88,6 +105,27 @@ export class EditorSession {
     this.session = undefined;
     this.cancel();
     session?.client.close();
+  }
+
+  /** Gives one piece of work at a time the session. */
+  private async occupy<Result>(
+    activity: 'running' | 'planning',
+    work: (session: ServerSession, running: Running) => Promise<Result>,
+  ): Promise<Result> {
+    if (this.running) throw new StagedError('validate', 'conflict', 'A query is already running.');
+    const running = { stop: new AbortController() };
+    this.running = running;
+    try {
+      const run = activity === 'running' ? undefined : this.state.current().run;
+      this.update({ activity: this.session ? activity : 'connecting', run });
+      const session = await this.liveSession(running.stop.signal);
+      this.update({ activity });
+      return await work(session, running);
+    } finally {
+      this.running = undefined;
+      this.noticeEnd();
+      this.update({ activity: 'idle' });
+    }
   }
 
   private async liveSession(signal: AbortSignal): Promise<ServerSession> {

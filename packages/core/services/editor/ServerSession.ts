@@ -5,6 +5,7 @@ import { quoteName } from '@core/tsql/quoteName';
 import type { Batch } from '@core/tsql/splitBatches';
 import { NotSentError } from '../links/linkErrors';
 import type { Session } from '../links/Session';
+import { ShowplanMode } from '../plans/ShowplanMode';
 import { runBatch } from './runBatch';
 import { type SessionTrace, tracesOf } from './sessionTraces';
 
@@ -22,14 +23,17 @@ export interface SessionLoss {
 /** One login of the editor, and what the user's batches have built up in it. */
 export class ServerSession {
   private readonly firstDatabase: string;
+  private readonly showplan: ShowplanMode;
   private readonly traces = new Set<SessionTrace>();
   private outcomeUnknown = false;
 
   constructor(readonly client: Session) {
     this.firstDatabase = client.database;
+    this.showplan = new ShowplanMode(client);
   }
 
   async send(batch: Batch, recorder: RunRecorder, signal: AbortSignal): Promise<void> {
+    await this.showplan.leave();
     for (const trace of tracesOf(batch)) this.traces.add(trace);
     try {
       await runBatch(this.client, batch, recorder, signal);
@@ -38,6 +42,12 @@ export class ServerSession {
       this.outcomeUnknown = wasSent && !this.client.isOpen && !isPlainSelect(batch);
       throw error;
     }
+  }
+
+  /** Records a plan for each batch, in place of its results. */
+  plan(batches: Batch[], recorder: RunRecorder, signal: AbortSignal): Promise<void> {
+    const sendOnce = (batch: Batch) => runBatch(this.client, { ...batch, times: 1 }, recorder, signal);
+    return this.showplan.during(batches, sendOnce, signal);
   }
 
   /** The SQL that a new session would need, to run this in the database that this one is in. */
