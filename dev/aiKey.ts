@@ -1,0 +1,2 @@
+/** No provider knows it. */
+export const testAiKey = 'test-key-0123456789';
