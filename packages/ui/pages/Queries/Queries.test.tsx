@@ -51,6 +51,7 @@ it('reverts to the saved SQL', async () => {
   await openQueries(saveSales);
   await press(/^Sales/);
   await fill('SQL', 'SELECT 2');
+  await press('Query menu');
   await press('Revert to saved');
   await press('Revert');
   expect(await screen.findByDisplayValue(SQL)).toBeOnTheScreen();
