@@ -10,7 +10,7 @@ const VARIANTS: Record<string, { name: string; id: string } | undefined> = {
 
 /** Expo's template and the installed libraries would ask for these. */
 const UNUSED_PERMISSIONS = [
-  'NFC',
+  'FOREGROUND_SERVICE',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_VISUAL_USER_SELECTED',
   'SYSTEM_ALERT_WINDOW',
@@ -28,6 +28,20 @@ const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 /** The App Store wants this from any app that links the photo library, though Culvert never asks to read it. */
 const photosPermission = 'Culvert reads only the photo that you pick to store in a database.';
 const savePhotosPermission = 'Culvert adds an image from your database when you tap Save to Photos.';
+
+const nfc = {
+  nfcPermission: 'Culvert reads your security key when you sign in to an SSH host with it.',
+  selectIdentifiers: ['A0000006472F0001'], // FIDO's applet
+  includeNdefEntitlement: false,
+};
+
+/** Apple's codes for why React Native and the libraries call these. 1C8F.1 is for sharing data with the widgets. */
+const API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['1C8F.1', 'CA92.1'],
+};
 
 const iosWidgets = {
   bundleIdentifier: `${variant.id}.widgets`,
@@ -70,6 +84,17 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Culvert connects to the SQL Server and SSH hosts that you add on this network.',
+      // A self-hosted AI server often speaks plain HTTP, and its address is the user's, so no domain can be listed.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
     },
   },
   android: {
@@ -84,6 +109,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    './plugins/withoutUnusedCapabilities',
     'expo-background-task',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }], // as device-net needs
     ['expo-dev-client', { addGeneratedScheme: appEnv === 'dev' }],
@@ -100,10 +126,11 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#111718' },
       },
     ],
+    ['react-native-cloud-storage', { iCloudContainerEnvironment: appEnv === 'dev' ? 'Development' : 'Production' }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    ['react-native-nfc-manager', nfc],
     'react-native-quick-crypto',
-    './plugins/withUserCertificates',
-    './plugins/withoutPush',
+    './plugins/withNetworkSecurity',
     ['expo-widgets', iosWidgets],
     ['react-native-android-widget', { widgets: [androidWidget] }],
     './plugins/withPrivateWidgetImages',

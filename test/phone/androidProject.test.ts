@@ -1,11 +1,14 @@
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { dependencies } from '../../package.json';
-import { ROOT, readBuilt } from './support/build';
+import { readBuilt } from './support/build';
+import { nativeLibraries, readInEach } from './support/libraries';
 import { readAndroidManifest } from './support/projects';
 
-const securityConfig = (sourceSet: string) =>
-  readBuilt(`android/app/src/${sourceSet}/res/xml/network_security_config.xml`);
+/** Only Gradle fetches these libraries, so what their manifests ask for is written down here. */
+const MAVEN_PERMISSIONS = {
+  'androidx.work:': ['ACCESS_NETWORK_STATE', 'FOREGROUND_SERVICE', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'],
+  'androidx.biometric:': ['USE_BIOMETRIC', 'USE_FINGERPRINT'],
+};
+
+const securityConfig = readBuilt('android/app/src/main/res/xml/network_security_config.xml');
 
 async function applicationAttributes() {
   return (await readAndroidManifest()).application[0].$;
@@ -13,11 +16,14 @@ async function applicationAttributes() {
 
 /** Gradle merges these into the app's own. */
 function permissionsOfLibraries(): string[] {
-  return Object.keys(dependencies)
-    .map((library) => path.join(ROOT, 'node_modules', library, 'android/src/main/AndroidManifest.xml'))
-    .filter((file) => existsSync(file))
-    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]+name="([^"]+)"/g)])
-    .map((match) => match[1]);
+  const libraries = nativeLibraries('android');
+  const manifests = readInEach(libraries, 'android/src/main/AndroidManifest.xml').join('\n');
+  const buildFiles = readInEach(libraries, 'android/build.gradle').join('\n');
+  const fromManifests = [...manifests.matchAll(/<uses-permission[^>]+name="([^"]+)"/g)].map((match) => match[1]);
+  const fromMaven = Object.entries(MAVEN_PERMISSIONS).flatMap(([group, names]) =>
+    buildFiles.includes(group) ? names : [],
+  );
+  return [...fromManifests, ...fromMaven.map((name) => `android.permission.${name}`)];
 }
 
 it('has the release’s id', () => {
@@ -33,8 +39,18 @@ it('asks for no permission that Culvert does not use', async () => {
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
     'android.permission.INTERNET',
+    'android.permission.NFC',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.WAKE_LOCK',
     'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+it('opens culvert: links, and no others', async () => {
+  const { activity: activities } = (await readAndroidManifest()).application[0];
+  const links = activities.flatMap((activity) => activity['intent-filter'] ?? []).flatMap(({ data }) => data ?? []);
+
+  expect(links.map((link) => link.$)).toEqual([{ 'android:scheme': 'culvert' }]);
 });
 
 it('keeps its data out of backups and transfers', async () => {
@@ -50,9 +66,9 @@ it('does not install on Android 7, whose SSLEngine checks no host name', () => {
 
 it.each(['system', 'user'])('trusts the %s’s certificate authorities', async (source) => {
   expect((await applicationAttributes())['android:networkSecurityConfig']).toBe('@xml/network_security_config');
-  expect(securityConfig('main')).toContain(`<certificates src="${source}" />`);
+  expect(securityConfig).toContain(`<certificates src="${source}" />`);
 });
 
-it.each(['debug', 'debugOptimized'])('lets a %s build load its bundle over plain HTTP', (sourceSet) => {
-  expect(securityConfig(sourceSet)).toContain('cleartextTrafficPermitted="true"');
+it('may reach a self-hosted AI server over plain HTTP', () => {
+  expect(securityConfig).toContain('cleartextTrafficPermitted="true"');
 });

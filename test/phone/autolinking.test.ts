@@ -1,26 +1,26 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT } from './support/build';
+import { autolinking } from './support/libraries';
 
 function linkedModules(platform: 'apple' | 'android') {
-  const command = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
-  const { modules } = JSON.parse(execFileSync(process.execPath, command, { cwd: ROOT, encoding: 'utf8' }));
+  const { modules } = autolinking('resolve', platform);
   return Object.fromEntries(modules.map((linked) => [linked.packageName, linked]));
 }
 
 const apple = linkedModules('apple');
 const android = linkedModules('android');
 
-it('links device-net’s Swift class', () => {
-  const { pods, modules } = apple['device-net'];
+const LOCAL_MODULES = ['device-net', 'secure-chip'];
+
+it.each(LOCAL_MODULES)('links %s’s Swift class', (local) => {
+  const { pods, modules } = apple[local];
   const name = modules[0].class;
 
   expect(readFileSync(path.join(pods[0].podspecDir, `${name}.swift`), 'utf8')).toContain(`class ${name}: Module`);
 });
 
-it('links device-net’s Kotlin class', () => {
-  const [{ sourceDir, modules }] = android['device-net'].projects;
+it.each(LOCAL_MODULES)('links %s’s Kotlin class', (local) => {
+  const [{ sourceDir, modules }] = android[local].projects;
   const parts = modules[0].classifier.split('.');
   const source = readFileSync(`${path.join(sourceDir, 'src/main/java', ...parts)}.kt`, 'utf8');
 

@@ -16,6 +16,8 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
     'packages/ui/App.tsx',
     'modules/sql-driver/index.ts',
     'modules/device-net/index.ts',
+    'modules/secure-chip/index.ts',
+    'packages/device/nfcReader.ts',
   ])('holds %s', (file) => {
     expect(files).toContain(file);
   });
