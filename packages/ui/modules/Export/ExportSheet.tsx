@@ -63,7 +63,9 @@ function ExportSheet({ title, scope, partial, formats, job, close }: Offer & { c
             message={t(`exporting.partial.${partial}.message`)}
           />
         )}
-        {!isPending && <Select label={t('exporting.format')} options={options} value={format} onChange={setFormat} />}
+        {!isPending && (
+          <Select<FormatName> label={t('exporting.format')} options={options} value={format} onChange={setFormat} />
+        )}
       </Block>
       {!isPending && format === 'csv' && (
         <SwitchRow title={t('exporting.raw')} detail={t('exporting.rawDetail')} value={raw} onChange={setRaw} />

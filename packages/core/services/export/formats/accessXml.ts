@@ -1,12 +1,12 @@
 import type { SqlColumn } from '@core/ports/sqlClient';
 import { accessField } from './accessFields';
-import { type CellWriter, hexCode, rowConverter } from './cells';
+import { type CellWriter, escapeAsHex, rowConverter } from './cells';
 import type { Format } from './format';
 import { textWriter } from './textWriter';
 
 /** Access reads `_x0020_` in an element's name as that character. */
 function elementName(name: string): string {
-  return name.replace(/\W|^\d|^x(?=ml)|_(?=x[\da-f]{4})/gi, (character) => `_x${hexCode(character)}_`);
+  return name.replace(/\W|^\d|^x(?=ml)|_(?=x[\da-f]{4})/gi, escapeAsHex);
 }
 
 function declaration({ name, type }: SqlColumn): string {

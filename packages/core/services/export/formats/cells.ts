@@ -20,8 +20,13 @@ export class UnfitValue extends CulvertError {
 }
 
 /** Four hex digits for a UTF-16 unit. */
-export function hexCode(character: string): string {
+function hexCode(character: string): string {
   return character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+}
+
+/** How Office's XML spells a character that cannot stand for itself. */
+export function escapeAsHex(character: string): string {
+  return `_x${hexCode(character)}_`;
 }
 
 export function refusing(unfit: RegExp, text: string): string {

@@ -1,5 +1,6 @@
 import { familyOf, type SqlType } from '@core/ports/sqlType';
 import { exactText } from '@core/values/exactText';
+import { guardFormula } from '@core/values/formulaGuard';
 import { valueText } from '@core/values/valueText';
 import { type CellWriter, NOT_UTF8, refusing, rowConverter } from './cells';
 import type { Format } from './format';
@@ -8,8 +9,6 @@ import { textWriter } from './textWriter';
 const BYTE_ORDER_MARK = '\ufeff';
 /** Empty text is quoted to differ from NULL. Semicolons and tabs are separators to some readers. */
 const NEEDS_QUOTES = /[",;\t\r\n]|^$|^\s|\s$/;
-/** A spreadsheet runs text that starts so, unless it is a plain negative number. */
-const FORMULA = /^(?!-\d+(\.\d+)?$)([\t\r]|\s*[=+\-@＝＋－＠])/;
 
 function field(text: string): string {
   refusing(NOT_UTF8, text);
@@ -17,7 +16,7 @@ function field(text: string): string {
 }
 
 function guardedField(text: string): string {
-  return field(FORMULA.test(text) ? `'${text}` : text);
+  return field(guardFormula(text));
 }
 
 function fieldWriter(type: SqlType, raw: boolean): CellWriter<string> {

@@ -1,61 +1,100 @@
-import { familyOf, isNumeric, type SqlType } from '@core/ports/sqlType';
+import type { SqlType } from '@core/ports/sqlType';
 import { exactText } from '@core/values/exactText';
-import type { Cell, Row } from 'write-excel-file/universal-single-thread';
-import { rowConverter } from './cells';
-import { ExcelTexts } from './excelTexts';
+import { formatCount } from '@core/values/formatCount';
+import { rowConverter, UnfitValue } from './cells';
+import { excelNumber } from './excelNumbers';
+import { MEDIA_TYPE, otherParts, SHEET, XML_DECLARATION } from './excelParts';
 import type { Format } from './format';
+import { textWriter } from './textWriter';
 
-const MAX_DIGITS = 15;
-const MAX_SHOWN_DECIMALS = 30;
-/** Excel counts a 29 February 1900, so programs disagree about earlier days. */
-const FIRST_DAY = '1900-03-01';
-/** A day and a time with no offset, and nothing finer than a millisecond. */
-const EXCEL_MOMENT = /^(\S+)(?: ([\d:]+)(?:\.(\d{1,3})0*)?)?$/;
-/** In characters. Excel shows #### for a date or number that is wider than its column. */
-const COLUMN_WIDTH = 23;
+const MAX_CELL_LENGTH = 32_767;
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-function numberCell(type: SqlType, text: string): Cell {
-  const [whole, fraction = ''] = text.replace(/^-|e.*/gi, '').split('.');
-  const digits = (whole + fraction.replace(/0+$/, '')).replace(/^0+/, '');
-  if (digits.length > MAX_DIGITS) return undefined;
-  const decimals = fraction && `.${'0'.repeat(Math.min(fraction.length, MAX_SHOWN_DECIMALS))}`;
-  return { type: Number, value: Number(text), format: familyOf(type) === 'float' ? undefined : `0${decimals}` };
+/** A to Z, then AA. */
+function columnLetters(position: number): string {
+  if (position < 0) return '';
+  return columnLetters(Math.floor(position / LETTERS.length) - 1) + LETTERS[position % LETTERS.length];
 }
 
-function dateCell(text: string): Cell {
-  const [, day, time, fraction = ''] = EXCEL_MOMENT.exec(text) ?? [];
-  if (!day || day < FIRST_DAY) return undefined;
-  return {
-    type: Date,
-    value: new Date(`${day}T${time ?? '00:00:00'}.${fraction.padEnd(3, '0')}Z`),
-    format: `yyyy-mm-dd${time ? ' hh:mm:ss' : ''}${fraction && '.000'}`,
-  };
+function positionIn(list: Map<string, number>, item: string): number {
+  const position = list.get(item) ?? list.size;
+  list.set(item, position);
+  return position;
 }
 
-/** Undefined where none of Excel's types holds the value exactly. */
-function typedCell(type: SqlType, text: string): Cell {
-  if (type.name === 'bit') return text === '1';
-  if (isNumeric(type)) return numberCell(type, text);
-  return familyOf(type) === 'date' ? dateCell(text) : undefined;
+interface Cell {
+  /** The attribute that gives its type or its number format. */
+  kind: string;
+  value: string | number;
 }
 
+/** Makes a sheet's rows, and gathers the texts and number formats that they refer to. */
+class Sheet {
+  readonly texts = new Map<string, number>();
+  readonly formats = new Map([['General', 0]]);
+  private rowNumber = 0;
+
+  textCell(text: string): Cell {
+    if (text.length > MAX_CELL_LENGTH) throw new UnfitValue(`more than ${formatCount(MAX_CELL_LENGTH)} characters`);
+    return { kind: 't="s"', value: positionIn(this.texts, text) };
+  }
+
+  cell(type: SqlType, text: string): Cell {
+    if (type.name === 'bit') return { kind: 't="b"', value: text };
+    const number = excelNumber(type, text);
+    if (!number) return this.textCell(text);
+    return { kind: `s="${positionIn(this.formats, number.format)}"`, value: number.value };
+  }
+
+  nextRow(cells: (Cell | null)[]): string {
+    const row = ++this.rowNumber;
+    const elements = cells.map(
+      (cell, at) => cell && `<c r="${columnLetters(at)}${row}" ${cell.kind}><v>${cell.value}</v></c>`,
+    );
+    return `<row r="${row}">${elements.join('')}</row>`;
+  }
+}
+
+/** Written here because write-excel-file silently drops empty text, control characters and U+FFFD. */
 export const excel: Format = {
-  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  start({ columns, write }) {
-    const texts = new ExcelTexts();
-    const sheet: Row[] = [columns.map(({ name }) => ({ value: texts.standInFor(name), fontWeight: 'bold' }))];
-    const cellsOf = rowConverter(columns, ({ type }) => (value) => {
-      const text = exactText(type, value);
-      return typedCell(type, text) ?? texts.standInFor(text);
+  mimeType: `${MEDIA_TYPE}.sheet`,
+  async start({ columns, write }) {
+    const { Zip, ZipDeflate } = await import('fflate');
+    const zip = new Zip((error, bytes) => {
+      if (error) throw error;
+      write(bytes);
     });
-    return {
-      add(rows) {
-        for (const row of rows) sheet.push(cellsOf(row));
+    function addPart(path: string) {
+      const part = new ZipDeflate(path, { level: 1 });
+      zip.add(part);
+      return part;
+    }
+
+    const sheet = new Sheet();
+    const sheetPart = addPart(SHEET.path);
+    const cellsOf = rowConverter(
+      columns,
+      ({ type }) =>
+        (value) =>
+          sheet.cell(type, exactText(type, value)),
+    );
+    const rows = textWriter(
+      { write: (bytes) => sheetPart.push(bytes) },
+      {
+        head: SHEET.head + sheet.nextRow(columns.map(({ name }) => sheet.textCell(name))),
+        row: (row) => sheet.nextRow(cellsOf(row)),
+        foot: SHEET.foot,
       },
-      async finish() {
-        const { default: writeWorkbook } = await import('write-excel-file/universal-single-thread');
-        const layout = { stickyRowsCount: 1, columns: columns.map(() => ({ width: COLUMN_WIDTH })) };
-        write(new Uint8Array(await writeWorkbook(sheet, layout, { features: [texts.feature] }).toArrayBuffer()));
+    );
+    return {
+      add: rows.add,
+      finish() {
+        rows.finish();
+        sheetPart.push(new Uint8Array(), true);
+        for (const [path, xml] of Object.entries(otherParts([...sheet.texts.keys()], [...sheet.formats.keys()]))) {
+          addPart(path).push(new TextEncoder().encode(XML_DECLARATION + xml), true);
+        }
+        zip.end();
       },
     };
   },

@@ -12,7 +12,10 @@ interface TextParts {
 }
 
 /** Writes a file of UTF-8 text. */
-export function textWriter({ write }: Target, { head = '', row, between = '', foot = '' }: TextParts): FormatWriter {
+export function textWriter(
+  { write }: Pick<Target, 'write'>,
+  { head = '', row, between = '', foot = '' }: TextParts,
+): FormatWriter {
   const encoder = new TextEncoder();
   let piece = head;
   let separator = '';
