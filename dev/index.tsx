@@ -1,3 +1,5 @@
+import './standIns/browserGlobals';
+
 import { createServices } from '@core/services/createServices';
 import { refreshInBackground } from '@core/services/widgets/refreshInBackground';
 import { createApp } from '@ui/App';

@@ -3,10 +3,12 @@ import { chart } from './chart';
 import type { Command } from './command';
 import { exportFile } from './exportFile';
 import { query } from './query';
+import { read } from './read';
 
 const COMMANDS = new Map<string, Command>([
   ['query', query],
   ['export', exportFile],
+  ['read', read],
   ['chart', chart],
 ]);
 

@@ -1,3 +1,5 @@
+import { adminHandlers } from './admin';
+import { sessionViews } from './admin/sessions';
 import { browseMetadataHandler } from './browseMetadata';
 import { columnViews } from './columnViews';
 import type { Handler, SystemView } from './handler';
@@ -13,7 +15,14 @@ export const handlers: Handler[] = [
   browseMetadataHandler,
   ...structureHandlers,
   routineDefinitionHandler,
+  ...adminHandlers,
 ];
 
 /** Of two views with one name, the first is used. */
-export const systemViews: SystemView[] = [...objectListViews, ...columnViews, ...keyViews, ...routineViews];
+export const systemViews: SystemView[] = [
+  ...objectListViews,
+  ...columnViews,
+  ...keyViews,
+  ...routineViews,
+  ...sessionViews,
+];

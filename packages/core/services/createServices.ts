@@ -1,4 +1,5 @@
 import type { Ports } from '@core/ports/ports';
+import { AdminService } from './admin/AdminService';
 import { AiService } from './ai/AiService';
 import { BlobService } from './blobs/BlobService';
 import { CatalogService } from './catalog/CatalogService';
@@ -8,6 +9,7 @@ import { DiagramService } from './diagram/DiagramService';
 import { EditorService } from './editor/EditorService';
 import { ExportService } from './export/ExportService';
 import { HostKeyService } from './hostKeys/HostKeyService';
+import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { QueryService } from './queries/QueryService';
 import { RoutineService } from './routines/RoutineService';
@@ -31,6 +33,7 @@ export function createServices(ports: Ports) {
   const queries = new QueryService(ports);
   const charts = new ChartService({ ...ports, connections, links, queries });
   const rows = new RowService({ links });
+  const catalog = new CatalogService({ links });
 
   return {
     networkId: ports.networkId,
@@ -43,10 +46,10 @@ export function createServices(ports: Ports) {
     links,
     queries,
     charts,
+    catalog,
     rows,
     editor: new EditorService({ ...ports, connections, links, queries, settings }),
     widgets: new WidgetService({ ...ports, charts }),
-    catalog: new CatalogService({ links }),
     structure: new StructureService({ links }),
     blobs: new BlobService({ ...ports, rows }),
     ai: new AiService({ ...ports, links }),
@@ -57,6 +60,8 @@ export function createServices(ports: Ports) {
     routines: new RoutineService({ ...ports, links, settings }),
     diagrams: new DiagramService({ ...ports, links }),
     exports: new ExportService({ ...ports, links }),
+    admin: new AdminService({ links }),
+    imports: new ImportService({ ...ports, links, catalog }),
   };
 }
 

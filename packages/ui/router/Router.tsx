@@ -6,17 +6,25 @@ import { BrowserPage } from '@ui/pages/Browser';
 import { ChartPage } from '@ui/pages/Chart';
 import { ChartBuilderPage } from '@ui/pages/ChartBuilder';
 import { ConnectionEditorPage } from '@ui/pages/ConnectionEditor';
+import { DatabaseInfoPage } from '@ui/pages/DatabaseInfo';
 import { DiagramPage } from '@ui/pages/Diagram';
+import { ImportPage } from '@ui/pages/Import';
+import { JobPage } from '@ui/pages/Job';
+import { JobsPage } from '@ui/pages/Jobs';
 import { MapPage } from '@ui/pages/Map';
 import { QueryEditorPage } from '@ui/pages/QueryEditor';
 import { RecordEditorPage } from '@ui/pages/RecordEditor';
 import { RoutinePage } from '@ui/pages/Routine';
 import { ScriptEditorPage } from '@ui/pages/ScriptEditor';
+import { SessionsPage } from '@ui/pages/Sessions';
 import { SshKeyPage } from '@ui/pages/SshKey';
 import { SshKeysPage } from '@ui/pages/SshKeys';
 import { StructurePage } from '@ui/pages/Structure';
 import { TablePage } from '@ui/pages/Table';
+import { TableInfoPage } from '@ui/pages/TableInfo';
 import { TrustedHostsPage } from '@ui/pages/TrustedHosts';
+import { UserPage } from '@ui/pages/User';
+import { UsersPage } from '@ui/pages/Users';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -46,6 +54,14 @@ export function Router() {
       <Stack.Screen name="ScriptEditor" component={ScriptEditorPage} />
       <Stack.Screen name="Routine" component={RoutinePage} options={takesSidewaysDrags} />
       <Stack.Screen name="Diagram" component={DiagramPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="Import" component={ImportPage} />
+      <Stack.Screen name="DatabaseInfo" component={DatabaseInfoPage} />
+      <Stack.Screen name="TableInfo" component={TableInfoPage} />
+      <Stack.Screen name="Sessions" component={SessionsPage} />
+      <Stack.Screen name="Jobs" component={JobsPage} />
+      <Stack.Screen name="Job" component={JobPage} />
+      <Stack.Screen name="Users" component={UsersPage} />
+      <Stack.Screen name="User" component={UserPage} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );

@@ -1,4 +1,6 @@
+import type { PrincipalName } from '@core/services/admin/users/principal';
 import type { CellAddress } from '@core/services/blobs/cellAddress';
+import type { ObjectName } from '@core/services/catalog/databaseObject';
 import type { RowRef } from '@core/services/rows/row';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -11,19 +13,20 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-type ObjectParams = { connectionId: string; schema: string; name: string };
+type ConnectionParams = { connectionId: string };
+type ObjectParams = ConnectionParams & ObjectName;
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ConnectionEditor: { connectionId?: string };
-  QueryEditor: { connectionId?: string; queryId?: string };
+  QueryEditor: { connectionId?: string; queryId?: string; sql?: string };
   ChartBuilder: { chartId?: string; queryId?: string };
   Chart: { chartId: string; refresh?: boolean };
   TrustedHosts: undefined;
   SshKeys: undefined;
   SshKey: { keyId: string };
   Table: ObjectParams;
-  Browser: { connectionId: string };
+  Browser: ConnectionParams;
   Structure: ObjectParams;
   RecordEditor: ObjectParams & { ref?: RowRef };
   Blob: CellAddress;
@@ -31,7 +34,15 @@ export type Routes = {
   AiSettings: undefined;
   ScriptEditor: { scriptId: string };
   Routine: ObjectParams;
-  Diagram: { connectionId: string };
+  Diagram: ConnectionParams;
+  Import: ConnectionParams & { table?: ObjectName };
+  DatabaseInfo: ConnectionParams;
+  TableInfo: ObjectParams;
+  Sessions: ConnectionParams;
+  Jobs: ConnectionParams;
+  Job: ConnectionParams & { jobId: string; name: string };
+  Users: ConnectionParams;
+  User: ConnectionParams & PrincipalName;
   About: undefined;
 };
 

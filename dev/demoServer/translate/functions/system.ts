@@ -1,6 +1,6 @@
 import { unsupported } from '../../errors';
 import { typeNameOf } from '../../handlers/systemTypes';
-import { COLLATION_NAME, PRODUCT_NAME, PRODUCT_VERSION, SERVER_NAME, VERSION } from '../../product';
+import { COLLATION_NAME, DATABASES, EDITION, PRODUCT_NAME, PRODUCT_VERSION, SERVER_NAME, VERSION } from '../../product';
 import { Cursor } from '../../tsql/cursor';
 import type { Token } from '../../tsql/tokens';
 import { DATETIME, decimalType, INT, MAX_PRECISION, NVARCHAR, SYSNAME } from '../../values/types';
@@ -8,7 +8,6 @@ import type { Context } from '../scope';
 import { computed, constant, type Typed } from '../typed';
 import type { ScalarFunction } from './scalars';
 
-const EDITION = 'Developer Edition (64-bit)';
 const VERSION_TEXT = `${PRODUCT_NAME} 2022 (RTM) - ${PRODUCT_VERSION} (X64)\n\tCulvert's demo server, a stand-in on SQLite`;
 
 const SERVER_PROPERTIES: Record<string, string> = {
@@ -53,7 +52,10 @@ export function systemFunctions(context: Context): Record<string, ScalarFunction
   const { catalog } = session.server;
   const objectWithId = (id: string) => catalog.objects.find((object) => object.id === Number(id));
   return {
-    DB_NAME: () => constant(session.database, SYSNAME),
+    DB_NAME: (...database) =>
+      computed(SYSNAME, database, (id) =>
+        id ? DATABASES.find((other) => other.id === Number(id))?.name : session.database,
+      ),
     APP_NAME: () => constant(session.program, SYSNAME),
     HOST_NAME: () => constant(session.host, SYSNAME),
     SUSER_NAME: () => constant(session.login, SYSNAME),

@@ -4,7 +4,7 @@ import type { ObjectName } from './databaseObject';
 import { objectParameters, textParameter } from './parameters';
 import { callByVersion, SINCE_2016 } from './versionedCall';
 
-const OBJECT = `
+export const OBJECT = `
   DECLARE @id int, @type varchar(2);
 
   SELECT @id = o.object_id, @type = o.type
@@ -43,7 +43,7 @@ const UNIQUE_KEYS = `
     AND ic.key_ordinal > 0
   ORDER BY i.index_id, ic.key_ordinal;`;
 
-const FOREIGN_KEYS = `
+export const FOREIGN_KEYS = `
   SELECT fk.name, c.name AS column_name,
          rs.name AS referenced_schema, ro.name AS referenced_table, rc.name AS referenced_column
   FROM sys.foreign_keys AS fk

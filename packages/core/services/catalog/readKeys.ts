@@ -4,7 +4,7 @@ import { type Fields, readRecords } from './readRecords';
 import type { ForeignKey, UniqueKey } from './tableDescription';
 
 export function readUniqueKeys(resultSet: ResultSet): UniqueKey[] {
-  return rowsOfEachKey(resultSet).map((rows) => ({
+  return rowsOfEachName(resultSet).map((rows) => ({
     name: rows[0].text('name'),
     isPrimary: rows[0].flag('is_primary_key'),
     columns: rows.map((fields) => fields.text('column_name')),
@@ -12,7 +12,7 @@ export function readUniqueKeys(resultSet: ResultSet): UniqueKey[] {
 }
 
 export function readForeignKeys(resultSet: ResultSet): ForeignKey[] {
-  return rowsOfEachKey(resultSet).map((rows) => ({
+  return rowsOfEachName(resultSet).map((rows) => ({
     name: rows[0].text('name'),
     columns: rows.map((fields) => fields.text('column_name')),
     referenced: { schema: rows[0].text('referenced_schema'), name: rows[0].text('referenced_table') },
@@ -21,7 +21,7 @@ export function readForeignKeys(resultSet: ResultSet): ForeignKey[] {
 }
 
 /** A key has one row for each of its columns. */
-function rowsOfEachKey(resultSet: ResultSet): Fields[][] {
+export function rowsOfEachName(resultSet: ResultSet): Fields[][] {
   const rows = readRecords(resultSet, (fields) => fields);
   return [...group(rows, (fields) => fields.text('name')).values()];
 }

@@ -61,6 +61,11 @@ export class LinkService {
     return this.linkOf(connectionId).status;
   }
 
+  /** The server's ids for the connection's open sessions. */
+  sessionIds(connectionId: string): number[] {
+    return [...this.linkOf(connectionId).sessions].map(({ server }) => server.sessionId);
+  }
+
   /** The user's own Connect or Reconnect. It opens the `browse` lane, also after a refused login. */
   async connect(connectionId: string, signal?: AbortSignal): Promise<ServerInfo> {
     return (await this.linkOf(connectionId).connectForUser(signal)).server;

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import admin from './en/admin.json';
 import ai from './en/ai.json';
 import blob from './en/blob.json';
 import catalog from './en/catalog.json';
@@ -10,6 +11,7 @@ import diagram from './en/diagram.json';
 import editor from './en/editor.json';
 import exporting from './en/exporting.json';
 import grid from './en/grid.json';
+import importing from './en/importing.json';
 import map from './en/map.json';
 import plan from './en/plan.json';
 import queries from './en/queries.json';
@@ -24,6 +26,7 @@ import valueField from './en/valueField.json';
 import widgets from './en/widgets.json';
 
 const english = {
+  admin,
   ai,
   blob,
   catalog,
@@ -34,6 +37,7 @@ const english = {
   editor,
   exporting,
   grid,
+  importing,
   map,
   plan,
   queries,
