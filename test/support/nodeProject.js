@@ -7,7 +7,7 @@ const aliases = Object.entries(paths).map(([alias, [folder]]) => [
 ]);
 
 /** Libraries that ship only as ES modules, which Jest has to compile. */
-const esModules = ['@exodus', '@noble', 'ky', 'd3-[a-z]+', 'internmap', 'mdb-reader', 'write-excel-file'];
+const esModules = ['@exodus', '@noble', 'ky', 'd3-[a-z]+', 'internmap', 'mdb-reader'];
 
 /** Jest settings for tests that mount no screen. */
 const nodeProject = {
