@@ -23,7 +23,6 @@ async function run(page: Page, code: string) {
 }
 
 const expectLog = (page: Page, text: string | RegExp) => expect(page.getByRole('log')).toContainText(text);
-const expectStatus = (page: Page, text: string) => expect(page.getByText(text, { exact: true })).toBeVisible();
 
 test('Stop ends an endless loop and rolls its transaction back', async ({ page }) => {
   const started = page.waitForEvent('worker');
@@ -122,5 +121,5 @@ test('Stop cancels a query that is waiting', async ({ page }) => {
   await run(page, `const wait = db.query("WAITFOR DELAY '00:10:00'"); log('sent'); await wait;`);
   await expectLog(page, 'sent');
   await tap(page, 'Stop');
-  await expectStatus(page, 'Stopped');
+  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
 });

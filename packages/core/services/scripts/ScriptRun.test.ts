@@ -58,13 +58,24 @@ it('gives repeated and unnamed columns names of their own', async () => {
 it('logs what the server prints', async () => {
   const { query, state } = await startRun(() => [printed('half')]);
   await query('PRINT');
+  await jest.advanceTimersToNextTimerAsync();
   expect(state().log).toEqual(['half']);
 });
 
 it('keeps the first 1,000 lines of the log, and says that there were more', async () => {
   const { tell, state } = await startRun();
   for (let line = 1; line <= 1001; line++) tell({ kind: 'log', text: String(line) });
+  await jest.advanceTimersToNextTimerAsync();
   expect([state().log.at(-1), state().isLogCut]).toEqual(['1000', true]);
+});
+
+it('redraws once for a burst of lines', async () => {
+  const { run, tell } = await startRun();
+  const redraw = jest.fn();
+  run.state.subscribe(redraw);
+  for (let line = 0; line < 500; line++) tell({ kind: 'log', text: 'again' });
+  await jest.advanceTimersToNextTimerAsync();
+  expect(redraw).toHaveBeenCalledTimes(1);
 });
 
 it('ends a script after 60 s', async () => {

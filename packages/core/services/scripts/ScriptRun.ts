@@ -7,6 +7,9 @@ import { answerQuery, type ScriptQuery } from './answerQuery';
 import { MAX_LINE_LENGTH, MAX_LOG_LINES, TIME_LIMIT_SECONDS } from './limits';
 import { readMessage, type SandboxProps, type ToSandbox } from './sandbox/messages';
 
+/** Lines reach the screen in bunches, because a redraw for each line of a flood would freeze it. */
+const LOG_DELAY_MS = 200;
+
 export type Ending =
   | { kind: 'finished' | 'stopped' | 'timedOut' | 'crashed' }
   | { kind: 'failed'; message: string; line?: number }
@@ -30,6 +33,8 @@ export class ScriptRun {
     onCrash: () => this.end({ kind: 'crashed' }),
   };
   private readonly stopper = new AbortController();
+  private readonly lines: string[] = [];
+  private logTimer?: ReturnType<typeof setTimeout>;
   private session?: SqlClient;
   private reply?: (message: string) => void;
   private latestQuery?: Promise<void>;
@@ -109,13 +114,16 @@ export class ScriptRun {
   };
 
   private readonly log = (text: string): void => {
-    const { log, isLogCut } = this.state.current();
-    if (log.length < MAX_LOG_LINES) this.update({ log: [...log, cutToLine(text)] });
-    else if (!isLogCut) this.update({ isLogCut: true });
+    if (this.lines.length > MAX_LOG_LINES) return;
+    this.lines.push(cutToLine(text));
+    this.logTimer ??= setTimeout(() => this.update({}), LOG_DELAY_MS);
   };
 
   private update(change: Partial<ScriptState>): void {
-    this.state.set({ ...this.state.current(), ...change });
+    clearTimeout(this.logTimer);
+    this.logTimer = undefined;
+    const log = this.lines.slice(0, MAX_LOG_LINES);
+    this.state.set({ ...this.state.current(), ...change, log, isLogCut: this.lines.length > MAX_LOG_LINES });
   }
 }
 
