@@ -30,6 +30,12 @@ export const systemViews: Record<string, { azureSqlDatabase: boolean; columns: L
   'columns.json',
 );
 
+// The corpus lacks this view. Its page in Microsoft's docs gives it the columns of sys.types, and this one.
+systemViews['sys.table_types'] = {
+  azureSqlDatabase: true,
+  columns: [...systemViews['sys.types'].columns, { name: 'type_table_object_id' }],
+};
+
 /** Names are compared with their case, as a server with a case-sensitive collation would. */
 export function hasView(release: Release, view: string): boolean {
   return view in systemViews && (release !== AZURE || systemViews[view].azureSqlDatabase);
