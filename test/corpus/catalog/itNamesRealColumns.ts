@@ -34,12 +34,14 @@ async function sentTexts(release: Release, act: Act, answer?: Answer): Promise<s
   return client.requests.flatMap((request) => textsOf(request, release));
 }
 
-/** A call that lets the server choose by its edition carries both texts as values: see versionedCall.ts. */
+/** Some calls carry statements as values: see versionedCall.ts and admin/calls.ts. */
 function textsOf(request: SqlRequest, release: Release): string[] {
   if (typeof request === 'string') return [request];
   const chosenName = release === AZURE ? '@azureSql' : '@sql';
   return request.flatMap((call) => [
     ...('sql' in call ? [call.sql] : []),
-    ...call.parameters.filter(({ name }) => name === chosenName).map(({ value }) => String(value)),
+    ...call.parameters
+      .filter(({ name }) => name === chosenName || name === '@optionalSql')
+      .map(({ value }) => String(value)),
   ]);
 }
