@@ -44,7 +44,7 @@ test.describe('a first connection through the bastion', () => {
 
   test('connects and queries by an imported encrypted key, after a Test and a restart', async ({ page }) => {
     page.on('filechooser', (chooser) => chooser.setFiles(encryptedDemoKey.path));
-    await tap(page, 'Private key', 'radio');
+    await page.getByLabel('Sign in with', { exact: true }).selectOption('Private key');
     await tap(page, 'SSH key', 'combobox');
     await tap(page, /^Import a file/);
     await tap(page, 'Import');
