@@ -15,6 +15,11 @@ globalThis.clearTimeout = (timer) => typeof timer === 'number' && clearTimer(tim
 Object.assign(globalThis, {
   atob: (base64: string) => Buffer.from(base64, 'base64').toString('latin1'),
   btoa: (binary: string) => Buffer.from(binary, 'latin1').toString('base64'),
+  Intl: {
+    NumberFormat: class {
+      format = String;
+    },
+  },
   TextEncoder: class {
     encode = (text: string) => new Uint8Array(Buffer.from(text));
   },
