@@ -42,6 +42,7 @@ it.each([
   ['```sql SELECT 1```', 'SELECT 1'],
   ['```T-SQL\nSELECT 1\n```\ngives\n```text\n1\n```\nthen\n```sql\nSELECT 2\n```', 'SELECT 1\n\nSELECT 2'],
   ['<think>```sql\nDROP TABLE t\n```</think>\nSELECT 1', 'SELECT 1'],
+  ['Maybe ```DROP TABLE t```?</think>SELECT 1', 'SELECT 1'],
 ])('takes the SQL out of %j', async (content, sql) => {
   expect(await askServerThat(completion(content))).toBe(sql);
 });

@@ -39,7 +39,7 @@ export class ChatAiClient implements AiClient {
     try {
       const response = await ky.post(url, {
         json: { model, messages },
-        headers: { authorization: key && `Bearer ${key}` },
+        headers: key ? { authorization: `Bearer ${key}` } : {},
         retry: 0,
         timeout: false,
         throwHttpErrors: false,

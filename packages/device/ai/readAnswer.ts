@@ -8,8 +8,8 @@ const choiceSchema = z.object({
 const answerSchema = z.object({ choices: z.array(choiceSchema) });
 
 const STOPPED_EARLY = ['length', 'content_filter'];
-/** Open reasoning models think aloud before they answer, with drafts of the SQL. */
-const THOUGHTS = /^\s*<think>[\s\S]*?(<\/think>|$)/;
+/** Open reasoning models think aloud before they answer, with drafts of the SQL. Some leave the opening tag out. */
+const THOUGHTS = /^[\s\S]*?<\/think>|^\s*<think>[\s\S]*/;
 const FENCED = /(`{3,})(?:[ \t]*([\w-]*)[ \t]*\r?\n|sql\s)?([\s\S]*?)(\1|$)/g;
 
 /** The SQL in a chat completion. Part of a statement is refused: a DELETE that lost its WHERE is still valid. */

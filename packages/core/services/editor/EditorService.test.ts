@@ -53,3 +53,11 @@ it('deletes the draft with its connection', async () => {
   await backgroundWork();
   expect((await afterRestart()).text).toBe('');
 });
+
+it('keeps the scratch text when a ready script is edited', async () => {
+  const { services, connection, draft, afterRestart } = await openDraft();
+  await draft.setText('SELECT 1');
+  const script = await services.editor.openDraft({ connectionId: connection.id, sql: 'EXEC report' });
+  await script.setText(`${script.text} 2`);
+  expect([script.text, (await afterRestart()).text]).toEqual(['EXEC report 2', 'SELECT 1']);
+});

@@ -31,6 +31,7 @@ export function useCodeText(initialText: string, onChange?: (text: string) => vo
   return {
     text,
     selection,
+    isBlank: !/\S/.test(text),
     hasSelection: selection.end > selection.start,
     isEditing,
     setIsEditing,

@@ -6,41 +6,39 @@ import { IconButton } from '@ui/components/IconButton';
 import { Screen } from '@ui/components/Screen/Screen';
 import { useWatched } from '@ui/hooks/useWatched';
 import { useChooseConnection } from '@ui/modules/ChooseConnection';
-import { CodeInput } from '@ui/modules/CodeInput';
 import { RunKey } from '@ui/modules/CodeInput/RunKey';
 import { useCodeText } from '@ui/modules/CodeInput/useCodeText';
+import { ExportResultButton } from '@ui/modules/Export/ExportResultButton';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import { Results } from '@ui/modules/Results';
 import { StructureButton } from '@ui/modules/StructurePanel';
-import { useEditorSession } from '@ui/service/editor';
 import Database from 'lucide-react-native/icons/database';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
-import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AssistantButton } from './assistant/AssistantButton';
 import { ChartThisButton } from './ChartThisButton';
-import { RevertButton, SaveButton } from './DraftButtons';
 import { DraftNotice, FirstError, LossNotice, TransactionMark } from './notices';
 import { Pane } from './Pane';
 import { Progress } from './Progress';
-import { useConfirmNewSession, useLeaveGuard } from './questions';
-
-const SQL_SYMBOLS = [...`*',=()._<>%;@[]-+/#!`];
+import { QueryMenu } from './QueryMenu';
+import { useLeaveGuard } from './questions';
+import { SaveButton } from './SaveButton';
+import { SqlInput } from './SqlInput';
+import { useServerActions } from './useServerActions';
 
 /** Its session is that of one connection, so mount it anew for another. */
 export function Editor({ connection, draft }: { connection?: Connection; draft: Draft }) {
   const { t } = useTranslation();
   const { query, isSaved, canChangeConnection } = useWatched(draft.state);
-  const { session, state, run } = useEditorSession(connection?.id);
   const code = useCodeText(draft.text, (text) => draft.setText(text));
-  const confirmNewSession = useConfirmNewSession();
+  const { session, state, runAction, planAction } = useServerActions(connection?.id, code);
   const chooseConnection = useChooseConnection();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && code.isEditing;
   const [isSqlHidden, setIsSqlHidden] = useState(false);
   const isBusy = state.activity !== 'idle';
-  const isBlank = !/\S/.test(code.text);
   const canLeaveSession = !isBusy && !state.inTransaction;
   useLeaveGuard(state);
 
@@ -54,20 +52,6 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
     },
   };
 
-  const runAction = {
-    icon: Play,
-    label: t(code.hasSelection ? 'editor.runSelection' : 'editor.run'),
-    disabled: isBusy || isBlank,
-    onPress: async () => {
-      code.setIsEditing(false);
-      if (state.loss) {
-        if (!(await confirmNewSession(state.loss))) return;
-        session.acceptLoss();
-      }
-      run({ text: code.text, selection: code.selection });
-    },
-  };
-
   const mainAction = connection ? runAction : connectionAction;
 
   const goToLine = (line: number) => {
@@ -78,6 +62,11 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
   const insertName = (name: string) => {
     setIsSqlHidden(false);
     code.insert(name);
+  };
+
+  const appendSql = (sql: string) => {
+    setIsSqlHidden(false);
+    code.insert(code.isBlank ? sql : `\n\n${sql}`, { start: code.text.trimEnd().length, end: code.text.length });
   };
 
   const resizeButton = (
@@ -98,15 +87,16 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
 
   const actions = (
     <>
-      {canLeaveSession && <RevertButton draft={draft} code={code} />}
-      {canLeaveSession && connection && canChangeConnection && <IconButton outlined {...connectionAction} />}
+      <AssistantButton connectionId={connection?.id} onSql={appendSql} />
       {connection && <StructureButton connectionId={connection.id} onPick={insertName} />}
+      <QueryMenu draft={draft} code={code} connectionAction={canLeaveSession ? connectionAction : undefined} />
     </>
   );
 
   const footer = !isTyping && !isSqlHidden && (
     <>
-      <SaveButton draft={draft} isBlank={isBlank} />
+      <SaveButton draft={draft} isBlank={code.isBlank} />
+      {connection && <Button {...planAction} />}
       <Button grow kind="primary" {...mainAction} />
     </>
   );
@@ -118,12 +108,10 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
       <DraftNotice draft={draft} />
       {state.inTransaction && <TransactionMark />}
       <Pane share={code.isEditing ? 2 : 1} folded={isSqlHidden}>
-        <CodeInput
+        <SqlInput
+          connectionId={connection?.id}
           code={code}
-          label={t('editor.sql')}
-          placeholder={t('editor.placeholder')}
-          symbols={SQL_SYMBOLS}
-          accessory={isTyping && <FirstError run={state.run} />}
+          notice={isTyping && <FirstError run={state.run} />}
           keyAction={isTyping && <RunKey {...mainAction} />}
         />
       </Pane>
@@ -132,7 +120,12 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
         {!isBusy && state.run && (
           <Results
             run={state.run}
-            actions={(set) => <ChartThisButton set={set} state={state} draft={draft} />}
+            actions={(set) => (
+              <>
+                <ChartThisButton set={set} state={state} draft={draft} />
+                <ExportResultButton set={set} />
+              </>
+            )}
             corner={resizeButton}
             onPressLine={goToLine}
           />

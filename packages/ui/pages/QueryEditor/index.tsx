@@ -13,12 +13,14 @@ import { Editor } from './Editor';
 
 export function QueryEditorPage({ route }: PageProps<'QueryEditor'>) {
   const { t } = useTranslation();
-  const { queryId, connectionId } = route.params;
-  const draft = useDraft({ queryId, connectionId });
+  const { queryId, connectionId, sql } = route.params;
+  const draft = useDraft({ queryId, connectionId, sql });
   const connections = useConnections();
 
   if (draft.data && !connections.isPending) {
-    return <DraftEditor key={queryId ?? connectionId} draft={draft.data} connections={connections.data?.records} />;
+    return (
+      <DraftEditor key={queryId ?? sql ?? connectionId} draft={draft.data} connections={connections.data?.records} />
+    );
   }
   return (
     <Screen title={t('editor.title')}>
