@@ -44,11 +44,11 @@ export const infoHandlers: Handler[] = [
     ],
   ),
   select(
-    /AS used_pages\s+FROM sys\.database_files\b/,
-    'name sysname, type_desc sysname, size int, used_pages int',
+    /^SELECT f\.name, f\.type_desc, f\.size\s+FROM sys\.database_files\b/,
+    'name sysname, type_desc sysname, size int',
     ({ session }) => [
-      [session.database, 'ROWS', 9216, 1480],
-      [`${session.database}_log`, 'LOG', 1024, 212],
+      [session.database, 'ROWS', 9216],
+      [`${session.database}_log`, 'LOG', 1024],
     ],
   ),
   select(/^SELECT o\.create_date, o\.modify_date FROM/, 'create_date datetime, modify_date datetime', ({ session }) => [

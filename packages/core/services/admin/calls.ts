@@ -1,5 +1,6 @@
 import type { SqlCall, SqlParameter } from '@core/ports/sqlClient';
 import type { Reply } from '@core/results/fetchReply';
+import { textParameter } from '../catalog/parameters';
 
 const LOCK_WAIT_MS = 5000;
 const REFUSAL: SqlParameter = { name: '@refusal', type: { name: 'nvarchar', length: 4000 }, value: null, output: true };
@@ -14,19 +15,30 @@ export function impatientCall(statements: string[], parameters: SqlParameter[] =
   return { sql: [`SET LOCK_TIMEOUT ${LOCK_WAIT_MS};`, ...statements].join('\n'), parameters };
 }
 
-/** The reply is still of use if the server refuses the optional statements. `refusalIn` then says why it did. */
+interface Statements {
+  required: string[];
+  optional: string[];
+  /** The further arguments of `sp_executesql`, if the optional statements use variables. */
+  passedOn?: string[];
+}
+
+/**
+ * The reply is still of use if the server refuses the optional statements, and `refusalIn` then says why it did.
+ * They go as a value, because CATCH takes a missing view only from a batch that is compiled apart.
+ */
 export function partlyOptionalCall(
-  { required, optional }: { required: string[]; optional: string[] },
+  { required, optional, passedOn = [] }: Statements,
   parameters: SqlParameter[] = [],
 ): SqlCall {
   const attempt = `
   BEGIN TRY
-  ${optional.join('\n')}
+    EXEC sys.sp_executesql ${['@optionalSql', ...passedOn].join(', ')};
   END TRY
   BEGIN CATCH
     SET @refusal = ERROR_MESSAGE();
   END CATCH;`;
-  return impatientCall([...required, attempt], [...parameters, REFUSAL]);
+  const optionalSql = textParameter('@optionalSql', optional.join('\n'));
+  return impatientCall([...required, attempt], [...parameters, optionalSql, REFUSAL]);
 }
 
 export function refusalIn({ outputs }: Reply): string | undefined {

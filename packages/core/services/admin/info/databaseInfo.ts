@@ -12,7 +12,7 @@ const DATABASE = `
   WHERE d.name = DB_NAME();`;
 
 const FILES = `
-  SELECT f.name, f.type_desc, f.size, FILEPROPERTY(f.name, 'SpaceUsed') AS used_pages
+  SELECT f.name, f.type_desc, f.size
   FROM sys.database_files AS f
   ORDER BY f.file_id;`;
 
@@ -32,7 +32,6 @@ export function readDatabaseInfo({ resultSets: [databaseRow, fileRows] }: Reply)
     name: fields.text('name'),
     type: fields.text('type_desc'),
     bytes: bytesInPages(fields, 'size'),
-    usedBytes: bytesInPages(fields, 'used_pages'),
   }));
   return { ...database, files };
 }

@@ -39,5 +39,8 @@ const STORAGE = `
 /** A load or a rebuild can hold a lock on the counts for hours, and the rest is worth showing meanwhile. */
 export function tableInfoCall(table: ObjectName): SqlCall {
   const required = [OBJECT, DATES, INDEXES, FOREIGN_KEYS, TRIGGERS];
-  return partlyOptionalCall({ required, optional: [STORAGE] }, objectParameters(table));
+  return partlyOptionalCall(
+    { required, optional: [STORAGE], passedOn: ["N'@id int'", '@id'] },
+    objectParameters(table),
+  );
 }

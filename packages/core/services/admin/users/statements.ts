@@ -78,9 +78,6 @@ const SECURABLE: Record<Scope, string> = {
            WHEN 3 THEN SCHEMA_NAME(p.major_id)
            WHEN 4 THEN USER_NAME(p.major_id)
            WHEN 6 THEN TYPE_NAME(p.major_id)
-           WHEN 24 THEN (SELECT sk.name FROM sys.symmetric_keys AS sk WHERE sk.symmetric_key_id = p.major_id)
-           WHEN 25 THEN (SELECT c.name FROM sys.certificates AS c WHERE c.certificate_id = p.major_id)
-           WHEN 26 THEN (SELECT ak.name FROM sys.asymmetric_keys AS ak WHERE ak.asymmetric_key_id = p.major_id)
          END AS securable_name`,
 };
 
