@@ -11,7 +11,8 @@ const TONES = {
   unknown: 'neutral',
 } as const;
 
-export function OutcomeTag({ outcome }: { outcome: Outcome }) {
+export function OutcomeTag({ outcome, ofLastRun }: { outcome: Outcome; ofLastRun?: boolean }) {
   const { t } = useTranslation();
-  return <Tag tone={TONES[outcome]} label={t(`admin.jobs.outcomes.${outcome}`)} />;
+  const words = t(`admin.jobs.outcomes.${outcome}`);
+  return <Tag tone={TONES[outcome]} label={ofLastRun ? t('admin.jobs.lastOutcome', { outcome: words }) : words} />;
 }

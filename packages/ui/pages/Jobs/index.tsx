@@ -40,7 +40,7 @@ function JobRow({ job, onPress }: { job: Job; onPress(): void }) {
     <Row title={job.name} detail={times.filter(Boolean).join('\n')} onPress={onPress}>
       <Tags>
         {runningSince !== undefined && <Tag tone="info" label={t('jobs.running')} />}
-        {lastRun ? <OutcomeTag outcome={lastRun.outcome} /> : <Tag label={t('jobs.neverRun')} />}
+        {lastRun ? <OutcomeTag ofLastRun outcome={lastRun.outcome} /> : <Tag label={t('jobs.neverRun')} />}
         {!job.isEnabled && <Tag label={t('disabled')} />}
       </Tags>
     </Row>

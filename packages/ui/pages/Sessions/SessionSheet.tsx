@@ -20,16 +20,20 @@ interface Props {
   session: SessionState;
 }
 
-export function SessionSheet({ connectionId, session, onKill }: Props & { onKill(): void }) {
+export function SessionSheet({ connectionId, session, onClose }: Props & { onClose(wantsKill: boolean): void }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.sessions' });
   const { id, waits, transactionSeconds, isMonitor, isSystem } = session;
+  // Kill stands where the question that follows has its Cancel, so that a double tap kills nothing.
   const footer =
     isMonitor || isSystem ? (
       <Text variant="caption" color="textMuted">
         {t(isMonitor ? 'cannotKillMonitor' : 'cannotKillSystem')}
       </Text>
     ) : (
-      <Button grow kind="destructive" label={t('kill')} onPress={onKill} />
+      <>
+        <Button grow kind="destructive" label={t('kill')} onPress={() => onClose(true)} />
+        <Button grow label={t('leave')} onPress={() => onClose(false)} />
+      </>
     );
   return (
     <Sheet title={t('session', { id })} footer={footer}>

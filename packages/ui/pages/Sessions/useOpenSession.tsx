@@ -26,7 +26,7 @@ export function useOpenSession(connectionId: string) {
 
   return async (session: SessionState) => {
     const wantsKill = await openSheet<boolean>((close) => (
-      <SessionSheet connectionId={connectionId} session={session} onKill={() => close(true)} />
+      <SessionSheet connectionId={connectionId} session={session} onClose={close} />
     ));
     if (!wantsKill || !(await confirmKill(session))) return;
     killing.mutate(session, { onSuccess: () => showSuccess(t('killed', { id: session.id })) });
