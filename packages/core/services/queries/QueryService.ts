@@ -1,7 +1,7 @@
 import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
-import { type Watched, WatchedValue } from '@core/ports/watched';
+import { WatchedValue } from '@core/ports/watched';
 import { z } from 'zod';
 import { digestOf } from '../storage/digestOf';
 import { nameForCopy } from '../storage/nameForCopy';
@@ -14,16 +14,19 @@ const storedQuerySchema = savedQuerySchema.extend({ seen: z.string().optional() 
 type StoredQuery = z.infer<typeof storedQuerySchema>;
 
 export class QueryService {
-  readonly revision: Watched<number>;
+  readonly revision = new WatchedValue(0);
   /** Rises with each change that has yet to reach the user's cloud. */
   readonly edits = new WatchedValue(0);
   private readonly store: RecordStore<StoredQuery>;
   private readonly turns = new TaskQueue();
   private readonly deletionListeners: ((id: string) => Promise<void>)[] = [];
+  private isHoldingRevision = false;
 
   constructor(private readonly ports: Pick<Ports, 'storage' | 'newId' | 'now'>) {
     this.store = new RecordStore(ports.storage, { name: 'query', version: 1, schema: storedQuerySchema });
-    this.revision = this.store.revision;
+    this.store.revision.subscribe((revision) => {
+      if (!this.isHoldingRevision) this.revision.set(revision);
+    });
   }
 
   /** Sorted by title, without the tombstones. */
@@ -103,6 +106,17 @@ export class QueryService {
       const wasEditedSince = before && mergedWith && before.updatedAt !== mergedWith.updatedAt;
       return wasEditedSince ? before : { ...query, seen: before?.seen };
     });
+  }
+
+  /** Raises the revision once for all of `work`, since a screen reads the whole list at each rise. */
+  async asOneChange(work: () => Promise<void>): Promise<void> {
+    this.isHoldingRevision = true;
+    try {
+      await work();
+    } finally {
+      this.isHoldingRevision = false;
+      this.revision.set(this.store.revision.current());
+    }
   }
 
   private edit(id: string, change: (before: StoredQuery) => Partial<StoredQuery>): Promise<Query> {

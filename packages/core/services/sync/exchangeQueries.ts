@@ -22,11 +22,13 @@ export async function exchangeQueries(queries: QueryService, cloudFile: CloudFil
   // New ones go first, so an edit's copy is on the phone before the edit is replaced.
   const onPhone = byId(ours);
   const newFirst = [...merged.filter(({ id }) => !onPhone.has(id)), ...merged.filter(({ id }) => onPhone.has(id))];
-  for (const query of newFirst) {
-    const own = onPhone.get(query.id);
-    if (own?.synced && isSameVersion(query, own)) continue;
-    await queries.receive({ ...query, synced: true }, own).catch(passOverUnreadable);
-  }
+  await queries.asOneChange(async () => {
+    for (const query of newFirst) {
+      const own = onPhone.get(query.id);
+      if (own?.synced && isSameVersion(query, own)) continue;
+      await queries.receive({ ...query, synced: true }, own).catch(passOverUnreadable);
+    }
+  });
 }
 
 function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {

@@ -115,3 +115,13 @@ it('does not write a file that already has everything', async () => {
   await syncInTurn(a, b);
   expect(write).not.toHaveBeenCalled();
 });
+
+it('tells the screens once, however many queries arrive', async () => {
+  const { a, b } = await setUp();
+  await a.save('Q2');
+  await a.save('Q3');
+  const listener = jest.fn();
+  b.queries.revision.subscribe(listener);
+  await syncInTurn(a, b);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
