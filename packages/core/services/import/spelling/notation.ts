@@ -1,0 +1,41 @@
+import type { SqlValue } from '@core/ports/sqlClient';
+import { familyOf, type SqlType } from '@core/ports/sqlType';
+import { DATE_ORDERS, type DateOrder, respellDate, respellTime } from './dates';
+import { DECIMAL_MARKS, type DecimalMark, respellNumber } from './numbers';
+
+/** How a CSV writes its numbers and dates. A database's values are exact, and have none. */
+export interface Notation {
+  decimalMark: DecimalMark;
+  dateOrder: DateOrder;
+}
+
+/** The value as a column of the type takes it. Undefined if the notation has no such number, date or time. */
+export function respell(type: SqlType, value: SqlValue, notation: Notation | undefined): SqlValue | undefined {
+  const family = familyOf(type);
+  if (typeof value !== 'string' || !notation || family === 'text' || family === 'xml' || family === 'variant') {
+    return value;
+  }
+  const text = value.trim();
+  // Management Studio saves NULL as the word, and a program that quotes every field saves it as empty text.
+  if (text === '' || text === 'NULL') return null;
+  switch (family) {
+    case 'integer':
+    case 'decimal':
+    case 'float':
+      return respellNumber(text, notation.decimalMark);
+    case 'date':
+      return respellDate(text, notation.dateOrder);
+    case 'time':
+      return respellTime(text);
+    default:
+      return text;
+  }
+}
+
+/** Whether the text is a number or a date in any notation. */
+export function isFigure(value: string): boolean {
+  const text = value.trim();
+  return (
+    DECIMAL_MARKS.some((mark) => respellNumber(text, mark)) || DATE_ORDERS.some((order) => respellDate(text, order))
+  );
+}
