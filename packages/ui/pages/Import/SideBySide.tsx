@@ -1,0 +1,22 @@
+import { space } from '@ui/theme/metrics';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+const NARROWEST_FIELD = 150;
+
+/** Sets fields two to a line, or one where the text is large. */
+export function SideBySide({ children }: { children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.lines}>
+      {Children.map(children, (field) => (
+        <View style={[styles.field, { flexBasis: NARROWEST_FIELD * fontScale }]}>{field}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
+});
