@@ -1,7 +1,8 @@
 import type { Services } from '@core/services/createServices';
 
 const LOW_STOCK = `const stores = await db.query(
-  'SELECT StoreId, City FROM retail.Stores'
+  \`SELECT StoreId, City
+   FROM retail.Stores\`
 );
 
 for (const { StoreId, City } of stores) {
@@ -12,7 +13,7 @@ for (const { StoreId, City } of stores) {
        AND Quantity < @least\`,
     { StoreId, least: 20 }
   );
-  log(City, 'is low on', low, 'products');
+  log(City, 'has', low, 'to reorder');
 }`;
 
 export async function saveDemoScript({ scripts }: Services, connectionId: string): Promise<void> {

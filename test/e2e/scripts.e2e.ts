@@ -117,6 +117,11 @@ test('each kind of error gives its line', async ({ page }) => {
   }
 });
 
+test('a failed query that nothing awaits ends the script before its COMMIT', async ({ page }) => {
+  await run(page, `db.query('BEGIN TRAN'); db.query('SELECT * FROM Nowhere'); db.query('COMMIT');`);
+  await expectLog(page, 'was rolled back');
+});
+
 test('Stop cancels a query that is waiting', async ({ page }) => {
   await run(page, `const wait = db.query("WAITFOR DELAY '00:10:00'"); log('sent'); await wait;`);
   await expectLog(page, 'sent');

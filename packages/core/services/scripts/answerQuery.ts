@@ -1,10 +1,10 @@
 import { CulvertError } from '@core/ports/errors';
 import type { SqlClient, SqlEvent, SqlMessage, SqlRow, SqlValue } from '@core/ports/sqlClient';
 import { ServerError } from '@core/results/fetchReply';
-import { uniqueNames } from '@core/results/uniqueNames';
 import { formatCount } from '@core/values/formatCount';
 import { formatSize } from '@core/values/formatSize';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { distinctNames } from '../export/distinctNames';
 import { MAX_RESULT_CHARACTERS, MAX_ROWS } from './limits';
 import type { ScriptParameter, ToSandbox } from './sandbox/messages';
 import { toSqlParameter } from './toSqlParameter';
@@ -42,7 +42,8 @@ export async function answerQuery(client: SqlClient, query: ScriptQuery, { send,
 
   function onEvent(event: SqlEvent) {
     if (event.kind === 'columns') {
-      send({ kind: 'columns', names: uniqueNames(event.columns), types: event.columns.map(({ type }) => type.name) });
+      const names = distinctNames(event.columns.map(({ name }) => name));
+      send({ kind: 'columns', names, types: event.columns.map(({ type }) => type.name) });
     }
     if (event.kind === 'rows') sendRows(event.rows);
     if (event.kind === 'uncountedEnd' && !event.whole) isBrokenOff = true;

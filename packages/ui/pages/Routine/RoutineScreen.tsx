@@ -10,6 +10,7 @@ import { Segmented } from '@ui/components/Segmented';
 import { useCopy } from '@ui/hooks/useCopy';
 import { useStopGuard } from '@ui/hooks/useStopGuard';
 import { LinkNotice } from '@ui/modules/LinkNotice';
+import type { PageProps } from '@ui/router/routes';
 import { useRoutineCall } from '@ui/service/routines';
 import Copy from 'lucide-react-native/icons/copy';
 import Play from 'lucide-react-native/icons/play';
@@ -31,7 +32,7 @@ interface Props {
 
 export function RoutineScreen({ header, connectionId, routine }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<PageProps<'Routine'>['navigation']>();
   const copy = useCopy();
   const [part, setPart] = useState<Part>('parameters');
   const call = useRoutineCall(connectionId, routine);
@@ -74,7 +75,7 @@ export function RoutineScreen({ header, connectionId, routine }: Props) {
     );
   }
 
-  const openScript = () => navigation.navigate('QueryEditor', { connectionId, sql: callScript(routine) });
+  const openScript = () => navigation.push('QueryEditor', { connectionId, sql: callScript(routine) });
   const mainAction = needsScript(routine)
     ? { icon: SquareTerminal, label: t('routines.script.open'), onPress: openScript }
     : { icon: Play, label: t('editor.run'), busy: call.isPending, onPress: form.submit };
