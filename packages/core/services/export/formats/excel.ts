@@ -58,8 +58,9 @@ class Sheet {
 /** Written here because write-excel-file silently drops empty text, control characters and U+FFFD. */
 export const excel: Format = {
   mimeType: `${MEDIA_TYPE}.sheet`,
-  async start({ columns, write }) {
-    const { Zip, ZipDeflate } = await import('fflate');
+  start({ columns, write }) {
+    // Loaded on use, because it builds its code tables as it loads.
+    const { Zip, ZipDeflate }: typeof import('fflate') = require('fflate');
     const zip = new Zip((error, bytes) => {
       if (error) throw error;
       write(bytes);
