@@ -4,7 +4,7 @@ import path from 'node:path';
 // The part of expo-file-system that Culvert uses, over a real folder. A test sets `Paths.cache`.
 
 export const Paths = { cache: '' };
-export const FileMode = { Append: 'a' };
+export const FileMode = { Append: 'a', ReadOnly: 'r' };
 
 class Entry {
   readonly uri: string;
@@ -48,6 +48,13 @@ export class File extends Entry {
 
   open(mode: string) {
     const handle = fs.openSync(this.uri, mode);
-    return { writeBytes: (bytes: Uint8Array) => fs.writeSync(handle, bytes), close: () => fs.closeSync(handle) };
+    return {
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(handle, bytes));
+      },
+      writeBytes: (bytes: Uint8Array) => fs.writeSync(handle, bytes),
+      close: () => fs.closeSync(handle),
+    };
   }
 }

@@ -1,5 +1,5 @@
 import { READ_ONLY, type Sqlite, type SqliteReader, type SqliteValue, type SqliteWriter } from '@core/ports/sqlite';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { openDatabaseSync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import { createOutgoingFile } from './outgoingFile';
 
@@ -55,7 +55,7 @@ function openWorkingCopy(bytes?: Uint8Array): SqliteReader & SqliteWriter {
 }
 
 function readInPieces(file: File, write: (bytes: Uint8Array) => void): void {
-  const handle = file.open();
+  const handle = file.open(FileMode.ReadOnly);
   try {
     for (let left = file.size; left > 0; left -= PIECE_BYTES) write(handle.readBytes(Math.min(left, PIECE_BYTES)));
   } finally {

@@ -59,3 +59,11 @@ it('removes a file that could not be shared', async () => {
   await expect(shareOrders()).rejects.toThrow('The file could not be shared.');
   expect(filesOnDisk()).toEqual([]);
 });
+
+it('keeps a file that is still being written after an hour', () => {
+  files.create('Orders.csv', 'text/csv');
+  inForeground.set(false);
+  jest.advanceTimersByTime(61 * MINUTE);
+  inForeground.set(true);
+  expect(filesOnDisk()).toHaveLength(1);
+});
