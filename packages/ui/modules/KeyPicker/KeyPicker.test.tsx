@@ -1,5 +1,5 @@
 import { renderApp } from '@test/support/renderApp';
-import { fill, press, toggle } from '@test/support/user';
+import { choose, fill, press, toggle } from '@test/support/user';
 import { screen } from '@testing-library/react-native';
 
 it('chooses a key generated from the connection editor, whose form stays as it was', async () => {
@@ -7,7 +7,7 @@ it('chooses a key generated from the connection editor, whose form stays as it w
   await press('Add connection');
   await toggle('Use an SSH tunnel');
   await fill('SSH host', 'bastion.example.test');
-  await press('Private key', 'radio');
+  await choose('Sign in with', 'Private key');
   await press('SSH key', 'combobox');
   await press(/^Generate a key/);
   await press('Generate');

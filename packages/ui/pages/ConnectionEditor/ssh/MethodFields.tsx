@@ -2,8 +2,7 @@ import { SSH_METHODS, type SshHop } from '@core/services/connections/connection'
 import type { HopRole } from '@core/services/connections/hops';
 import { asksForPassphrase } from '@core/services/sshKeys/sshKey';
 import { FormField } from '@ui/components/Field/FormField';
-import { Labelled } from '@ui/components/Field/Labelled';
-import { Segmented } from '@ui/components/Segmented';
+import { Select } from '@ui/components/Field/Select';
 import { KeyPicker } from '@ui/modules/KeyPicker';
 import { useSshKeys } from '@ui/service/sshKeys';
 import { useController } from 'react-hook-form';
@@ -18,7 +17,6 @@ export function MethodFields({ control, hop }: SectionProps & { hop: HopRole }) 
   const { field: keyRef, fieldState } = useController({ control, name: `${HOP_PATHS[hop]}.keyRef` });
   const passphrase = useController({ control, name: `passphrases.${hop}` }).field;
   const key = useSshKeys().data?.records.find(({ id }) => id === keyRef.value);
-  const label = t(`connections.ssh.${hop}.method`);
   const methods = SSH_METHODS.map((value) => ({ value, label: t(`connections.ssh.methods.${value}`) }));
 
   function chooseKey(kind: SshHop['method'], id: string) {
@@ -28,15 +26,19 @@ export function MethodFields({ control, hop }: SectionProps & { hop: HopRole }) 
   }
 
   function chooseMethod(chosen: SshHop['method']) {
-    if (chosen === 'password' || chosen === key?.kind || !keyRef.value) method.onChange(chosen);
+    const keepsKey = ['password', method.value, key?.kind].includes(chosen);
+    if (keepsKey || !keyRef.value) method.onChange(chosen);
     else chooseKey(chosen, '');
   }
 
   return (
     <>
-      <Labelled label={label}>
-        <Segmented label={label} options={methods} value={method.value} onChange={chooseMethod} />
-      </Labelled>
+      <Select
+        label={t(`connections.ssh.${hop}.method`)}
+        options={methods}
+        value={method.value}
+        onChange={chooseMethod}
+      />
       {method.value !== 'password' && (
         <KeyPicker
           label={t(`connections.ssh.${hop}.key`)}
