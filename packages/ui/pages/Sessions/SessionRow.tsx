@@ -18,6 +18,7 @@ const DEEPEST_INDENT = 4;
 export function SessionRow({ placed, onPress }: { placed: PlacedSession; onPress(): void }) {
   const { session, depth, role } = placed;
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.sessions' });
+  const cpu = t('cpuUsed', { time: formatDuration(session.cpuMilliseconds) });
   const indent = depth > 0 && (
     <View style={{ marginStart: (Math.min(depth, DEEPEST_INDENT) - 1) * space.lg }}>
       <Icon glyph={CornerDownRight} color="textMuted" size={18} />
@@ -25,8 +26,8 @@ export function SessionRow({ placed, onPress }: { placed: PlacedSession; onPress
   );
   return (
     <Row
-      title={dotted(String(session.id), session.login, session.host)}
-      detail={dotted(session.status, session.command, t('cpuUsed', { time: formatDuration(session.cpuMilliseconds) }))}
+      title={dotted(String(session.id), session.login)}
+      detail={dotted(session.host, session.status, session.command, cpu)}
       leading={indent}
       onPress={onPress}
     >

@@ -37,11 +37,6 @@ export function SessionSheet({ connectionId, session, onClose }: Props & { onClo
     );
   return (
     <Sheet title={t('session', { id })} footer={footer}>
-      <Section title={t('lastSql')}>
-        <Block>
-          <LastSql connectionId={connectionId} session={session} />
-        </Block>
-      </Section>
       {waits.length > 0 && (
         <Section title={t('wait')}>
           {waits.map(({ type, blocker, resource, milliseconds }) => (
@@ -53,6 +48,11 @@ export function SessionSheet({ connectionId, session, onClose }: Props & { onClo
           ))}
         </Section>
       )}
+      <Section title={t('lastSql')}>
+        <Block>
+          <LastSql connectionId={connectionId} session={session} />
+        </Block>
+      </Section>
       <Section title={t('details')}>
         {factRows([
           [t('status'), dotted(session.status, session.command)],
