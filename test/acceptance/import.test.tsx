@@ -44,7 +44,7 @@ it('creates a column with the type that the user gave it', async () => {
   const { select } = await pick('Fees.csv', 'id,fee\n1,2.5');
   await press('Next');
 
-  await press(/^fee.*decimal/);
+  await press('fee');
   await press('Change type');
   await fill('Type', 'money');
   await press('Save');

@@ -1,9 +1,19 @@
 import { formatSqlType } from '@core/ports/sqlType';
+import type { ObjectName } from '@core/services/catalog/databaseObject';
+import type { TableDescription } from '@core/services/catalog/tableDescription';
+import type { CsvLayout } from '@core/services/import/csv/layout';
 import { openSource } from '@core/services/import/openSource';
 import { mapByName, newColumn } from '@core/services/import/plan';
 import { previewOf } from '@core/services/import/preview';
-import { interpret } from '@core/services/import/reading';
+import { interpret, type Reading } from '@core/services/import/reading';
+import type { Notation } from '@core/services/import/spelling/notation';
 import { sqlJsSqlite } from '@dev/standIns/sqlJsSqlite';
+
+interface Choices {
+  table?: string;
+  layout?: Partial<CsvLayout>;
+  notation?: Partial<Notation>;
+}
 
 export function openFile(content: string | Uint8Array, name = 'sample.csv') {
   const bytes = new Uint8Array(Buffer.from(content));
@@ -11,8 +21,8 @@ export function openFile(content: string | Uint8Array, name = 'sample.csv') {
 }
 
 /** A file's table as the wizard reads it. What is not chosen is proposed. */
-export async function readingOf(content: string | Uint8Array, { name, table, layout = {}, notation } = {}) {
-  const source = await openFile(content, name);
+export async function readingOf(content: string | Uint8Array, { table, layout = {}, notation }: Choices = {}) {
+  const source = await openFile(content);
   return interpret(await source.read(table ?? source.tableNames[0], layout), notation);
 }
 
@@ -26,11 +36,11 @@ export async function tableOf(...file: Parameters<typeof readingOf>) {
   };
 }
 
-export function intoNewTable(reading, target) {
+export function intoNewTable(reading: Reading, target: ObjectName) {
   return { reading, target, createsTable: true, mapping: reading.columns.map(newColumn) };
 }
 
-export function intoTable(reading, table) {
+export function intoTable(reading: Reading, table: TableDescription) {
   return { reading, target: table, createsTable: false, mapping: mapByName(reading.columns, table) };
 }
 

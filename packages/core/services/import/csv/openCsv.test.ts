@@ -46,6 +46,11 @@ it.each([
   expect(await tableOf(content)).toMatchObject({ names, rows });
 });
 
+it('finds UTF-8 by one accent in a long English text', async () => {
+  const { rows } = await tableOf(csvOf('note', 5000, (row) => (row < 5000 ? 'the thing and the nation' : 'café')));
+  expect(rows.at(-1)).toEqual(['café']);
+});
+
 it('keeps the first row of a file without a header', async () => {
   expect((await tableOf('1,oak\n2,elm')).rows.join(' ')).toBe('1,oak 2,elm');
 });

@@ -9,6 +9,8 @@ const SAMPLE_BYTES = 64 * 1024;
 const ENCODING_SAMPLE_BYTES = 4 * 1024;
 const SAMPLE_RECORDS = 100;
 const LAST_ASCII = 0x7f;
+/** chardet scores valid UTF-8 with few accents so, and may score a code page higher for the plain words around them. */
+const VALID_UTF8_CONFIDENCE = 80;
 const YEAR = /^(19|20)\d\d$/;
 
 /** Only the bytes outside ASCII tell encodings apart, so the sample is taken around the first of them. */
@@ -16,8 +18,10 @@ export function proposeEncoding(bytes: Uint8Array): CsvLayout['encoding'] {
   const first = bytes.findIndex((byte) => byte > LAST_ASCII);
   if (first < 0) return 'utf-8';
   const sample = bytes.subarray(Math.max(0, first - ENCODING_SAMPLE_BYTES), first + ENCODING_SAMPLE_BYTES);
-  const likeliest = analyse(sample).flatMap(({ name }) => ENCODINGS.filter((each) => each === normalizeEncoding(name)));
-  return likeliest[0] ?? 'windows-1252';
+  const matches = analyse(sample);
+  if (matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE)) return 'utf-8';
+  const [likeliest] = matches.flatMap(({ name }) => ENCODINGS.filter((each) => each === normalizeEncoding(name)));
+  return likeliest ?? 'windows-1252';
 }
 
 export function proposeLayout(bytes: Uint8Array, chosen: Partial<CsvLayout> & Pick<CsvLayout, 'encoding'>): CsvLayout {
