@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });
