@@ -4,7 +4,7 @@ import { lightColors } from '@ui/theme/colors';
 import { fitCamera, toDiagram, zoomCamera } from './camera';
 import { diagramSvg, pictureSize, printedDiagram } from './documents';
 import { layOutDiagram } from './layOutDiagram';
-import { boundsOf, moveBox, overlap } from './model';
+import { boundsOf, boxAt, moveBox, overlap } from './model';
 
 const style = { colors: lightColors, fontFamily: 'mono' };
 const diagram = layOutDiagram(madeUpEntities(30));
@@ -44,6 +44,12 @@ it('keeps names as text in the markup', () => {
   const table = { id: '1', title: '</text><script>&', columns: [{ name: 'a\u0007<b>', type: '<i>', keys: [] }] };
   const texts = readXml(diagramSvg(layOutDiagram({ tables: [table], relations: [] }), style))('text');
   expect(texts.map(({ text }) => text)).toEqual(['</text><script>&', 'a\ufffd<b>', '<i>']);
+});
+
+it('puts a dragged table on top of the one that it covers', () => {
+  const [first, second] = boxes;
+  const moved = moveBox(diagram, first.id, { x: second.x - first.x, y: second.y - first.y });
+  expect(boxAt(moved, second).id).toBe(first.id);
 });
 
 it('grows the drawing to hold a table that was dragged far away', () => {

@@ -2,7 +2,7 @@ import type { PageSize } from '@core/ports/pdfPrinter';
 import { escapeMarkup } from '@core/values/markup';
 import { CORNER_RADIUS, columnLabels, type DiagramColors, FONT_SIZE, HEADER_HEIGHT, titleLabel } from './boxes';
 import { edgePath } from './edgePath';
-import { type Box, boundsOf, type Diagram } from './model';
+import { type Box, boundsOf, type Diagram, stacked } from './model';
 
 /** Within what both systems draw into one bitmap: 8,192 pixels a side, and 100 MB at four bytes a pixel. */
 const MAX_PICTURE_SIDE = 8000;
@@ -36,7 +36,7 @@ export function diagramSvg(diagram: Diagram, { colors, fontFamily }: DiagramStyl
   const { boxes, edges } = diagram;
   const { x, y, width, height } = boundsOf(diagram);
   const paths = edges.map((edge) => `<path d="${edgePath(edge, boxes[edge.from.table], boxes[edge.to.table])}"/>`);
-  const tables = Object.values(boxes).map((box) => boxSvg(box, colors));
+  const tables = stacked(diagram).map((box) => boxSvg(box, colors));
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${x} ${y} ${width} ${height}">`,
     `<g fill="none" stroke="${colors.textMuted}">${paths.join('')}</g>`,

@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, max, sort } from 'd3-array';
 
 export interface Point {
   x: number;
@@ -45,7 +45,10 @@ export interface Entities {
   relations: Relation[];
 }
 
-export type Box = DiagramTable & Rectangle;
+export interface Box extends DiagramTable, Rectangle {
+  /** A table that was moved lies above those moved before it. */
+  level?: number;
+}
 
 export interface Edge extends Relation {
   /** Leads it around the tables between its ends, from the referencing end on. */
@@ -72,16 +75,22 @@ export function overlap(a: Rectangle, b: Rectangle): boolean {
   return a.x <= b.x + b.width && b.x <= a.x + a.width && a.y <= b.y + b.height && b.y <= a.y + a.height;
 }
 
+/** The tables, lowest first. */
+export function stacked({ boxes }: Diagram): Box[] {
+  return sort(Object.values(boxes), ({ level = 0 }) => level);
+}
+
 /** The topmost table at a point. */
-export function boxAt({ boxes }: Diagram, point: Point): Box | undefined {
-  return Object.values(boxes).findLast((box) => overlap(box, { ...point, width: 0, height: 0 }));
+export function boxAt(diagram: Diagram, point: Point): Box | undefined {
+  return stacked(diagram).findLast((box) => overlap(box, { ...point, width: 0, height: 0 }));
 }
 
 /** Every other table and edge stays the same object, so that it is not drawn again. */
 export function moveBox({ boxes, edges }: Diagram, id: string, by: Point): Diagram {
   const box = boxes[id];
+  const level = 1 + (max(Object.values(boxes), (other) => other.level) ?? 0);
   return {
-    boxes: { ...boxes, [id]: { ...box, x: box.x + by.x, y: box.y + by.y } },
+    boxes: { ...boxes, [id]: { ...box, level, x: box.x + by.x, y: box.y + by.y } },
     edges: edges.map((edge) => (edge.from.table === id || edge.to.table === id ? { ...edge, via: [] } : edge)),
   };
 }

@@ -1,7 +1,7 @@
 import { CORNER_RADIUS, columnLabels, FONT_SIZE, HEADER_HEIGHT, titleLabel } from '@core/diagram/boxes';
 import { type Camera, toDiagram } from '@core/diagram/camera';
 import { edgePath } from '@core/diagram/edgePath';
-import { type Box, type Diagram, type Edge, overlap, type Size } from '@core/diagram/model';
+import { type Box, type Diagram, type Edge, overlap, type Size, stacked } from '@core/diagram/model';
 import { fonts } from '@ui/theme/typography';
 import { useColors } from '@ui/theme/useColors';
 import { memo } from 'react';
@@ -20,7 +20,8 @@ interface Props {
 }
 
 /** Only about as large as the screen, because Android draws an SVG into a bitmap of its size. */
-export const Drawing = memo(function Drawing({ diagram: { boxes, edges }, size, camera }: Props) {
+export const Drawing = memo(function Drawing({ diagram, size, camera }: Props) {
+  const { boxes, edges } = diagram;
   const { x, y, scale } = camera;
   const width = size.width + 2 * SPARE;
   const height = size.height + 2 * SPARE;
@@ -31,7 +32,7 @@ export const Drawing = memo(function Drawing({ diagram: { boxes, edges }, size, 
         {edges.map((edge) => (
           <EdgeLine key={edge.id} edge={edge} from={boxes[edge.from.table]} to={boxes[edge.to.table]} />
         ))}
-        {Object.values(boxes)
+        {stacked(diagram)
           .filter((box) => overlap(box, inSight))
           .map((box) => (
             <TableBox key={box.id} box={box} showsColumns={scale >= COLUMNS_FROM_SCALE} />
