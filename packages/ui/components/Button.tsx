@@ -3,6 +3,7 @@ import { useColors } from '@ui/theme/useColors';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
+import { useSinglePress } from './useSinglePress';
 
 const SINK_DEPTH = 3;
 
@@ -28,16 +29,10 @@ export interface ButtonProps {
 
 export function Button({ label, onPress, kind = 'outlined', icon, disabled, busy, grow }: ButtonProps) {
   const colors = useColors();
+  const press = useSinglePress(onPress, disabled || busy);
   const { face, edge, ink } = disabled ? DISABLED : KINDS[kind];
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={grow && styles.grow}
-    >
+    <Pressable role="button" aria-label={label} aria-busy={busy} {...press} style={grow && styles.grow}>
       {({ pressed }) => (
         <View
           style={[styles.face, { backgroundColor: colors[face], borderColor: colors[edge] }, pressed && styles.sunk]}

@@ -4,6 +4,7 @@ import { useColors } from '@ui/theme/useColors';
 import { StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 interface Props {
   icon: Glyph;
@@ -18,11 +19,11 @@ interface Props {
 
 export function IconButton({ icon, label, onPress, color = 'text', outlined, disabled }: Props) {
   const colors = useColors();
+  const press = useSinglePress(onPress, disabled);
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
+      {...press}
       style={[styles.button, outlined && { borderWidth: 1, borderColor: colors.outlineMuted }]}
     >
       <Icon glyph={icon} color={disabled ? 'outlineMuted' : color} />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 interface Props {
   title: string;
@@ -25,6 +26,7 @@ interface Props {
 
 /** A line of a list. It reaches the screen's edges and brings its own margins. */
 export function Row({ title, detail, value, icon, color, leading, trailing, children, onPress }: Props) {
+  const press = useSinglePress(onPress);
   const content = (
     <>
       {icon ? <Icon glyph={icon} color={color ?? 'textMuted'} /> : leading}
@@ -49,7 +51,7 @@ export function Row({ title, detail, value, icon, color, leading, trailing, chil
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable {...press} style={styles.content}>
           {content}
           {trailing === undefined && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
         </Touchable>

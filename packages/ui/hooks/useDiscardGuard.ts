@@ -1,17 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Asks before a screen with unsaved changes closes. Call `allowLeaving` once they are saved, before navigating. */
 export function useDiscardGuard(hasChanges: boolean) {
-  const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const mayLeave = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (mayLeave.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(hasChanges, () => mayLeave.current || confirmDiscard());
 
   return {
     allowLeaving: () => {

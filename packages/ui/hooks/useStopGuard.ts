@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Asks before a screen closes and so stops the SQL that it is running. */
 export function useStopGuard(isRunning: boolean, title: string) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const question = {
     title,
@@ -15,7 +14,5 @@ export function useStopGuard(isRunning: boolean, title: string) {
     destructive: true,
   };
 
-  usePreventRemove(isRunning, async ({ data }) => {
-    if (await confirm(question)) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isRunning, () => confirm(question));
 }

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, Bottom
 import { radius, space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -23,12 +23,13 @@ interface Props {
   footer?: ReactNode;
   /** Takes the whole height and leaves scrolling to a list among the children. */
   tall?: boolean;
-  /** While it holds typing, a stray tap beside the sheet or a drag does not close it. */
+  /** A stray tap beside the sheet, or a drag, does not close it. */
+  firm?: boolean;
   holdsTyping?: boolean;
 }
 
 /** The frame of a sheet that `useOpenSheet` shows. */
-export function Sheet({ title, children, footer, tall, holdsTyping }: Props) {
+export function Sheet({ title, children, footer, tall, holdsTyping, firm = holdsTyping }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,23 +37,25 @@ export function Sheet({ title, children, footer, tall, holdsTyping }: Props) {
   const [roomAboveKeyboard, setRoomAboveKeyboard] = useState(useSafeAreaFrame().height);
   const maxHeight = roomAboveKeyboard - insets.top - TOP_CLEARANCE;
 
+  // The newest listener is asked first, so each sheet subscribes only once and the top one hears the button.
+  const onBack = useEffectEvent(dismiss);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
+      onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [dismiss]);
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill} onLayout={(event) => setRoomAboveKeyboard(event.nativeEvent.layout.height)}>
         <BottomSheet
           accessible={false}
-          enablePanDownToClose={!holdsTyping}
+          enablePanDownToClose={!firm}
           enableContentPanningGesture={false}
           onClose={dismiss}
-          backdropComponent={holdsTyping ? FirmBackdrop : Backdrop}
+          backdropComponent={firm ? FirmBackdrop : Backdrop}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
           handleIndicatorStyle={{ backgroundColor: colors.outlineMuted }}
         >

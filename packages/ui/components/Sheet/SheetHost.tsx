@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
+import { TapShield } from './TapShield';
 import { sheetsAtom } from './useOpenSheet';
 
 export const DismissSheetContext = createContext<() => void>(() => undefined);
@@ -24,6 +25,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
           <DismissSheetContext value={sheet.dismiss}>{sheet.content}</DismissSheetContext>
         </Animated.View>
       ))}
+      <TapShield scene={sheets} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Block } from '../Block';
 import { Button } from '../Button';
 import { Field, type FieldProps } from '../Field/Field';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { useOpenSheet } from './useOpenSheet';
 
 interface TextEdit extends Pick<FieldProps, 'label' | 'hint' | 'mono' | 'secret' | 'inputMode' | 'autoCapitalize'> {
@@ -40,14 +40,14 @@ function TextSheet({ title, initial, check, save, onSaved, ...field }: TextEdit 
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      holdsTyping={text !== initial}
+      hasChanges={text !== initial && !saving.isPending}
       footer={<Button grow kind="primary" label={t('common.save')} busy={saving.isPending} onPress={submit} />}
     >
       <Block>
         <Field {...field} value={text} onChangeText={setText} error={error} onSubmitEditing={submit} />
       </Block>
-    </Sheet>
+    </FormSheet>
   );
 }

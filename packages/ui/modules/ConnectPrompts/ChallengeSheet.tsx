@@ -2,7 +2,7 @@ import type { ChallengeQuestion } from '@core/services/links/tunnel/connectPromp
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { Field } from '@ui/components/Field/Field';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { Text } from '@ui/components/Text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function ChallengeSheet({ question: { server, user, name, instruction, pr
   );
 
   return (
-    <Sheet holdsTyping title={t('tunnel.challenge.title')} footer={footer}>
+    <FormSheet firm hasChanges={answers.some(Boolean)} title={t('tunnel.challenge.title')} footer={footer}>
       <Block>
         <Text variant="mono" color="textMuted">
           {`${user}@${nameOfHost(t, server)}`}
@@ -50,6 +50,6 @@ export function ChallengeSheet({ question: { server, user, name, instruction, pr
           {t('tunnel.challenge.notSaved')}
         </Text>
       </Block>
-    </Sheet>
+    </FormSheet>
   );
 }

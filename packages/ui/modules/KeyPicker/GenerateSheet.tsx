@@ -3,7 +3,7 @@ import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Field } from '@ui/components/Field/Field';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { useEnrolKey, useGenerateKey } from '@ui/service/sshKeys';
 import { useState } from 'react';
@@ -12,7 +12,8 @@ import { TapSheet } from './TapSheet';
 
 export function GenerateSheet({ kind, onGenerated }: { kind: KeyKind; onGenerated(key: SshKey): void }) {
   const { t } = useTranslation();
-  const [name, setName] = useState<string>(t(`sshKeys.generate.${kind}.name`));
+  const suggestedName: string = t(`sshKeys.generate.${kind}.name`);
+  const [name, setName] = useState(suggestedName);
   const openSheet = useOpenSheet();
   const generate = useGenerateKey({ inChip: kind === 'secureChip' });
   const enrol = useEnrolKey(name.trim());
@@ -24,8 +25,9 @@ export function GenerateSheet({ kind, onGenerated }: { kind: KeyKind; onGenerate
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`sshKeys.generate.${kind}.action`)}
+      hasChanges={name !== suggestedName}
       footer={
         <Button
           grow
@@ -46,6 +48,6 @@ export function GenerateSheet({ kind, onGenerated }: { kind: KeyKind; onGenerate
         />
         {generate.error && <ErrorBanner error={generate.error} />}
       </Block>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -35,7 +35,8 @@ export function ImportSheet({ file, initialName, onImported }: Props) {
 
   return (
     <UnlockSheet
-      holdsTyping
+      firm
+      hasChanges={name !== initialName || passphrase.value !== ''}
       title={t('sshKeys.import.title')}
       unlocking={importing}
       submitLabel={t('sshKeys.import.confirm')}

@@ -2,7 +2,7 @@ import type { PassphraseAnswer, PassphraseQuestion } from '@core/services/sshKey
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { Field } from '@ui/components/Field/Field';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RememberSwitch } from './RememberSwitch';
@@ -24,8 +24,9 @@ export function PassphraseSheet({ question: { keyName, wasWrong }, onAnswer }: P
   }
 
   return (
-    <Sheet
-      holdsTyping
+    <FormSheet
+      firm
+      hasChanges={passphrase.value !== ''}
       title={t('sshKeys.passphrase.unlockTitle', { name: keyName })}
       footer={<Button grow kind="primary" label={t('sshKeys.passphrase.unlock')} onPress={submit} />}
     >
@@ -33,6 +34,6 @@ export function PassphraseSheet({ question: { keyName, wasWrong }, onAnswer }: P
         <Field {...passphrase.field} onSubmitEditing={submit} />
       </Block>
       <RememberSwitch value={remember} onChange={setRemember} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Field } from '@ui/components/Field/Field';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { showError } from '@ui/components/Toast';
 import { useInspectKey } from '@ui/service/sshKeys';
 import { getStringAsync } from 'expo-clipboard';
@@ -42,7 +42,7 @@ export function PasteSheet({ onRead }: { onRead(file: KeyFile): void }) {
   );
 
   return (
-    <Sheet title={t('sshKeys.paste.action')} holdsTyping={text !== ''} footer={footer}>
+    <FormSheet title={t('sshKeys.paste.action')} hasChanges={text !== ''} footer={footer}>
       <Block>
         {inspect.error && <ErrorBanner error={inspect.error} />}
         <Field
@@ -55,6 +55,6 @@ export function PasteSheet({ onRead }: { onRead(file: KeyFile): void }) {
           onChangeText={change}
         />
       </Block>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,12 @@
 import { Button } from '@ui/components/Button';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import type { Unlocking } from '@ui/service/sshKeys';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnlockProgress } from './UnlockProgress';
 
-interface Props extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
+interface Props extends Omit<ComponentProps<typeof FormSheet>, 'footer'> {
   unlocking: Unlocking;
   submitLabel: string;
   onSubmit(): void;
@@ -27,7 +27,7 @@ export function UnlockSheet({ unlocking, submitLabel, onSubmit, ...sheet }: Prop
         <Button label={t('common.cancel')} onPress={cancel} />
       </>
     );
-  return <Sheet {...sheet} footer={footer} />;
+  return <FormSheet {...sheet} footer={footer} />;
 }
 
 const styles = StyleSheet.create({

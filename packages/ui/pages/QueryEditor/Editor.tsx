@@ -24,7 +24,7 @@ import { DraftNotice, FirstError, LossNotice, TransactionMark } from './notices'
 import { Pane } from './Pane';
 import { Progress } from './Progress';
 import { QueryMenu } from './QueryMenu';
-import { useLeaveGuard } from './questions';
+import { useSessionGuard } from './questions';
 import { SaveButton } from './SaveButton';
 import { SqlInput } from './SqlInput';
 import { useServerActions } from './useServerActions';
@@ -40,7 +40,7 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
   const [isSqlHidden, setIsSqlHidden] = useState(false);
   const isBusy = state.activity !== 'idle';
   const canLeaveSession = !isBusy && !state.inTransaction;
-  useLeaveGuard(state);
+  useSessionGuard(state);
 
   const connectionAction = {
     icon: Database,

@@ -1,27 +1,25 @@
 import type { EditorState } from '@core/services/editor/EditorSession';
 import type { SessionLoss } from '@core/services/editor/ServerSession';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
+import { useLeaveGuard } from '@ui/hooks/useLeaveGuard';
+import { useStopGuard } from '@ui/hooks/useStopGuard';
 import { useTranslation } from 'react-i18next';
 import { describeLoss } from './describeLoss';
 
 /** Asks before leaving would roll a transaction back or stop a query. */
-export function useLeaveGuard({ inTransaction, activity }: EditorState) {
+export function useSessionGuard({ inTransaction, activity }: EditorState) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const atStake = inTransaction ? 'transaction' : 'running';
+  const rollBack = {
+    title: t('editor.transaction.leaveTitle'),
+    message: t('editor.transaction.leaveMessage'),
+    confirmLabel: t('editor.transaction.leave'),
+    cancelLabel: t('editor.stay'),
+    destructive: true,
+  };
 
-  usePreventRemove(inTransaction || activity === 'running', async ({ data }) => {
-    const agreed = await confirm({
-      title: t(`editor.${atStake}.leaveTitle`),
-      message: t(`editor.${atStake}.leaveMessage`),
-      confirmLabel: t(`editor.${atStake}.leave`),
-      cancelLabel: t('editor.stay'),
-      destructive: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
-  });
+  useStopGuard(activity === 'running' && !inTransaction, t('editor.running.leaveTitle'));
+  useLeaveGuard(inTransaction, () => confirm(rollBack));
 }
 
 export function useConfirmNewSession() {

@@ -1,11 +1,16 @@
 import { renderApp } from '@test/support/renderApp';
 import { fill, openTab, press } from '@test/support/user';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Appearance, BackHandler } from 'react-native';
 
-async function saveRowLimit(text: string) {
+async function typeRowLimit(text: string) {
   await openTab('Settings');
   await press(/Default row limit/);
   await fill('Rows', text);
+}
+
+async function saveRowLimit(text: string) {
+  await typeRowLimit(text);
   await press('Save');
 }
 
@@ -35,6 +40,31 @@ it('saves the chosen appearance', async () => {
   await press('Dark', 'radio');
   await screen.findByRole('radio', { name: 'Dark', checked: true });
   expect((await services.settings.get()).appearance).toBe('dark');
+});
+
+it('has the phone draw its own views in the chosen appearance', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp();
+  await openTab('Settings');
+  await press('Dark', 'radio');
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+});
+
+it('keeps a sheet’s typing when the user thinks better of closing it', async () => {
+  await renderApp();
+  await typeRowLimit('500');
+  await press('Close');
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Rows')).toHaveDisplayValue('500');
+});
+
+it('asks before Android’s back button discards a sheet’s typing', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp();
+  await typeRowLimit('500');
+  const [, pressBack] = listen.mock.lastCall;
+  pressBack();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('states the privacy promise under About', async () => {

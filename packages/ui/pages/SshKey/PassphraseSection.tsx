@@ -50,7 +50,7 @@ function RememberSheet({ sshKey, onDone }: { sshKey: SshKey; onDone(): void }) {
   return (
     <UnlockSheet
       title={t('sshKeys.passphrase.unlockTitle', { name: sshKey.name })}
-      holdsTyping={passphrase.value !== ''}
+      hasChanges={passphrase.value !== ''}
       unlocking={remembering}
       submitLabel={t('sshKeys.passphrase.unlock')}
       onSubmit={submit}

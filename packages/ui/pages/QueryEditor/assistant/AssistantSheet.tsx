@@ -69,7 +69,7 @@ export function AssistantSheet({ connectionId, initialPrompt, onPrompt, onSql, o
   );
 
   return (
-    <Sheet title={t('ai.title')} holdsTyping={isPending} footer={footer}>
+    <Sheet title={t('ai.title')} firm={isPending} footer={footer}>
       <Block>
         {error && <ErrorBanner error={error} action={{ label: t('ai.openSettings'), onPress: onOpenSettings }} />}
         <Field
