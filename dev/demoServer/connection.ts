@@ -3,6 +3,7 @@ import type { SecureContext } from 'node:tls';
 import { demoLogin } from '@dev/logins';
 import { findNamed, sameName } from './catalog';
 import { answerRequest } from './commands/answer';
+import { callProcedure } from './commands/procedures';
 import { SqlError } from './errors';
 import { DATABASES, SHOP } from './product';
 import { type ServerState, Session } from './session';
@@ -30,7 +31,7 @@ export function serveConnection(socket: Socket, server: ServerState, secureConte
       const reply = new Reply(channel);
       if (type === PACKET.attention) reply.acknowledgeAttention();
       else if (type === WITHDRAWN) reply.acknowledgeWithdrawal();
-      else await answerRequest({ sql: '', variables: [], session, reply, signal }, type, payload);
+      else await answerRequest({ sql: '', variables: [], session, reply, signal, callProcedure }, type, payload);
       reply.end();
     } else if (type === PACKET.prelogin) {
       const encryption = requestedEncryption(payload);

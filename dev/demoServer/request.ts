@@ -22,6 +22,8 @@ export interface Request {
   reply: Reply;
   /** Aborted by an attention, or by the end of the session. */
   signal: AbortSignal;
+  /** Handed in, since a procedure's statements may themselves call one. */
+  callProcedure(request: Request, name: string[], inputs: Variable[]): Promise<number>;
   /** The procedure whose body this is. */
   procedure?: string;
   /** Set inside TRY, where an error goes to CATCH and not to the client. */

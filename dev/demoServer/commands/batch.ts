@@ -5,7 +5,7 @@ import type { Handler } from '../handlers/handler';
 import type { Request } from '../request';
 import { isLocked, messageOf } from '../storage/sqlite';
 import { evaluate, readExpression } from '../translate/expression';
-import { newScope } from '../translate/scope';
+import { newScope } from '../translate/newScope';
 import type { Cursor } from '../tsql/cursor';
 import { type Statement, splitStatements } from '../tsql/statements';
 import { runCommand } from './commands';

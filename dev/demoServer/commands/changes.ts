@@ -6,8 +6,9 @@ import { applyChange, type Change } from '../storage/constraints';
 import { joined, type Sql, sql } from '../storage/sqlite';
 import { quoted, storedName } from '../storage/tables';
 import { readAssignment, readExpression } from '../translate/expression';
+import { newScope } from '../translate/newScope';
 import { readCommonTables } from '../translate/query';
-import { type Context, invalidColumn, invalidObject, newScope, resolveColumn, type Scope } from '../translate/scope';
+import { type Context, invalidColumn, invalidObject, resolveColumn, type Scope } from '../translate/scope';
 import { readTop, readWhere } from '../translate/select';
 import { skipTableHints, tableColumns } from '../translate/sources';
 import { calledBack, converted, NULL, type Typed } from '../translate/typed';
@@ -74,13 +75,13 @@ export function readTarget({ cursor, context }: Scope): Table {
 
 /** The target of an UPDATE or DELETE, whose columns the rest of the statement can use. */
 function readSoleTarget(scope: Scope): Table {
-  const { cursor, context } = scope;
+  const { cursor } = scope;
   const start = cursor.position;
   cursor.skipTo('FROM');
   if (!cursor.atEnd) throw unsupported('UPDATE or DELETE with a FROM clause of its own');
   cursor.position = start;
   const table = readTarget(scope);
-  scope.columns = tableColumns(context, table, storedName(table), cursor.peek(-1).value);
+  scope.columns = tableColumns(scope, table, storedName(table), cursor.peek(-1).value);
   return table;
 }
 

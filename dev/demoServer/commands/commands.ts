@@ -8,9 +8,9 @@ import type { Scope } from '../translate/scope';
 import { parseMoment, TICKS_PER_MILLISECOND } from '../values/moment';
 import { remove, truncate, update } from './changes';
 import { create, drop } from './definitions';
+import { execute } from './execute';
 import { insert } from './insert';
 import { print, raiseError, throwError } from './messages';
-import { execute } from './procedures';
 import { select } from './select';
 import { declare, set } from './variables';
 

@@ -11,11 +11,12 @@ import { SqlError, unsupported } from '../errors';
 import { SHOP } from '../product';
 import type { Session } from '../session';
 import { createTable, dropTable } from '../storage/tables';
+import { newScope } from '../translate/newScope';
 import { readQuery } from '../translate/query';
-import { newScope, type Scope } from '../translate/scope';
+import type { Scope } from '../translate/scope';
 import { Cursor } from '../tsql/cursor';
 import { readType } from '../tsql/typeNames';
-import { readExpressionText, readTable } from './tableDefinition';
+import { type NewObject, readExpressionText, readTable } from './tableDefinition';
 
 /** Runs what follows CREATE. */
 export function create(scope: Scope): void {
@@ -49,8 +50,6 @@ export function drop({ cursor, context: { session } }: Scope): void {
   if (object.kind === 'table') dropTable(session, object);
   else session.removeObject(object);
 }
-
-export type NewObject = Pick<Table, 'id' | 'schema' | 'name'>;
 
 export function newObject(session: Session, parts: string[]): NewObject {
   const { catalog } = session.server;

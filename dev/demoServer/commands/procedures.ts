@@ -1,62 +1,24 @@
-import { objectName, type RoutineParameter, sameName } from '../catalog';
+import { findNamed, objectName, type RoutineParameter, sameName } from '../catalog';
 import { SqlError, unsupported } from '../errors';
-import { type Request, setOutput, type Variable, variableOf } from '../request';
+import { DATABASES } from '../product';
+import type { Request, Variable } from '../request';
 import { tooManyArguments } from '../translate/calls';
 import { evaluate, readExpression } from '../translate/expression';
-import { newScope, type Scope } from '../translate/scope';
+import { newScope } from '../translate/newScope';
 import { converted } from '../translate/typed';
 import { convertValue } from '../values/convert';
-import { INT, SYSNAME } from '../values/types';
 import { findHandler, report, runBatch, runStatements } from './batch';
 import { readParameters } from './definitions';
-
-/** Runs what follows EXEC. */
-export async function execute(request: Request, scope: Scope): Promise<void> {
-  const { cursor } = scope;
-  const { reply } = request;
-  const statusVariable = readAssignedName(scope);
-  const isDynamic = cursor.at('(');
-  const name = isDynamic ? ['sp_executesql'] : cursor.dottedName();
-  const inputs = cursor.atEnd ? [] : cursor.list(() => readArgument(request, scope));
-  cursor.expectEnd();
-
-  const status = await callProcedure(request, name, inputs);
-  if (statusVariable) setOutput(request, statusVariable, status);
-  for (const { receiver, value } of inputs) {
-    if (receiver) receiver.value = value;
-  }
-  if (reply.procedureDepth > 0) return;
-  reply.returnStatus(status);
-  reply.procedureDone();
-}
-
-/** Reads `@name =`, if that comes next. */
-function readAssignedName({ cursor }: Scope): string {
-  if (cursor.peek(1).key !== '=') return '';
-  const name = cursor.take('variable');
-  cursor.next();
-  return name;
-}
-
-function readArgument(request: Request, scope: Scope): Variable & { receiver?: Variable } {
-  const { cursor } = scope;
-  const name = readAssignedName(scope);
-  if (cursor.accept('DEFAULT')) return { name, type: INT, value: null, useDefault: true };
-  if (cursor.atName) return { name, type: SYSNAME, value: cursor.name() };
-  const first = cursor.peek();
-  const input = readExpression(scope);
-  const receiver = cursor.accept('OUTPUT', 'OUT') ? variableOf(request, first.value) : undefined;
-  return { name, type: input.type, value: evaluate(scope, input), output: Boolean(receiver), receiver };
-}
 
 /** Gives the return status, and leaves the new value in each output argument. */
 export async function callProcedure(request: Request, parts: string[], inputs: Variable[]): Promise<number> {
   const { session, reply } = request;
   const options = new Set(session.options);
-  const { lockTimeoutMs } = session;
+  const { lockTimeoutMs, database } = session;
   const transactionCount = () => session.transaction?.depth ?? 0;
   const countBefore = transactionCount();
   reply.procedureDepth++;
+  session.database = findNamed(DATABASES, parts.at(-3) ?? database)?.name ?? database;
   try {
     const status = await dispatch(request, parts, inputs);
     if (transactionCount() !== countBefore) report(request, unbalanced(countBefore, transactionCount()));
@@ -64,6 +26,7 @@ export async function callProcedure(request: Request, parts: string[], inputs: V
   } finally {
     reply.procedureDepth--;
     session.options = options;
+    session.database = database;
     session.lockTimeoutMs = lockTimeoutMs;
   }
 }

@@ -5,7 +5,8 @@ import { invalidColumn, type Scope } from '../translate/scope';
 import { readColumnNames, tableColumns } from '../translate/sources';
 import type { Cursor } from '../tsql/cursor';
 import { ROWVERSION, readType } from '../tsql/typeNames';
-import type { NewObject } from './definitions';
+
+export type NewObject = Pick<Table, 'id' | 'schema' | 'name'>;
 
 const KEY_STARTS = ['PRIMARY', 'UNIQUE', 'FOREIGN', 'REFERENCES'];
 
@@ -48,11 +49,11 @@ function readColumn(scope: Scope, table: Table): void {
 }
 
 function readNameAndType(scope: Scope, table: Table): Column {
-  const { cursor, context } = scope;
+  const { cursor } = scope;
   const name = cursor.name();
   if (cursor.accept('AS')) {
     const start = cursor.position;
-    const { type } = readScalar({ ...scope, columns: tableColumns(context, table, table.name) });
+    const { type } = readScalar({ ...scope, columns: tableColumns(scope, table, table.name) });
     const computed = cursor.since(start).text;
     cursor.accept('PERSISTED');
     return { name, type, nullable: true, computed };

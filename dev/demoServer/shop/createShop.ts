@@ -2,7 +2,7 @@ import { fullName } from '../catalog';
 import { create } from '../commands/definitions';
 import { type ServerState, Session } from '../session';
 import { reseedIdentity, storedColumns, storedName } from '../storage/tables';
-import { newScope } from '../translate/scope';
+import { newScope } from '../translate/newScope';
 import { eventLogRows } from './eventLog';
 import { Random, type ShopRows } from './generator';
 import { productRows } from './products';

@@ -1,13 +1,12 @@
 import { fullName, type Routine } from '../catalog';
 import { SqlError, unsupported } from '../errors';
-import { readArguments, readExpression } from './expression';
 import { AGGREGATES, readAggregate } from './functions/aggregates';
 import { readConversion } from './functions/conversions';
 import { DATE_FUNCTIONS, DATE_PART_FUNCTIONS, readDatePart } from './functions/dates';
 import { FORMAT } from './functions/format';
 import { SCALAR_FUNCTIONS, type ScalarFunction } from './functions/scalars';
 import { systemFunctions } from './functions/system';
-import { newScope, type Scope } from './scope';
+import { emptyScope, type Scope } from './scope';
 import { converted, type Typed } from './typed';
 
 /** Translates a call whose name has been read. */
@@ -24,7 +23,7 @@ export function readCall(scope: Scope, parts: string[]): Typed {
       return apply(
         name,
         translate,
-        cursor.list(() => readExpression(scope)),
+        cursor.list(() => scope.grammar.readExpression(scope)),
       );
     });
   }
@@ -35,7 +34,7 @@ export function readCall(scope: Scope, parts: string[]): Typed {
     ...systemFunctions(context),
   };
   if (!functions[name]) throw unsupported(`the function ${name}`).at(cursor.peek());
-  return apply(name, functions[name], readArguments(scope));
+  return apply(name, functions[name], scope.grammar.readArguments(scope));
 }
 
 function apply(name: string, translate: ScalarFunction, inputs: Typed[]): Typed {
@@ -45,14 +44,14 @@ function apply(name: string, translate: ScalarFunction, inputs: Typed[]): Typed 
 
 /** Reads a function's arguments, and gives the scope in which its body is translated in place of the call. */
 export function enterFunction(scope: Scope, routine: Routine): Scope {
-  const inputs = readArguments(scope);
+  const inputs = scope.grammar.readArguments(scope);
   const name = fullName(routine);
   if (inputs.length > routine.parameters.length) throw tooManyArguments(name);
   if (inputs.length < routine.parameters.length) {
     throw new SqlError(313, `An insufficient number of arguments were supplied for the procedure or function ${name}.`);
   }
   const named = routine.parameters.map(({ name, type }, index) => ({ ...converted(inputs[index], type), name }));
-  return { ...newScope(scope.context, routine.body), arguments: named };
+  return { ...emptyScope(scope, routine.body), arguments: named };
 }
 
 export function tooManyArguments(routine: string): SqlError {
@@ -62,7 +61,7 @@ export function tooManyArguments(routine: string): SqlError {
 function readScalarRoutine(scope: Scope, parts: string[]): Typed {
   const routine = scope.context.session.find(parts);
   if (routine?.kind === 'scalarFunction' && routine.returns) {
-    return converted(readExpression(enterFunction(scope, routine)), routine.returns);
+    return converted(scope.grammar.readExpression(enterFunction(scope, routine)), routine.returns);
   }
   if (scope.columns.some(({ name }) => name === parts.at(-2))) throw unsupported(`the method ${parts.at(-1)}`);
   throw new SqlError(

@@ -9,7 +9,6 @@ import { readCall } from './calls';
 import { systemValue } from './functions/system';
 import { literalOf } from './literals';
 import { arithmetic, choose, compare, condition, like } from './operators';
-import { readQuery } from './query';
 import { resolveColumn, type Scope } from './scope';
 import { bound, calledBack, comparable, computed, NULL, type Typed } from './typed';
 
@@ -46,7 +45,8 @@ function readChain(scope: Scope, operators: string[], readOperand: () => Typed, 
 function readPredicate(scope: Scope): Typed {
   const { cursor } = scope;
   if (cursor.accept('NOT')) return condition(sql`NOT ${readPredicate(scope).sql}`);
-  if (cursor.accept('EXISTS')) return condition(sql`EXISTS (${cursor.bracketed(() => readQuery(scope)).sql})`);
+  if (cursor.accept('EXISTS'))
+    return condition(sql`EXISTS (${cursor.bracketed(() => scope.grammar.readQuery(scope)).sql})`);
 
   const left = readScalar(scope);
   if (cursor.at('=', '<>', '!=', '<', '<=', '>', '>=')) return compare(left, cursor.next().key, readScalar(scope));
@@ -70,7 +70,7 @@ function readMatch(scope: Scope, left: Typed): Typed {
     const [value, ...choices] = comparable([left, ...readArguments(scope)]);
     return condition(sql`${value} IN (${joined(choices)})`);
   }
-  const query = cursor.bracketed(() => readQuery(scope));
+  const query = cursor.bracketed(() => scope.grammar.readQuery(scope));
   const [value, choice] = comparable([left, { sql: 'c0', type: query.columns[0].type }]);
   return condition(sql`${value} IN (SELECT ${choice} FROM (${query.sql}))`);
 }
@@ -115,7 +115,7 @@ function readVariable(scope: Scope): Typed {
 }
 
 function readSubquery(scope: Scope): Typed {
-  const query = readQuery(scope);
+  const query = scope.grammar.readQuery(scope);
   const [{ type }] = query.columns;
   const only = calledBack(
     type,

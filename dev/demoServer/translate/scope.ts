@@ -23,9 +23,18 @@ export interface Query {
   columns: SqlColumn[];
 }
 
+/** T-SQL's rules nest in one another. An inner rule reaches an outer one here, so that imports run one way. */
+interface Grammar {
+  readQuery(scope: Scope): Query;
+  readOrderBy(scope: Scope): Sql;
+  readExpression(scope: Scope): Typed;
+  readArguments(scope: Scope): Typed[];
+}
+
 /** The text being translated, and what its names can mean. */
 export interface Scope {
   context: Context;
+  grammar: Grammar;
   cursor: Cursor;
   outer?: Scope;
   columns: SourceColumn[];
@@ -38,9 +47,10 @@ export interface Scope {
   hasAggregate: boolean;
 }
 
-export function newScope(context: Context, source: Cursor | string): Scope {
+/** A scope that knows no names yet, as a view's or a function's body needs. */
+export function emptyScope({ context, grammar }: Pick<Scope, 'context' | 'grammar'>, source: Cursor | string): Scope {
   const cursor = typeof source === 'string' ? new Cursor(source) : source;
-  return { context, cursor, columns: [], commonTables: [], arguments: [], ungrouped: [], hasAggregate: false };
+  return { context, grammar, cursor, columns: [], commonTables: [], arguments: [], ungrouped: [], hasAggregate: false };
 }
 
 export function innerScope(outer: Scope): Scope {

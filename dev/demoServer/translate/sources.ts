@@ -7,10 +7,9 @@ import { quoted, storedName } from '../storage/tables';
 import type { Cursor } from '../tsql/cursor';
 import { parseColumns } from '../tsql/typeNames';
 import { enterFunction } from './calls';
-import { readArguments, readExpression } from './expression';
-import { readQuery } from './query';
+import { evaluate, readArguments, readExpression } from './expression';
 import { rowsQuery } from './rowsQuery';
-import { type Context, invalidObject, newScope, type Query, type Scope, type SourceColumn } from './scope';
+import { emptyScope, invalidObject, type Query, type Scope, type SourceColumn } from './scope';
 import { commonTypeOf, converted, NULL, type Typed } from './typed';
 
 const OUTER_JOINS = ['LEFT', 'RIGHT', 'FULL'].flatMap((side) => [`${side} JOIN`, `${side} OUTER JOIN`]);
@@ -32,11 +31,11 @@ export function readSources(scope: Scope): Sql {
 }
 
 /** A table's columns under a SQLite alias. A computed one is its expression. */
-export function tableColumns(context: Context, table: Table, alias: string, source = table.name): SourceColumn[] {
+export function tableColumns(scope: Scope, table: Table, alias: string, source = table.name): SourceColumn[] {
   const columns = table.columns.map(({ name, type }) => ({ name, type, source, sql: `${alias}.${quoted(name)}` }));
   return table.columns.map(({ computed }, index) => {
     if (!computed) return columns[index];
-    return { ...columns[index], sql: readExpression({ ...newScope(context, computed), columns }).sql };
+    return { ...columns[index], sql: readExpression({ ...emptyScope(scope, computed), columns }).sql };
   });
 }
 
@@ -66,7 +65,7 @@ function valuesQuery(columns: SqlColumn[], rows: Typed[][]): Query {
 }
 
 function readSource(scope: Scope): Sql {
-  const { cursor, context } = scope;
+  const { cursor } = scope;
   const parts = cursor.at('(') ? [] : cursor.dottedName();
   const found = parts.length === 0 ? cursor.bracketed(() => readDerivedTable(scope)) : readNamedSource(scope, parts);
   const source = cursor.accept('AS') || cursor.atName || parts.length === 0 ? cursor.name() : objectName(parts).name;
@@ -75,7 +74,7 @@ function readSource(scope: Scope): Sql {
 
   const alias = newAlias();
   if ('kind' in found) {
-    scope.columns.push(...tableColumns(context, found, alias, source));
+    scope.columns.push(...tableColumns(scope, found, alias, source));
     return `${storedName(found)} AS ${alias}`;
   }
   scope.columns.push(...queryColumns(renamed(found.columns, names), alias, source));
@@ -83,7 +82,7 @@ function readSource(scope: Scope): Sql {
 }
 
 function readDerivedTable(scope: Scope): Query {
-  if (!scope.cursor.accept('VALUES')) return readQuery({ ...scope, columns: [] });
+  if (!scope.cursor.accept('VALUES')) return scope.grammar.readQuery({ ...scope, columns: [] });
   const rows = scope.cursor.list(() => readArguments(scope));
   if (rows.some((row) => row.length !== rows[0].length)) {
     throw new SqlError(10709, 'The number of columns for each row in a table value constructor must be the same.');
@@ -99,11 +98,14 @@ function readNamedSource(scope: Scope, parts: string[]): Table | Query {
 
   const object = session.find(parts);
   if (object?.kind === 'table') return object;
-  if (object?.kind === 'view') return readQuery(newScope(scope.context, object.body));
-  if (object?.kind === 'tableFunction') return readQuery(enterFunction(scope, object));
+  if (object?.kind === 'view') return scope.grammar.readQuery(emptyScope(scope, object.body));
+  if (object?.kind === 'tableFunction') return scope.grammar.readQuery(enterFunction(scope, object));
 
   const systemView = findObject(systemViews, objectName(parts));
-  if (systemView) return rowsQuery(parseColumns(systemView.columns), systemView.rows(session));
+  if (systemView) {
+    const inputs = scope.cursor.at('(') ? readArguments(scope).map((input) => evaluate(scope, input)) : [];
+    return rowsQuery(parseColumns(systemView.columns), systemView.rows(session, inputs));
+  }
   const isBuiltIn = parts.length === 1 ? scope.cursor.at('(') : parts.some((part) => SYSTEM_NAME.test(part));
   throw isBuiltIn ? unsupported(parts.join('.')) : invalidObject(parts);
 }

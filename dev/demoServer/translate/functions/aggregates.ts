@@ -3,8 +3,6 @@ import { SqlError } from '../../errors';
 import { joined, type Sql, sql } from '../../storage/sqlite';
 import { Exact, toUnits } from '../../values/numbers';
 import { BIGINT, decimalType, digitsOf, FLOAT, INT, isMoney, MAX_PRECISION, NVARCHAR_MAX } from '../../values/types';
-import { readExpression } from '../expression';
-import { readOrderBy } from '../query';
 import type { Scope } from '../scope';
 import { computed, converted, fromSortKey, NULL, sortKey, type Typed } from '../typed';
 
@@ -74,9 +72,9 @@ export function readAggregate(scope: Scope, name: string): Typed {
   cursor.expect('(');
   const distinct = cursor.accept('DISTINCT') ?? '';
   const takesNothing = /RANK|ROW_NUMBER/.test(name) || (name.startsWith('COUNT') && cursor.accept('*'));
-  const inputs = takesNothing ? [] : cursor.list(() => readExpression(scope));
+  const inputs = takesNothing ? [] : cursor.list(() => scope.grammar.readExpression(scope));
   cursor.expect(')');
-  const order = cursor.accept('WITHIN GROUP') ? cursor.bracketed(() => readOrderBy(scope)) : '';
+  const order = cursor.accept('WITHIN GROUP') ? cursor.bracketed(() => scope.grammar.readOrderBy(scope)) : '';
   const window = cursor.accept('OVER') ? cursor.bracketed(() => readWindow(scope)) : '';
   if (!window) {
     scope.hasAggregate = true;
@@ -88,8 +86,8 @@ export function readAggregate(scope: Scope, name: string): Typed {
 
 function readWindow(scope: Scope): Sql {
   const { cursor } = scope;
-  const keys = cursor.accept('PARTITION BY') && cursor.list(() => sortKey(readExpression(scope)));
-  const order = readOrderBy(scope);
+  const keys = cursor.accept('PARTITION BY') && cursor.list(() => sortKey(scope.grammar.readExpression(scope)));
+  const order = scope.grammar.readOrderBy(scope);
   const frameStart = cursor.position;
   cursor.skipTo(')');
   return sql`OVER (${keys ? sql`PARTITION BY ${joined(keys)}` : ''} ${order} ${cursor.since(frameStart).text})`;

@@ -3,7 +3,6 @@ import { SqlError, unsupported } from '../../errors';
 import { readType } from '../../tsql/typeNames';
 import { convertValue } from '../../values/convert';
 import { isBytes, isMoment, isMoney, isText, NVARCHAR } from '../../values/types';
-import { readExpression } from '../expression';
 import type { Scope } from '../scope';
 import { calledBack, computed, converted, type Typed } from '../typed';
 import { calendarOf } from './dates';
@@ -42,7 +41,7 @@ export function readConversion(scope: Scope, name: string): Typed {
 }
 
 function readCast(scope: Scope): { value: Typed; type: SqlType } {
-  const value = readExpression(scope);
+  const value = scope.grammar.readExpression(scope);
   scope.cursor.expect('AS');
   return { value, type: readType(scope.cursor, DEFAULT_LENGTH) };
 }
@@ -51,7 +50,7 @@ function readConvert(scope: Scope): { value: Typed; type: SqlType } {
   const { cursor } = scope;
   const type = readType(cursor, DEFAULT_LENGTH);
   cursor.expect(',');
-  const value = readExpression(scope);
+  const value = scope.grammar.readExpression(scope);
   return { value: cursor.accept(',') ? styled(value, type, Number(cursor.take('number'))) : value, type };
 }
 
