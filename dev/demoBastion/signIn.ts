@@ -1,8 +1,5 @@
-import { encryptedDemoKey, plainDemoKey } from '@dev/keys';
 import { bastionLogin } from '@dev/logins';
 import { type AuthContext, type KeyboardAuthContext, type PublicKeyAuthContext, utils } from 'ssh2';
-
-const AUTHORIZED_KEYS = [plainDemoKey.publicKey, encryptedDemoKey.publicKey];
 
 /** Makes the judge of one client's requests to sign in. */
 export function checkSignIn(): (request: AuthContext) => void {
@@ -22,14 +19,14 @@ export function checkSignIn(): (request: AuthContext) => void {
 function hasRightSecret(request: AuthContext): boolean {
   if (![bastionLogin.user, bastionLogin.codeUser].includes(request.username)) return false;
   if (request.method === 'password') return request.password === bastionLogin.password;
-  return request.method === 'publickey' && AUTHORIZED_KEYS.some((line) => isByKey(line, request));
+  return request.method === 'publickey' && holdsKey(request);
 }
 
-function isByKey(line: string, { key, blob, signature, hashAlgo }: PublicKeyAuthContext): boolean {
-  const authorized = utils.parseKey(line);
-  if (authorized instanceof Error) throw authorized;
-  if (!authorized.getPublicSSH().equals(key.data)) return false;
-  return !blob || !signature || authorized.verify(blob, signature, hashAlgo) === true;
+/** Any key will do, since the preview's user has no authorized_keys file to add a new one to. */
+function holdsKey({ key, blob, signature, hashAlgo }: PublicKeyAuthContext): boolean {
+  const offered = utils.parseKey(key.data);
+  if (offered instanceof Error) return false;
+  return !blob || !signature || offered.verify(blob, signature, hashAlgo) === true;
 }
 
 function askForCode(request: KeyboardAuthContext): void {
