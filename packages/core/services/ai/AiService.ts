@@ -47,8 +47,8 @@ export class AiService {
     const { key, ...chosen } = checked.data;
     const before = await this.settings();
     const keyRef = key || hasKeyFor(chosen, before) ? keyRefOf(chosen) : undefined;
-    if (keyRef && key) await this.needs.secrets.set(secretId(keyRef), key, 'whenUnlocked');
-    await this.store.put({ ...before, ...chosen, keyRef });
+    const saveSettings = () => this.store.put({ ...before, ...chosen, keyRef });
+    await (keyRef && key ? this.saveKey(secretId(keyRef), key, saveSettings) : saveSettings());
     if (before.keyRef && before.keyRef !== keyRef) await this.needs.secrets.delete(secretId(before.keyRef));
   }
 
@@ -69,6 +69,19 @@ export class AiService {
       return await client.suggest(prompt, schemaNames, signal);
     } catch (error) {
       if (error instanceof RegionRefusal) await this.turnOff();
+      throw error;
+    }
+  }
+
+  /** If the settings cannot be saved, the keychain is put back, so it holds no key that nothing points at. */
+  private async saveKey(item: SecretId, key: string, saveSettings: () => Promise<unknown>): Promise<void> {
+    const { secrets } = this.needs;
+    const before = await secrets.get(item);
+    await secrets.set(item, key, 'whenUnlocked');
+    try {
+      await saveSettings();
+    } catch (error) {
+      await Promise.allSettled([before === null ? secrets.delete(item) : secrets.set(item, before, 'whenUnlocked')]);
       throw error;
     }
   }

@@ -1,3 +1,4 @@
+import { RepeatGuard } from '@core/async/RepeatGuard';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { Unsubscribe, Watched } from '@core/ports/watched';
@@ -28,6 +29,7 @@ export class ChartService {
   private readonly store: ChartStore;
   private readonly refresher: ChartRefresher;
   private readonly access: BackgroundAccess;
+  private readonly saves = new RepeatGuard<Chart>();
 
   constructor(private readonly needs: Needs) {
     this.store = new ChartStore(needs);
@@ -50,22 +52,8 @@ export class ChartService {
   }
 
   /** It needs no network. A chart that comes back without `data` is waiting for a refresh. */
-  save({ id, rows, ...draft }: ChartDraft): Promise<Chart> {
-    const { records, cache, turns } = this.store;
-    return turns.run(async () => {
-      const title = draft.title.trim();
-      if (title === '') throw new CulvertError('invalid', 'A chart needs a title.');
-      const content = (setIndex = 0) => ({ ...draft, title, setIndex: draft.setIndex ?? setIndex });
-      const record = await (id
-        ? records.update(id, (before) => ({ ...before, ...content(before.setIndex) }))
-        : records.put({ ...content(), id: this.needs.newId(), position: await this.nextPosition(), isPinned: false }));
-
-      const chart = await this.get(record.id);
-      const known = rows && areRowsOf(chart, rows) ? rows : await cache.readRows(chart);
-      const isNews = known && (!chart.data || known.fetchedAt > chart.data.fetchedAt);
-      if (isNews) await cache.keepRows(chart, known.set, known.fetchedAt);
-      return this.get(chart.id);
-    });
+  save({ rows, ...draft }: ChartDraft): Promise<Chart> {
+    return this.saves.run([draft, rows?.fetchedAt], () => this.store.turns.run(() => this.write({ ...draft, rows })));
   }
 
   /** The copy comes right after the chart, unpinned and without background refresh. */
@@ -78,8 +66,9 @@ export class ChartService {
         charts.map((other) => other.title),
       );
       const copy = await this.store.records.put({ ...chart, id: this.needs.newId(), title, isPinned: false });
-      await this.store.cache.copy(chart, copy.id);
-      await this.arrange(charts.flatMap((other) => (other.id === id ? [id, copy.id] : other.id)));
+      const order = charts.flatMap((other) => (other.id === id ? [id, copy.id] : other.id));
+      // The copy exists by now, and a failure would have the user make a second one.
+      await Promise.allSettled([this.store.cache.copy(chart, copy.id), this.arrange(order)]);
       return this.get(copy.id);
     });
   }
@@ -148,6 +137,23 @@ export class ChartService {
     };
     onChange(this.needs.inForeground.current());
     return this.needs.inForeground.subscribe(onChange);
+  }
+
+  private async write({ id, rows, ...draft }: ChartDraft): Promise<Chart> {
+    const { records, cache } = this.store;
+    const title = draft.title.trim();
+    if (title === '') throw new CulvertError('invalid', 'A chart needs a title.');
+    const content = (setIndex = 0) => ({ ...draft, title, setIndex: draft.setIndex ?? setIndex });
+    const record = await (id
+      ? records.update(id, (before) => ({ ...before, ...content(before.setIndex) }))
+      : records.put({ ...content(), id: this.needs.newId(), position: await this.nextPosition(), isPinned: false }));
+
+    const chart = await this.get(record.id);
+    const known = rows && areRowsOf(chart, rows) ? rows : await cache.readRows(chart);
+    const isNews = known && (!chart.data || known.fetchedAt > chart.data.fetchedAt);
+    // The chart is saved by now, and rows that the phone has no room for still show.
+    if (isNews) await Promise.allSettled([cache.keepRows(chart, known.set, known.fetchedAt)]);
+    return this.get(chart.id);
   }
 
   private async nextPosition(): Promise<number> {

@@ -68,5 +68,5 @@ export class ChartStore {
 
 /** The settings that decide whose data a query reads. */
 function placeOf({ host, port, instance, database, user, ssh }: Connection): unknown[] {
-  return [host, port, instance, database, user, ssh?.host, ssh?.port];
+  return [host, port, instance, database, user, ssh?.host, ssh?.port, ssh?.jump?.host, ssh?.jump?.port];
 }

@@ -1,3 +1,4 @@
+import { RepeatGuard } from '@core/async/RepeatGuard';
 import { TaskQueue } from '@core/async/TaskQueue';
 import { StagedError } from '@core/ports/errors';
 import type { UnlockOptions } from '@core/ports/keyFiles';
@@ -25,6 +26,8 @@ type Needs = Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'> & { sshKeys: S
 export interface ConnectionDraft {
   /** The saved connection that this changes, if any. */
   id?: string;
+  /** That connection as it was when the editor opened. */
+  openedAs?: Connection;
   settings: ConnectionSettings;
   /** One that is absent or empty stays as it is saved. */
   passwords: Passwords;
@@ -41,6 +44,7 @@ export class ConnectionService {
   private readonly synced: SyncedConnections;
   /** Keeps a record and its passwords in step, for readers too. */
   private readonly turns = new TaskQueue();
+  private readonly saves = new RepeatGuard<Connection>();
   private readonly outdatedListeners: ((id: string) => void)[] = [];
 
   constructor(private readonly needs: Needs) {
@@ -72,27 +76,14 @@ export class ConnectionService {
     return PASSWORD_KINDS.filter((kind) => kind in passwords);
   }
 
-  async save(draft: ConnectionDraft, unlocking?: UnlockOptions): Promise<Connection> {
-    const settings = checkSettings(draft.settings);
-    if (settings.keychainScope === 'synced' && !this.canSync) {
-      throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
-    }
-    for (const { role, keyRef } of hopsOf(settings)) {
-      const passphrase = draft.passphrases?.[role];
-      if (keyRef && passphrase) await this.needs.sshKeys.rememberPassphrase(keyRef, passphrase, unlocking);
-    }
+  /** The passwords that saving the draft would give it. */
+  async passwordsOf({ id, openedAs, settings, passwords }: ConnectionDraft): Promise<Passwords> {
+    const saved = id === undefined ? undefined : await this.turns.run(() => this.readUnchanged(id, openedAs));
+    return mergePasswords(settings, passwords, saved?.passwords);
+  }
 
-    return this.turns.run(async () => {
-      if (draft.id === undefined) return this.add(settings, mergePasswords(settings, draft.passwords));
-
-      const before = await this.read(draft.id);
-      const { id, secretAccess, createdAt } = before.connection;
-      const passwords = mergePasswords(settings, draft.passwords, before.passwords);
-      const connection = { ...settings, id, secretAccess, createdAt, editId: this.newEditId(settings) };
-      const after = { connection, passwords };
-      await this.synced.share({ id, before, after }, () => this.write(before, after));
-      return this.tidyAfterChange(before, after);
-    });
+  save(draft: ConnectionDraft, unlocking?: UnlockOptions): Promise<Connection> {
+    return this.saves.run(draft, () => this.saveDraft(draft, unlocking));
   }
 
   duplicate(id: string): Promise<Connection> {
@@ -131,8 +122,40 @@ export class ConnectionService {
     this.outdatedListeners.push(listener);
   }
 
+  private async saveDraft(draft: ConnectionDraft, unlocking?: UnlockOptions): Promise<Connection> {
+    const settings = checkSettings(draft.settings);
+    if (settings.keychainScope === 'synced' && !this.canSync) {
+      throw new StagedError('validate', 'unsupported', 'This phone has no synced keychain.');
+    }
+    for (const { role, keyRef } of hopsOf(settings)) {
+      const passphrase = draft.passphrases?.[role];
+      if (keyRef && passphrase) await this.needs.sshKeys.rememberPassphrase(keyRef, passphrase, unlocking);
+    }
+
+    return this.turns.run(async () => {
+      if (draft.id === undefined) return this.add(settings, mergePasswords(settings, draft.passwords));
+
+      const before = await this.readUnchanged(draft.id, draft.openedAs);
+      const { id, secretAccess, createdAt } = before.connection;
+      const passwords = mergePasswords(settings, draft.passwords, before.passwords);
+      const connection = { ...settings, id, secretAccess, createdAt, editId: this.newEditId(settings) };
+      const after = { connection, passwords };
+      await this.synced.share({ id, before, after }, () => this.write(before, after));
+      return this.tidyAfterChange(before, after);
+    });
+  }
+
   private async read(id: string): Promise<UnlockedConnection> {
     return this.keychain.read(await this.store.get(id));
+  }
+
+  /** Passwords that arrived since the editor opened may be for another host than the one that it shows. */
+  private async readUnchanged(id: string, openedAs?: Connection): Promise<UnlockedConnection> {
+    const saved = await this.read(id);
+    if (!openedAs || openedAs.editId === saved.connection.editId) return saved;
+    throw new StagedError('validate', 'conflict', 'This connection was changed on another device meanwhile.', {
+      hint: 'Close the editor and open it again to see that change.',
+    });
   }
 
   private async add(settings: ConnectionSettings, passwords: Passwords): Promise<Connection> {

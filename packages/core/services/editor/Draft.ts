@@ -1,4 +1,5 @@
 import { TaskQueue } from '@core/async/TaskQueue';
+import { CulvertError } from '@core/ports/errors';
 import { WatchedValue } from '@core/ports/watched';
 import { z } from 'zod';
 import type { QueryService } from '../queries/QueryService';
@@ -68,7 +69,8 @@ export class Draft {
   async saveAs(title: string): Promise<void> {
     const { id, text } = this.latest;
     const { connectionId } = this.state.current();
-    const query = await this.needs.queries.save({ id: this.query?.id, title, sql: text, connectionId });
+    const content = { title: await this.latestTitle(title), sql: text, connectionId };
+    const query = await this.needs.queries.save({ id: this.query?.id, ...content });
     this.query = query;
     // What was typed during the save stays, as a change to the query.
     await this.keep({ ...draftOf(query), text: this.latest.text });
@@ -82,15 +84,22 @@ export class Draft {
     await this.keep(draftOf(this.query));
   }
 
+  /** The title that the editor opened with gives way to one that arrived from another device since. */
+  private async latestTitle(title: string): Promise<string> {
+    if (title !== this.query?.title) return title;
+    return (await this.needs.queries.find(this.query.id))?.title ?? title;
+  }
+
   /** Of the versions that wait behind a slow write, only the last is written. */
   private keep(record: DraftRecord): Promise<void> {
-    const { drafts } = this.needs;
+    const { drafts, queries } = this.needs;
     const state = stateOf(record, this.query);
     this.latest = record;
     this.state.set(state);
     return this.writes.run(async () => {
       if (record !== this.latest) return;
       try {
+        if (queries.wasJustDeleted(record.id)) throw deletedMeanwhile();
         // A draft with no changes would only hide the query's next version.
         await (state.isSaved ? drafts.remove(record.id) : drafts.put(record));
         this.problem.set(undefined);
@@ -99,6 +108,11 @@ export class Draft {
       }
     });
   }
+}
+
+/** Nothing could open such a draft again, so it is not stored. */
+function deletedMeanwhile(): CulvertError {
+  return new CulvertError('notFound', 'This query has been deleted.', { hint: 'Save it to bring it back.' });
 }
 
 function stateOf(record: DraftRecord, query?: Query): DraftState {

@@ -32,7 +32,7 @@ export class EditorService {
 
   constructor(private readonly needs: Needs) {
     this.drafts = new RecordStore(needs.storage, { name: 'draft', version: 1, schema: draftSchema });
-    needs.connections.onOutdated((id) => this.removeDraftIfOrphaned(id));
+    needs.connections.onOutdated((id) => Promise.allSettled([this.removeDraftIfOrphaned(id)]));
     needs.queries.onDeleted((id) => this.drafts.remove(id));
   }
 

@@ -72,7 +72,7 @@ export class Link {
     }
   }
 
-  /** Checks every idle session, and rebuilds the link if it is gone. */
+  /** Checks every session, and rebuilds the link if it is gone. */
   revive(): void {
     for (const session of this.sessions) session.check();
     this.rebuild();

@@ -3,7 +3,6 @@ import type { Ports } from '@core/ports/ports';
 import type { ServerInfo } from '@core/ports/sqlClient';
 import type { Unsubscribe, Watched } from '@core/ports/watched';
 import type { ConnectionDraft, ConnectionService } from '../connections/ConnectionService';
-import { mergePasswords } from '../connections/passwords';
 import { type AttemptOptions, ConnectAttempt } from './ConnectAttempt';
 import { Dialler } from './Dialler';
 import { type Lane, Link } from './Link';
@@ -89,9 +88,8 @@ export class LinkService {
   ): Promise<ServerInfo> {
     const attempt = new ConnectAttempt(this.needs, { requester: 'user', onProgress, signal });
     const session = await attempt.run(async () => {
-      const { id, settings, passphrases } = draft;
-      const saved = id === undefined ? undefined : await this.needs.connections.unlock(id);
-      const passwords = mergePasswords(settings, draft.passwords, saved?.passwords);
+      const { settings, passphrases } = draft;
+      const passwords = await this.needs.connections.passwordsOf(draft);
       return this.dialler.dial({ settings, passwords, passphrases }, attempt);
     });
     session.close();

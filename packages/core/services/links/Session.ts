@@ -17,6 +17,7 @@ export class Session implements SqlClient {
   /** The callers' unfinished requests, oldest first. */
   private readonly requests = new Set<AbortController>();
   private lastCheck: Promise<void> = Promise.resolve();
+  private isCheckOwed = false;
   private droppedBy?: StagedError;
 
   constructor(
@@ -55,6 +56,7 @@ export class Session implements SqlClient {
     } finally {
       stopListening();
       this.requests.delete(controller);
+      if (this.isCheckOwed && this.networkId.current() !== null) this.check();
     }
   }
 
@@ -73,9 +75,13 @@ export class Session implements SqlClient {
     return this.isOpen;
   }
 
-  /** Asks an idle session for a sign of life, and drops it if none comes in time. Later requests wait for the verdict. */
+  /**
+   * Asks for a sign of life, and drops the session if none comes in time. Later requests wait for the verdict.
+   * TDS takes one request at a time, so a busy session is asked once it is idle: its reply may be older than the loss.
+   */
   check(): void {
-    if (this.isOpen && this.requests.size === 0) this.lastCheck = this.askForSignOfLife();
+    this.isCheckOwed = this.requests.size > 0;
+    if (this.isOpen && !this.isCheckOwed) this.lastCheck = this.askForSignOfLife();
   }
 
   /** Closes the session, and tells its owner why through `ended`. */

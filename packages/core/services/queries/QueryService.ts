@@ -1,3 +1,4 @@
+import { RepeatGuard } from '@core/async/RepeatGuard';
 import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
@@ -19,6 +20,8 @@ export class QueryService {
   readonly edits = new WatchedValue(0);
   private readonly store: RecordStore<StoredQuery>;
   private readonly turns = new TaskQueue();
+  private readonly saves = new RepeatGuard<Query>();
+  private readonly deletedIds = new Set<string>();
   private readonly deletionListeners: ((id: string) => Promise<void>)[] = [];
   private isHoldingRevision = false;
 
@@ -48,20 +51,17 @@ export class QueryService {
 
   async get(id: string): Promise<Query> {
     const query = await this.find(id);
-    if (!query) throw new CulvertError('notFound', 'This query has been deleted.');
+    if (!query) throw queryDeleted();
     return query;
   }
 
   /** Saves what the user has before them. That also brings back a query that was deleted meanwhile. */
-  async save({ id = this.ports.newId(), title, sql, connectionId }: QueryContent & { id?: string }): Promise<Query> {
+  async save({ id, title, sql, connectionId }: QueryContent & { id?: string }): Promise<Query> {
     const content = { title: checkTitle(title), sql, connectionId };
-    return this.write(id, (before) => ({
-      id,
-      ...content,
-      ...this.stampAfter(before),
-      deleted: false,
-      seen: versionOf(content),
-    }));
+    return this.saves.run([id, content], () => {
+      const query = { id: id ?? this.ports.newId(), ...content, deleted: false, seen: versionOf(content) };
+      return this.write(query.id, (before) => ({ ...query, ...this.stampAfter(before) }));
+    });
   }
 
   async rename(id: string, title: string): Promise<Query> {
@@ -84,10 +84,14 @@ export class QueryService {
 
   async remove(id: string): Promise<void> {
     await this.edit(id, () => ({ title: '', sql: '', connectionId: undefined, seen: undefined, deleted: true }));
-    for (const listener of this.deletionListeners) await listener(id);
   }
 
-  /** Tells when the user deletes a query on this phone. */
+  /** Whether the query was deleted since the app started. It reads nothing, so it can be asked at each keystroke. */
+  wasJustDeleted(id: string): boolean {
+    return this.deletedIds.has(id);
+  }
+
+  /** Tells when a query is deleted, on this phone or on another device. */
   onDeleted(listener: (id: string) => Promise<void>): void {
     this.deletionListeners.push(listener);
   }
@@ -120,7 +124,11 @@ export class QueryService {
   }
 
   private edit(id: string, change: (before: StoredQuery) => Partial<StoredQuery>): Promise<Query> {
-    const stamped = (before: StoredQuery) => ({ ...before, ...change(before), ...this.stampAfter(before) });
+    const stamped = (before: StoredQuery) => {
+      const changes = change(before);
+      if (before.deleted && !changes.deleted) throw queryDeleted();
+      return { ...before, ...changes, ...this.stampAfter(before) };
+    };
     return this.turns.run(async () => this.announce(await this.store.update(id, stamped)));
   }
 
@@ -128,8 +136,13 @@ export class QueryService {
     return this.turns.run(async () => this.announce(await this.store.put(build(await this.store.find(id)))));
   }
 
-  private announce(written: StoredQuery): Query {
+  private async announce(written: StoredQuery): Promise<Query> {
     if (!written.synced) this.edits.set(this.edits.current() + 1);
+    this.deletedIds.delete(written.id);
+    if (written.deleted) {
+      this.deletedIds.add(written.id);
+      for (const listener of this.deletionListeners) await listener(written.id);
+    }
     return toQuery(written);
   }
 
@@ -150,6 +163,10 @@ function versionOf({ sql, connectionId }: QueryContent): string {
 
 function toQuery({ seen, ...query }: StoredQuery): Query {
   return { ...query, isSeen: seen === versionOf(query) };
+}
+
+function queryDeleted(): CulvertError {
+  return new CulvertError('notFound', 'This query has been deleted.');
 }
 
 function checkTitle(title: string): string {

@@ -1,3 +1,4 @@
+import { RepeatGuard } from '@core/async/RepeatGuard';
 import type { Ports } from '@core/ports/ports';
 import type { Watched } from '@core/ports/watched';
 import { z } from 'zod';
@@ -20,6 +21,7 @@ export type ScriptContent = Pick<Script, 'name' | 'code' | 'connectionId'>;
 export class ScriptService {
   readonly revision: Watched<number>;
   private readonly store: RecordStore<Script>;
+  private readonly creations = new RepeatGuard<Script>();
 
   constructor(private readonly needs: Pick<Ports, 'storage' | 'newId' | 'now'> & { links: LinkService }) {
     this.store = new RecordStore(needs.storage, { name: 'script', version: 1, schema: scriptSchema });
@@ -37,7 +39,10 @@ export class ScriptService {
   }
 
   create(content: ScriptContent): Promise<Script> {
-    return this.store.put({ ...content, id: this.needs.newId(), updatedAt: this.needs.now().toISOString() });
+    const { newId, now } = this.needs;
+    return this.creations.run(content, () =>
+      this.store.put({ ...content, id: newId(), updatedAt: now().toISOString() }),
+    );
   }
 
   change(id: string, change: Partial<ScriptContent>): Promise<Script> {

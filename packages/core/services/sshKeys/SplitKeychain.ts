@@ -23,10 +23,10 @@ export class SplitKeychain {
     }
   }
 
-  /** Undefined when the keychain has lost it, as it has on a phone restored from a backup. */
+  /** Undefined when the keychain has lost it, as on a phone restored from a backup, or a part is damaged. */
   async read(entry: KeychainEntry): Promise<string | undefined> {
     const parts = await Promise.all(itemsOf(entry).map((item) => this.ports.secrets.get(item)));
-    return parts.includes(null) ? undefined : utf8toString(fromBase64(parts.join('')));
+    return parts.every(Boolean) ? decode(parts.join('')) : undefined;
   }
 
   async remove(entry: KeychainEntry): Promise<void> {
@@ -36,6 +36,14 @@ export class SplitKeychain {
 
 function encode(text: string): string {
   return toBase64(utf8fromStringLoose(text));
+}
+
+function decode(encoded: string): string | undefined {
+  try {
+    return utf8toString(fromBase64(encoded));
+  } catch {
+    return undefined;
+  }
 }
 
 function itemsOf({ id, parts }: KeychainEntry): SecretId[] {

@@ -1,3 +1,4 @@
+import { RepeatGuard } from '@core/async/RepeatGuard';
 import { shareFile } from '@core/files/shareFile';
 import { atStage, CulvertError, hasCode } from '@core/ports/errors';
 import {
@@ -36,6 +37,7 @@ export type CarriedKey = PublicKeyInfo & { name: string; text: string };
 export class SshKeyService {
   readonly revision: Watched<number>;
   private readonly store: SshKeyStore;
+  private readonly generations = new RepeatGuard<SshKey>();
 
   constructor(
     private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'keyFiles' | 'chipKeys' | 'files' | 'newId' | 'now'>,
@@ -88,13 +90,15 @@ export class SshKeyService {
     });
   }
 
-  async generate(name: string): Promise<SshKey> {
-    const { plainFile } = await this.ports.keyFiles.generate();
-    return this.importText(plainFile, { name });
+  generate(name: string): Promise<SshKey> {
+    return this.generations.run(['keyFile', name], async () => {
+      const { plainFile } = await this.ports.keyFiles.generate();
+      return this.importText(plainFile, { name });
+    });
   }
 
   generateInChip(name: string): Promise<SshKey> {
-    return this.store.addChipKey(name);
+    return this.generations.run(['secureChip', name], () => this.store.addChipKey(name));
   }
 
   /** Makes a key on the security key that is tapped next. */

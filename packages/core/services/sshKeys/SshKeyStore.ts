@@ -131,16 +131,26 @@ export class SshKeyStore {
 
   setBackgroundKeys(ids: readonly string[]): Promise<void> {
     return this.turns.run(async () => {
-      const current = (await this.backgroundKeys.list()).records.map(({ id }) => id);
-      for (const id of current.filter((id) => !ids.includes(id))) {
-        await this.setAccess(id, 'whenUnlocked');
-        await this.backgroundKeys.remove(id);
-      }
-      for (const id of ids.filter((id) => !current.includes(id))) {
-        await this.setAccess(id, 'afterFirstUnlock');
-        await this.backgroundKeys.put({ id });
-      }
+      const current = await this.backgroundKeys.ids();
+      for (const id of current.filter((id) => !ids.includes(id))) await this.closeToBackground(id);
+      for (const id of ids.filter((id) => !current.includes(id))) await this.openToBackground(id);
     });
+  }
+
+  /** The record goes first, so a key is never left open with nothing that says to close it. */
+  private async openToBackground(id: string): Promise<void> {
+    await this.backgroundKeys.put({ id });
+    try {
+      await this.setAccess(id, 'afterFirstUnlock');
+    } catch (error) {
+      await Promise.allSettled([this.closeToBackground(id)]);
+      throw error;
+    }
+  }
+
+  private async closeToBackground(id: string): Promise<void> {
+    await this.setAccess(id, 'whenUnlocked');
+    await this.backgroundKeys.remove(id);
   }
 
   private newRecord(info: PublicKeyInfo, name: string, kind: KeyKind): SshKey {
@@ -183,7 +193,7 @@ export class SshKeyStore {
 
   /** Background work cannot ask for a passphrase, so it never needs the encrypted form. */
   private async accessFor(id: string, form: Form): Promise<SecretAccess> {
-    return form === 'plain' && (await this.backgroundKeys.find(id)) ? 'afterFirstUnlock' : 'whenUnlocked';
+    return form === 'plain' && (await this.backgroundKeys.ids()).includes(id) ? 'afterFirstUnlock' : 'whenUnlocked';
   }
 
   private async removeEntries({ plain, encrypted }: KeyEntries): Promise<void> {

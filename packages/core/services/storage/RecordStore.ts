@@ -38,8 +38,14 @@ export class RecordStore<Item extends { id: string }> {
     this.envelope = z.object({ version: z.literal(format.version), record: format.schema });
   }
 
+  /** Those of unreadable records too. */
+  async ids(): Promise<string[]> {
+    const keys = await this.storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
+  }
+
   async list(): Promise<RecordList<Item>> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+    const keys = (await this.ids()).map((id) => this.prefix + id);
     const texts = (await this.storage.multiGet(keys)).flatMap(([, text]) => text ?? []);
     const records = texts.map((text) => this.parse(text)).filter((record) => record !== undefined);
     return { records, unreadable: texts.length - records.length };
@@ -76,7 +82,7 @@ export class RecordStore<Item extends { id: string }> {
 
   remove(id: string): Promise<void> {
     return this.writes.run(async () => {
-      await this.storage.removeItem(this.prefix + id);
+      await this.storage.removeItem(this.prefix + id).catch(explainFailedWrite);
       this.announceChange();
     });
   }
@@ -96,7 +102,7 @@ export class RecordStore<Item extends { id: string }> {
     if (utf8ToBytes(text).length > MAX_RECORD_BYTES) {
       throw new CulvertError('tooLarge', 'This is too large to save on the phone.', { hint: 'The limit is 1.5 MB.' });
     }
-    await this.setItem(this.prefix + record.id, text);
+    await this.storage.setItem(this.prefix + record.id, text).catch(explainFailedWrite);
     this.announceChange();
     return record;
   }
@@ -104,21 +110,17 @@ export class RecordStore<Item extends { id: string }> {
   private async setAsideIfUnreadable(id: string): Promise<void> {
     const text = await this.storage.getItem(this.prefix + id);
     if (text === null || this.parse(text)) return;
-    await this.setItem(`unreadable:${this.prefix}${id}:${digestOf(text)}`, text);
-  }
-
-  private async setItem(key: string, text: string): Promise<void> {
-    try {
-      await this.storage.setItem(key, text);
-    } catch (cause) {
-      throw new CulvertError('storage', 'The phone could not save this.', {
-        hint: 'Free some storage and try again.',
-        cause,
-      });
-    }
+    await this.storage.setItem(`unreadable:${this.prefix}${id}:${digestOf(text)}`, text).catch(explainFailedWrite);
   }
 
   private announceChange(): void {
     this.revision.set(this.revision.current() + 1);
   }
+}
+
+function explainFailedWrite(cause: unknown): never {
+  throw new CulvertError('storage', 'The phone could not save this.', {
+    hint: 'Free some storage and try again.',
+    cause,
+  });
 }
