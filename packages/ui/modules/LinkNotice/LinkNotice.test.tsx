@@ -22,6 +22,17 @@ it('says that it is reconnecting, until the network goes too', async () => {
   expect(await screen.findByText('No network')).toBeOnTheScreen();
 });
 
+it('says No network once on a screen that could not load', async () => {
+  const { ports } = await openDatabaseScreen();
+  ports.networkId.set(null);
+
+  await press('Database menu');
+  await press('Sessions');
+
+  await screen.findByText('Try again');
+  expect(screen.getAllByText('No network')).toHaveLength(1);
+});
+
 it('lets the user reconnect a link that could not be rebuilt', async () => {
   const { server } = await openDatabaseScreen();
   server.state = 'unreachable';

@@ -1,3 +1,4 @@
+import { hasCode } from '@core/ports/errors';
 import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { useLinkStatus, useReconnect } from '@ui/service/links';
@@ -5,9 +6,15 @@ import { useIsOnline } from '@ui/service/network';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+interface Props {
+  connectionId: string;
+  /** What the screen shows below the notice, which is then not said twice. */
+  shownError?: unknown;
+}
+
 /** Tells a database screen's user that there is no network, or that the link is lost or being rebuilt. */
-export function LinkNotice({ connectionId }: { connectionId: string }) {
-  const notice = useNotice(connectionId);
+export function LinkNotice({ connectionId, shownError }: Props) {
+  const notice = useNotice(connectionId, shownError);
   if (!notice) return null;
   return (
     <Block>
@@ -16,12 +23,13 @@ export function LinkNotice({ connectionId }: { connectionId: string }) {
   );
 }
 
-function useNotice(connectionId: string): ComponentProps<typeof Banner> | undefined {
+function useNotice(connectionId: string, shownError: unknown): ComponentProps<typeof Banner> | undefined {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { state, isReconnecting, error } = useLinkStatus(connectionId);
   const reconnect = useReconnect(connectionId);
 
+  if (!isOnline && hasCode(shownError, 'offline')) return undefined;
   if (!isOnline) return { tone: 'warning', title: t('common.error.offline'), message: t('connections.notice.offline') };
   if (isReconnecting) return { tone: 'info', title: t('connections.notice.reconnecting') };
   if (!error) return undefined;

@@ -1,12 +1,10 @@
 import { type UseQueryResult, useMutation } from '@tanstack/react-query';
 import { Block } from '@ui/components/Block';
 import { IconButton } from '@ui/components/IconButton';
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
 import { Section } from '@ui/components/Section';
 import { Text } from '@ui/components/Text';
 import { usePullToRefresh } from '@ui/hooks/usePullToRefresh';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import { useConnection } from '@ui/service/connections';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -39,23 +37,22 @@ export function Report<Data>({ connectionId, title, subtitle, query, partsOf }: 
   const refresh = () => refreshing.mutate();
   const refreshControl = usePullToRefresh(refreshing.isPending, refresh);
   return (
-    <Screen
+    <DatabaseScreen
+      connectionId={connectionId}
+      query={query}
       title={title}
       subtitle={subtitle ?? connection?.name}
       actions={<IconButton outlined icon={RefreshCw} label={t('admin.refresh')} onPress={refresh} />}
     >
-      <LinkNotice connectionId={connectionId} />
-      <Loaded query={query}>
-        {(data) => (
-          <FlatList
-            data={partsOf(data).flatMap(linesOf)}
-            renderItem={({ item }) => item.element}
-            initialNumToRender={20}
-            refreshControl={refreshControl}
-          />
-        )}
-      </Loaded>
-    </Screen>
+      {(data) => (
+        <FlatList
+          data={partsOf(data).flatMap(linesOf)}
+          renderItem={({ item }) => item.element}
+          initialNumToRender={20}
+          refreshControl={refreshControl}
+        />
+      )}
+    </DatabaseScreen>
   );
 }
 

@@ -7,7 +7,7 @@ import { cellText, MAX_CELL_CHARACTERS, type WordCell } from './cellText';
 export const CELL_PADDING = space.sm + 2;
 export const SMALL_FONT_SIZE = 11;
 
-/** Every letter of JetBrains Mono is 0.6 em wide. Some screens round that up to a whole pixel. */
+/** Every letter of the mono font is 0.6 em wide. Some screens round that up to a whole pixel. */
 const letterWidth = (fontSize: number) => Math.ceil(0.6 * fontSize);
 /** Prose and bytes give way sooner than numbers and dates, so that the next column stays in sight. */
 const MAX_PROSE_CHARACTERS = 28;

@@ -9,14 +9,13 @@ import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-export function ExportButton({ cell, bytes }: { cell: CellAddress; bytes?: Uint8Array | null }) {
+export function ExportButton({ cell, bytes }: { cell: CellAddress; bytes: Uint8Array }) {
   const { t } = useTranslation();
   const openMenu = useMenu();
   const exporting = useExportBlob(cell);
   const saving = useSaveToPhotos(cell);
 
   function exportBytes() {
-    if (!bytes) return;
     const toFiles = () => exporting.mutate(bytes);
     const toPhotos = () => saving.mutate(bytes, { onSuccess: () => showSuccess(t('blob.export.saved')) });
     if (formatOf(bytes).kind !== 'image') return toFiles();
@@ -32,7 +31,6 @@ export function ExportButton({ cell, bytes }: { cell: CellAddress; bytes?: Uint8
       kind="primary"
       icon={Share}
       label={t('blob.export.title')}
-      disabled={!bytes?.length}
       busy={exporting.isPending || saving.isPending}
       onPress={exportBytes}
     />

@@ -1,8 +1,6 @@
 import { canReplace } from '@core/services/blobs/cellAddress';
 import { EmptyState } from '@ui/components/EmptyState';
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import type { PageProps } from '@ui/router/routes';
 import { useBlob } from '@ui/service/blobs';
 import Binary from 'lucide-react-native/icons/binary';
@@ -17,32 +15,33 @@ export function BlobPage({ route: { params: cell }, navigation }: PageProps<'Blo
   const blob = useBlob(cell);
   const isReplaceable = canReplace(cell);
   const tableName = `${table.schema}.${table.name}`;
+  const exportable = blob.data?.length ? blob.data : undefined;
+  const footer = (
+    <>
+      {exportable && <ExportButton cell={cell} bytes={exportable} />}
+      {isReplaceable && <ReplaceButton cell={cell} onReplaced={navigation.setParams} />}
+    </>
+  );
 
   return (
-    <Screen
+    <DatabaseScreen
+      connectionId={table.connectionId}
+      query={blob}
       title={column.name}
       subtitle={isReplaceable ? tableName : t('blob.readOnly', { table: tableName })}
-      footer={
-        <>
-          <ExportButton cell={cell} bytes={blob.data} />
-          {isReplaceable && <ReplaceButton cell={cell} onReplaced={navigation.setParams} />}
-        </>
-      }
+      footer={(exportable || isReplaceable) && footer}
     >
-      <LinkNotice connectionId={table.connectionId} />
-      <Loaded query={blob}>
-        {(bytes) =>
-          bytes?.length ? (
-            <Preview bytes={bytes} column={column.name} />
-          ) : (
-            <EmptyState
-              icon={Binary}
-              title={t(bytes === null ? 'blob.null' : 'blob.empty')}
-              message={t(isReplaceable ? 'blob.replaceHint' : 'blob.nothingHint')}
-            />
-          )
-        }
-      </Loaded>
-    </Screen>
+      {(bytes) =>
+        bytes?.length ? (
+          <Preview bytes={bytes} column={column.name} />
+        ) : (
+          <EmptyState
+            icon={Binary}
+            title={t(bytes === null ? 'blob.null' : 'blob.empty')}
+            message={t(isReplaceable ? 'blob.replaceHint' : 'blob.nothingHint')}
+          />
+        )
+      }
+    </DatabaseScreen>
   );
 }

@@ -7,6 +7,7 @@ import { useMenu } from '@ui/components/Sheet/useMenu';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import { ObjectTree } from '@ui/modules/StructurePanel/ObjectTree';
 import type { PageProps } from '@ui/router/routes';
+import { useObjects } from '@ui/service/catalog';
 import { useConnection } from '@ui/service/connections';
 import { useNoteOpened } from '@ui/service/shortcuts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -20,6 +21,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
   const { connectionId } = route.params;
   const { t } = useTranslation();
   const connection = useConnection(connectionId).data;
+  const objects = useObjects(connectionId);
   const openMenu = useMenu();
   const databaseActions = useDatabaseActions(connectionId);
   const reloadOnReturn = useReloadOnReturn(connectionId);
@@ -51,7 +53,7 @@ export function BrowserPage({ route, navigation }: PageProps<'Browser'>) {
       actions={<IconButton outlined icon={Ellipsis} label={t('catalog.browser.menu')} onPress={showMenu} />}
       footer={!isTyping && <Button grow kind="primary" {...queryEditor} />}
     >
-      <LinkNotice connectionId={connectionId} />
+      <LinkNotice connectionId={connectionId} shownError={objects.error} />
       <ObjectTree connectionId={connectionId} onOpen={openObject} />
     </Screen>
   );

@@ -4,9 +4,8 @@ import { counted } from '@ui/assets/i18n/counted';
 import { EmptyState } from '@ui/components/EmptyState';
 import { IconButton } from '@ui/components/IconButton';
 import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import type { PageProps } from '@ui/router/routes';
 import { useObjects } from '@ui/service/catalog';
 import { useDiagram } from '@ui/service/diagram';
@@ -40,27 +39,26 @@ export function DiagramPage({ route }: PageProps<'Diagram'>) {
   };
 
   return (
-    <Screen
+    <DatabaseScreen
+      connectionId={connectionId}
+      query={objectList}
       title={t('diagram.title')}
       subtitle={objectList.data && t('diagram.tables', count)}
       actions={<IconButton outlined disabled={!objectList.data} {...choose} />}
     >
-      <LinkNotice connectionId={connectionId} />
-      <Loaded query={objectList}>
-        {() =>
-          problem ? (
-            <EmptyState
-              icon={Network}
-              title={t(`diagram.${problem}.title`)}
-              message={t(`diagram.${problem}.message`, { amount: count.amount, limit: MAX_TABLES })}
-              action={problem === 'tooMany' ? choose : undefined}
-            />
-          ) : (
-            <ChosenTables connectionId={connectionId} tables={tables} />
-          )
-        }
-      </Loaded>
-    </Screen>
+      {() =>
+        problem ? (
+          <EmptyState
+            icon={Network}
+            title={t(`diagram.${problem}.title`)}
+            message={t(`diagram.${problem}.message`, { amount: count.amount, limit: MAX_TABLES })}
+            action={problem === 'tooMany' ? choose : undefined}
+          />
+        ) : (
+          <ChosenTables connectionId={connectionId} tables={tables} />
+        )
+      }
+    </DatabaseScreen>
   );
 }
 

@@ -1,7 +1,5 @@
 import { EmptyState } from '@ui/components/EmptyState';
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import type { PageProps } from '@ui/router/routes';
 import { useShape } from '@ui/service/blobs';
 import Globe from 'lucide-react-native/icons/globe';
@@ -12,17 +10,19 @@ export function MapPage({ route: { params: cell } }: PageProps<'Map'>) {
   const { table, column } = cell;
   const stored = useShape(cell);
   return (
-    <Screen title={column.name} subtitle={`${table.schema}.${table.name}`}>
-      <LinkNotice connectionId={table.connectionId} />
-      <Loaded query={stored}>
-        {(shape) => {
-          if (shape === null) return <NothingToDraw reason="null" />;
-          const { spatial, outline } = shape;
-          if (outline) return <Drawing spatial={spatial} outline={outline} />;
-          return <NothingToDraw reason={spatial.root.type === 'FULLGLOBE' ? 'fullGlobe' : 'empty'} />;
-        }}
-      </Loaded>
-    </Screen>
+    <DatabaseScreen
+      connectionId={table.connectionId}
+      query={stored}
+      title={column.name}
+      subtitle={`${table.schema}.${table.name}`}
+    >
+      {(shape) => {
+        if (shape === null) return <NothingToDraw reason="null" />;
+        const { spatial, outline } = shape;
+        if (outline) return <Drawing spatial={spatial} outline={outline} />;
+        return <NothingToDraw reason={spatial.root.type === 'FULLGLOBE' ? 'fullGlobe' : 'empty'} />;
+      }}
+    </DatabaseScreen>
   );
 }
 

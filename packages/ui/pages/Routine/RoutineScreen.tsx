@@ -8,6 +8,7 @@ import { Screen } from '@ui/components/Screen/Screen';
 import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { Segmented } from '@ui/components/Segmented';
 import { useCopy } from '@ui/hooks/useCopy';
+import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
 import { useStopGuard } from '@ui/hooks/useStopGuard';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import type { PageProps } from '@ui/router/routes';
@@ -40,6 +41,7 @@ export function RoutineScreen({ header, connectionId, routine }: Props) {
     call.start(values);
     setPart('result');
   });
+  useDiscardGuard(form.isDirty && call.isIdle);
   useStopGuard(call.isPending, t('routines.leave'));
 
   const parts: Part[] = call.isIdle ? ['parameters', 'definition'] : ['parameters', 'definition', 'result'];

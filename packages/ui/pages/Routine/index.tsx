@@ -1,6 +1,4 @@
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import type { PageProps } from '@ui/router/routes';
 import { useConnection } from '@ui/service/connections';
 import { useRoutine } from '@ui/service/routines';
@@ -13,10 +11,5 @@ export function RoutinePage({ route }: PageProps<'Routine'>) {
   const header = { title: name, subtitle: [connection?.name, schema].filter(Boolean).join(' · ') };
 
   if (routine.data) return <RoutineScreen header={header} connectionId={connectionId} routine={routine.data} />;
-  return (
-    <Screen {...header}>
-      <LinkNotice connectionId={connectionId} />
-      <Loaded query={routine}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <DatabaseScreen connectionId={connectionId} query={routine} {...header} />;
 }

@@ -16,7 +16,9 @@ export type ParameterControl = Control<Fields>;
 
 export function useParameterForm(parameters: RoutineParameter[], onValid: (values: Argument[]) => void) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm<Fields>({ defaultValues: { entries: parameters.map(firstEntry) } });
+  const { control, handleSubmit, formState } = useForm<Fields>({
+    defaultValues: { entries: parameters.map(firstEntry) },
+  });
 
   /** A text box with an error takes the focus, which scrolls it into view. A bit's control cannot. */
   function reportBit({ entries }: FieldErrors<Fields>) {
@@ -24,7 +26,11 @@ export function useParameterForm(parameters: RoutineParameter[], onValid: (value
     if (bit) showError(t('routines.check', { name: bit.name }));
   }
 
-  return { control, submit: () => handleSubmit(({ entries }) => onValid(entries.map(argumentOf)), reportBit)() };
+  return {
+    control,
+    isDirty: formState.isDirty,
+    submit: () => handleSubmit(({ entries }) => onValid(entries.map(argumentOf)), reportBit)(),
+  };
 }
 
 export function useParameterEntry(control: ParameterControl, parameter: RoutineParameter, index: number) {

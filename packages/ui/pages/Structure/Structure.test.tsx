@@ -5,11 +5,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 const demo = setUpDemoServer();
 
-async function openStructure(table: string) {
+async function openTable(table: string) {
   await renderApp({ ports: demo.createPorts(), arrange: demo.saveConnection });
   await press(/^Shop/);
   await fill('Search the database', table);
   await press(table);
+}
+
+async function openStructure(table: string) {
+  await openTable(table);
   await press(`More for ${table}`);
   await press('Structure');
 }
@@ -56,6 +60,28 @@ it('takes a dropped column off the list', async () => {
   await press('Drop column');
   await screen.findByText('Dropped CreditLimit');
   await waitFor(() => expect(screen.queryByText('CreditLimit')).toBeNull());
+});
+
+it.each([
+  ['keeps a filter when another column is renamed', 'Refunds', 'Reason', '1 row'],
+  ['removes the filter of a column that is renamed', 'Stock', 'StoreId', '120 rows'],
+])('%s', async (_, table, column, rowCount) => {
+  await openTable(table);
+  await press('Filter');
+  await fill('Value', '1');
+  await press('Apply');
+  await press(`More for ${table}`);
+  await press('Structure');
+
+  await press(`More for ${column}`);
+  await press('Rename column');
+  await fill('New name', 'Renamed');
+  await press('Save');
+  await screen.findByText('Renamed to Renamed');
+  await press('Back');
+
+  await screen.findByLabelText('Sort by Renamed');
+  expect(await screen.findByText(rowCount)).toBeOnTheScreen();
 });
 
 it('shows why the server would not drop a column', async () => {

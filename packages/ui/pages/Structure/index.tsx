@@ -2,10 +2,8 @@ import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { IconButton } from '@ui/components/IconButton';
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
 import { useMenu } from '@ui/components/Sheet/useMenu';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import type { PageProps } from '@ui/router/routes';
 import { useDescription } from '@ui/service/catalog';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -23,16 +21,8 @@ export function StructurePage({ route }: PageProps<'Structure'>) {
   const canChange = description.isSuccess && description.data.kind === 'table' && !dropping.isPending;
   const fullName = `${schema}.${name}`;
   const showMenu = () => openMenu(fullName, tableActions);
-
-  return (
-    <Screen
-      title={t('catalog.structure.title')}
-      subtitle={fullName}
-      actions={
-        canChange && <IconButton outlined icon={Ellipsis} label={t('catalog.structure.menu')} onPress={showMenu} />
-      }
-    >
-      <LinkNotice connectionId={connectionId} />
+  const top = (
+    <>
       {dropping.isPending && (
         <Block>
           <Banner tone="info" title={t('catalog.structure.dropping')} />
@@ -43,17 +33,29 @@ export function StructurePage({ route }: PageProps<'Structure'>) {
           <ErrorBanner error={dropping.error} action={{ label: t('common.close'), onPress: dropping.reset }} />
         </Block>
       )}
-      <Loaded query={description}>
-        {(table) => (
-          <FlatList
-            data={table.columns}
-            keyExtractor={(column) => column.name}
-            renderItem={({ item }) => (
-              <ColumnRow table={table} column={item} actions={canChange ? columnActions(item.name) : undefined} />
-            )}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    </>
+  );
+
+  return (
+    <DatabaseScreen
+      connectionId={connectionId}
+      query={description}
+      title={t('catalog.structure.title')}
+      subtitle={fullName}
+      actions={
+        canChange && <IconButton outlined icon={Ellipsis} label={t('catalog.structure.menu')} onPress={showMenu} />
+      }
+      top={top}
+    >
+      {(table) => (
+        <FlatList
+          data={table.columns}
+          keyExtractor={(column) => column.name}
+          renderItem={({ item }) => (
+            <ColumnRow table={table} column={item} actions={canChange ? columnActions(item.name) : undefined} />
+          )}
+        />
+      )}
+    </DatabaseScreen>
   );
 }

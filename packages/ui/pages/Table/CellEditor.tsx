@@ -1,9 +1,7 @@
 import type { OpenTable } from '@core/services/rows/RowService';
 import type { Row } from '@core/services/rows/row';
 import { Block } from '@ui/components/Block';
-import { Sheet } from '@ui/components/Sheet/Sheet';
-import { DismissSheetContext } from '@ui/components/Sheet/SheetHost';
-import { useConfirmDiscard } from '@ui/hooks/useDiscardGuard';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { ColumnField } from '@ui/modules/RowForm/ColumnField';
 import { keyWords } from '@ui/modules/RowForm/cellWords';
 import { foreignKeyOf } from '@ui/modules/RowForm/edits';
@@ -20,29 +18,23 @@ interface Props {
 
 /** Edits one cell over the grid. The rest of a composite foreign key comes along, since its picker fills them all. */
 export function CellEditor({ table, row, index, onClose }: Props) {
-  const confirmDiscard = useConfirmDiscard();
   const { form, hasChanges, isSaving, failure, save } = useRowForm(table, row);
   const column = form.columns[index];
   const names = foreignKeyOf(table, column)?.columns ?? [column.name];
 
-  async function dismiss() {
-    if (!hasChanges || isSaving || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <DismissSheetContext value={dismiss}>
-      <Sheet
-        title={keyWords(row.ref)}
-        holdsTyping={hasChanges}
-        footer={<SaveButton isSaving={isSaving} failure={failure} onPress={() => save(onClose)} />}
-      >
-        <Block>
-          {form.columns.map(
-            ({ name }, at) =>
-              names.includes(name) && <ColumnField key={name} form={form} index={at} autoFocus={at === index} />,
-          )}
-        </Block>
-      </Sheet>
-    </DismissSheetContext>
+    <FormSheet
+      title={keyWords(row.ref)}
+      hasChanges={hasChanges && !isSaving}
+      firm={hasChanges}
+      footer={<SaveButton isSaving={isSaving} failure={failure} onPress={() => save(onClose)} />}
+    >
+      <Block>
+        {form.columns.map(
+          ({ name }, at) =>
+            names.includes(name) && <ColumnField key={name} form={form} index={at} autoFocus={at === index} />,
+        )}
+      </Block>
+    </FormSheet>
   );
 }

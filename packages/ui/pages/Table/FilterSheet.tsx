@@ -7,7 +7,7 @@ import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { Labelled } from '@ui/components/Field/Labelled';
 import { Select } from '@ui/components/Field/Select';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { Control } from '@ui/modules/ValueField/Control';
 import { takesEmptyText } from '@ui/modules/ValueField/entry';
 import { MAX_ONE_LINE_LENGTH, PATTERNS } from '@ui/modules/ValueField/typing';
@@ -47,9 +47,9 @@ export function FilterSheet({ table, rule, onApply }: Props) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(rule ? 'table.filter.change' : 'table.filter.new')}
-      holdsTyping={value !== (rule?.value ?? '')}
+      hasChanges={value !== (rule?.value ?? '')}
       footer={<Button grow kind="primary" label={t('table.filter.apply')} onPress={apply} />}
     >
       <Block>
@@ -81,6 +81,6 @@ export function FilterSheet({ table, rule, onApply }: Props) {
           </Labelled>
         )}
       </Block>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,9 +6,7 @@ import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 import { IconButton } from '@ui/components/IconButton';
-import { Loaded } from '@ui/components/Loaded';
-import { Screen } from '@ui/components/Screen/Screen';
-import { LinkNotice } from '@ui/modules/LinkNotice';
+import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
 import { useRowPage } from '@ui/service/rows';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -20,14 +18,25 @@ import { Pager } from './Pager';
 import { TableGrid } from './TableGrid';
 import { TableMenu } from './TableMenu';
 
-export function TableScreen({ table, describeAgain }: { table: OpenTable; describeAgain(): void }) {
+interface Props {
+  table: OpenTable;
+  query: RowQuery;
+  onQuery(query: RowQuery): void;
+  describeAgain(): void;
+}
+
+export function TableScreen({ table, query, onQuery, describeAgain }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { connectionId, schema, name, readOnly } = table;
-  const [{ query, page }, setView] = useState<{ query: RowQuery; page: number }>({ query: {}, page: 0 });
+  const [page, setPage] = useState(0);
   const rowPage = useRowPage(table, query, page);
   const loaded = rowPage.isSuccess && !rowPage.isPlaceholderData ? rowPage.data : undefined;
-  const changeQuery = (change: RowQuery) => setView({ query: { ...query, ...change }, page: 0 });
+
+  function changeQuery(change: RowQuery) {
+    onQuery({ ...query, ...change });
+    setPage(0);
+  }
 
   function refresh() {
     describeAgain();
@@ -48,7 +57,7 @@ export function TableScreen({ table, describeAgain }: { table: OpenTable; descri
   );
   const footer = (
     <>
-      <Pager page={page} loaded={loaded} onTurn={(next) => setView({ query, page: next })} />
+      <Pager page={page} loaded={loaded} onTurn={setPage} />
       {!readOnly && (
         <Button
           kind="primary"
@@ -59,33 +68,42 @@ export function TableScreen({ table, describeAgain }: { table: OpenTable; descri
       )}
     </>
   );
-
-  return (
-    <Screen title={name} subtitle={schema} actions={actions} footer={footer}>
-      <LinkNotice connectionId={connectionId} />
+  const top = (
+    <>
       {readOnly && (
         <Block>
           <Banner tone="neutral" title={t('table.readOnly.title')} message={t(`table.readOnly.${readOnly}`)} />
         </Block>
       )}
       <FilterBar table={table} query={query} onChange={changeQuery} />
-      <Loaded query={rowPage}>
-        {({ rows }) =>
-          rows.length === 0 && !rowPage.isFetching ? (
-            <NoRows query={query} page={page} />
-          ) : (
-            <TableGrid
-              table={table}
-              rows={rows}
-              rowsBefore={page * PAGE_SIZE}
-              query={query}
-              isLoading={rowPage.isFetching}
-              onSort={(sort) => changeQuery({ sort })}
-            />
-          )
-        }
-      </Loaded>
-    </Screen>
+    </>
+  );
+
+  return (
+    <DatabaseScreen
+      connectionId={connectionId}
+      query={rowPage}
+      title={name}
+      subtitle={schema}
+      actions={actions}
+      footer={footer}
+      top={top}
+    >
+      {({ rows }) =>
+        rows.length === 0 && !rowPage.isFetching ? (
+          <NoRows query={query} page={page} />
+        ) : (
+          <TableGrid
+            table={table}
+            rows={rows}
+            rowsBefore={page * PAGE_SIZE}
+            query={query}
+            isLoading={rowPage.isFetching}
+            onSort={(sort) => changeQuery({ sort })}
+          />
+        )
+      }
+    </DatabaseScreen>
   );
 }
 

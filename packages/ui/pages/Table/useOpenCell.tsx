@@ -21,7 +21,7 @@ export function useOpenCell(table: OpenTable) {
   const openSheet = useOpenSheet();
 
   function whyReadOnly({ generated }: TableColumn, cell: Cell): string | undefined {
-    if (table.readOnly) return t(`table.readOnly.${table.readOnly}`);
+    if (table.readOnly) return t('table.readOnly.because', { reason: t(`table.readOnly.${table.readOnly}`) });
     if (generated) return t(`table.generated.${generated}`);
     return isTooLongToEdit(cell) ? t('table.record.tooLong', { limit: formatSize(MAX_EDITED_BYTES) }) : undefined;
   }
