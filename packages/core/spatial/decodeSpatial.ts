@@ -1,34 +1,43 @@
 import type { SqlType } from '@core/ports/sqlType';
-import { type Lists, NONE, readSections, type ShapeEntry } from './readSections';
-import { damagedShape, type Figure, type Shape, type ShapeType, type Spatial, type Stretch } from './spatial';
+import { type Lists, NONE, ownsFigures, readSections, type ShapeEntry } from './readSections';
+import { damagedShape, type Figure, type Shape, type Spatial, type Stretch } from './spatial';
 
 /** Far more than real data nests, and few enough for the call stack. */
 const MAX_DEPTH = 200;
 
-/** Reads a geometry or geography value in the server's own format, [MS-SSCLRT] 2.1. Fails with `damaged`. */
-export function decodeSpatial(type: SqlType, bytes: Uint8Array): Spatial {
+/**
+ * Reads a geometry or geography value in the server's own format, [MS-SSCLRT] 2.1. Fails with `damaged`.
+ * Parts that start after `maxPoints` points are left empty or left out, and cost no time.
+ */
+export function decodeSpatial(type: SqlType, bytes: Uint8Array, maxPoints = Number.POSITIVE_INFINITY): Spatial {
   const isGeography = type.name === 'geography';
-  const { lists, ...value } = readSections(bytes, isGeography);
-  handOutFigures(lists.shapes, joinPoints(lists, value.pointCount));
+  const { lists, ...value } = readSections(bytes, isGeography, maxPoints);
+  handOutFigures(lists, joinPoints(lists, value.pointCount, maxPoints));
   return { ...value, isGeography, root: nestShapes(lists.shapes) };
 }
 
-function joinPoints({ figures, segments }: Lists, pointCount: number): Figure[] {
+function joinPoints({ figures, segments }: Lists, pointCount: number, maxPoints: number): Figure[] {
   const unusedSegments = segments.values();
   const starts = figures.map(({ firstPoint }) => firstPoint);
-  return partition(starts, pointCount).map(({ start, end }, index) => {
+  const wanted = partition(starts, pointCount).filter(({ start }) => start < maxPoints);
+  return wanted.map(({ start, end }, index) => {
     const { kind } = figures[index];
-    if (kind === 'compound') return { kind, stretches: followSegments(unusedSegments, start, end) };
+    if (kind === 'compound') return { kind, stretches: followSegments(unusedSegments, start, end, maxPoints) };
     if (kind === 'arcs' && (end - start) % 2 === 0) throw damagedShape();
     return { kind, start, end };
   });
 }
 
 /** A line leads on by one point, and an arc by two. */
-function followSegments(segments: Iterator<Lists['segments'][number]>, start: number, end: number): Stretch[] {
+function followSegments(
+  segments: Iterator<Lists['segments'][number]>,
+  start: number,
+  end: number,
+  maxPoints: number,
+): Stretch[] {
   const stretches: Stretch[] = [];
   let reached = start;
-  while (reached < end - 1) {
+  while (reached < end - 1 && reached < maxPoints) {
     const { done, value: segment } = segments.next();
     if (done) throw damagedShape();
     if (segment.isFirst) stretches.push({ kind: segment.kind, start: reached, end: reached });
@@ -41,11 +50,11 @@ function followSegments(segments: Iterator<Lists['segments'][number]>, start: nu
   return stretches;
 }
 
-/** A collection's first figure is that of its first member, so only the other shapes own any. */
-function handOutFigures(entries: ShapeEntry[], figures: Figure[]): void {
-  const owners = entries.filter(({ shape, firstFigure }) => firstFigure !== NONE && !isCollection(shape.type));
+function handOutFigures({ shapes, figureCount }: Lists, figures: Figure[]): void {
+  const owners = shapes.filter(ownsFigures);
   const starts = owners.map(({ firstFigure }) => firstFigure);
-  partition(starts, figures.length).forEach(({ start, end }, index) => {
+  const wanted = partition(starts, figureCount).filter(({ start }) => start < figures.length);
+  wanted.forEach(({ start, end }, index) => {
     const { shape } = owners[index];
     shape.figures = figures.slice(start, end);
     if (!suitsItsFigures(shape)) throw damagedShape();
@@ -63,10 +72,6 @@ function nestShapes(entries: ShapeEntry[]): Shape {
     depths.push(depths[parent] + 1);
   }
   return entries[0].shape;
-}
-
-function isCollection(type: ShapeType): boolean {
-  return type.startsWith('MULTI') || type === 'GEOMETRYCOLLECTION';
 }
 
 function suitsItsFigures({ type, figures }: Shape): boolean {

@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { damagedShape, type Point, SHAPE_TYPES, type Shape, type ShapeType } from './spatial';
 
 /** The serialization properties of [MS-SSCLRT] 2.1.1 and 2.1.2. */
@@ -33,15 +32,21 @@ export interface ShapeEntry {
   shape: Shape;
 }
 
-/** The flat lists that say how the points make up shapes. */
+const isCollection = (type: ShapeType) => type.startsWith('MULTI') || type === 'GEOMETRYCOLLECTION';
+
+/** A collection's first figure is that of its first member, so only the other shapes own any. */
+export const ownsFigures = ({ shape, firstFigure }: ShapeEntry) => firstFigure !== NONE && !isCollection(shape.type);
+
+/** The flat lists that say how the points make up shapes. Each stops at an item that lies past the points wanted. */
 export interface Lists {
+  figureCount: number;
   figures: { kind: (typeof FIGURE_KINDS)[number]; firstPoint: number }[];
   shapes: ShapeEntry[];
   segments: (typeof SEGMENTS)[number][];
 }
 
 /** Splits a value into the sections of [MS-SSCLRT] 2.1, which must take up its bytes exactly. */
-export function readSections(bytes: Uint8Array, isGeography: boolean) {
+export function readSections(bytes: Uint8Array, isGeography: boolean, maxPoints: number) {
   const cursor = new Cursor(bytes);
   const srid = cursor.view.getInt32(cursor.take(4), true);
   const version = bytes[cursor.take(1)];
@@ -51,7 +56,7 @@ export function readSections(bytes: Uint8Array, isGeography: boolean) {
   const single = singleShapeOf(properties);
   const pointCount = single?.pointCount ?? cursor.count();
   const pointAt = readPoints(cursor, pointCount, properties, isGeography);
-  const lists = single ? listsOfSingle(single.type) : readLists(cursor, version);
+  const lists = single ? listsOfSingle(single.type) : readLists(cursor, version, maxPoints);
   if (!cursor.isAtEnd) throw damagedShape();
   return { srid, isLargerThanHemisphere: (properties & IS_LARGER_THAN_HEMISPHERE) !== 0, pointCount, pointAt, lists };
 }
@@ -64,6 +69,7 @@ function singleShapeOf(properties: number): { type: ShapeType; pointCount: numbe
 
 function listsOfSingle(type: ShapeType): Lists {
   return {
+    figureCount: 1,
     figures: [{ kind: 'lines', firstPoint: 0 }],
     shapes: [{ parent: NONE, firstFigure: 0, shape: emptyShape(type) }],
     segments: [],
@@ -87,21 +93,32 @@ function readPoints(cursor: Cursor, count: number, properties: number, isGeograp
   };
 }
 
-function readLists(cursor: Cursor, version: number): Lists {
+function readLists(cursor: Cursor, version: number, maxPoints: number): Lists {
   const { view } = cursor;
-  const figures = cursor.list(FIGURE_SIZE, (at) => ({
+  const figureAt = (at: number) => ({
     kind: version === 1 ? 'lines' : known(FIGURE_KINDS[view.getUint8(at)]),
     firstPoint: view.getInt32(at + 1, true),
-  }));
-  const shapes = cursor.list(SHAPE_SIZE, (at) => ({
+  });
+  const shapeAt = (at: number) => ({
     parent: view.getInt32(at, true),
     firstFigure: view.getInt32(at + 4, true),
     shape: emptyShape(known(SHAPE_TYPES[view.getUint8(at + 8) - 1])),
-  }));
+  });
+  const segmentAt = (at: number) => known(SEGMENTS[view.getUint8(at)]);
+
+  const figureCount = cursor.count();
+  const figures = cursor.list(figureCount, FIGURE_SIZE, figureAt, ({ firstPoint }) => firstPoint >= maxPoints);
+  // Each figure and each segment adds at least one point.
+  const shapes = cursor.list(
+    cursor.count(),
+    SHAPE_SIZE,
+    shapeAt,
+    (entry) => entry.firstFigure >= maxPoints && ownsFigures(entry),
+  );
   // A value with no compound curve leaves out even the number of segments.
-  const hasSegments = version === 2 && !cursor.isAtEnd;
-  const segments = hasSegments ? cursor.list(1, (at) => known(SEGMENTS[view.getUint8(at)])) : [];
-  return { figures, shapes, segments };
+  const segmentCount = version === 2 && !cursor.isAtEnd ? cursor.count() : 0;
+  const segments = cursor.list(segmentCount, 1, segmentAt, (_, index) => index >= maxPoints);
+  return { figureCount, figures, shapes, segments };
 }
 
 function emptyShape(type: ShapeType): Shape {
@@ -137,8 +154,19 @@ class Cursor {
     return this.view.getUint32(this.take(4), true);
   }
 
-  list<Item>(itemSize: number, readItem: (offset: number) => Item): Item[] {
-    const start = this.take(this.count() * itemSize);
-    return range(start, this.offset, itemSize).map(readItem);
+  /** Steps over the whole list, but reads it only as far as the last item wanted. */
+  list<Item>(
+    count: number,
+    itemSize: number,
+    itemAt: (offset: number) => Item,
+    isLast: (item: Item, index: number) => boolean,
+  ): Item[] {
+    const start = this.take(count * itemSize);
+    const items: Item[] = [];
+    for (let index = 0; index < count; index++) {
+      items.push(itemAt(start + index * itemSize));
+      if (isLast(items[index], index)) break;
+    }
+    return items;
   }
 }

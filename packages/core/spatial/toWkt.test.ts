@@ -68,6 +68,51 @@ it('gives the same start as the whole text has', () => {
   expect(toWkt(spatial, 40)).toBe(toWkt(spatial).slice(0, 40));
 });
 
+describe('reading only the first points', () => {
+  const COUNT = 60;
+  const repeated = (item) => Array.from({ length: COUNT }, (_, index) => item(index));
+  const POINTS = repeated((index) => `${index} 0`);
+
+  it.each([
+    ['many points', multiPoint(POINTS)],
+    ['many rings', polygon(...repeated((index) => `${index} 0, 1 1, 2 0, ${index} 0`))],
+    [
+      'many collections',
+      {
+        ...multiPoint(POINTS),
+        shapes: [
+          [-1, 0, SHAPE.collection],
+          ...repeated((index) => [
+            [0, index, SHAPE.multiPoint],
+            [2 * index + 1, index, SHAPE.point],
+          ]).flat(),
+        ],
+      },
+    ],
+    [
+      'many segments',
+      {
+        ...simple(SHAPE.compoundCurve, POINTS.join(', '), FIGURE.compound),
+        segments: Array(COUNT - 1).fill(SEGMENT.firstLine),
+      },
+    ],
+  ])('gives the start of the text of %s', (_, sections) => {
+    const bytes = spatialBytes(sections);
+    const whole = toWkt(decode(bytes));
+
+    const starts = repeated((length) => toWkt(decodeSpatial({ name: 'geometry' }, bytes, length), length));
+
+    expect(starts).toEqual(repeated((length) => whole.slice(0, length)));
+  });
+
+  it('builds no more parts for a larger shape', () => {
+    const partsOf = (count) =>
+      decodeSpatial({ name: 'geometry' }, spatialBytes(multiPoint(Array(count).fill('1 2'))), 5).root;
+
+    expect(partsOf(1000)).toEqual(partsOf(10));
+  });
+});
+
 describe('damaged input', () => {
   const damaged = expect.objectContaining({ code: 'damaged' });
 

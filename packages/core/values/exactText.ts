@@ -19,7 +19,7 @@ function decode(type: SqlType, bytes: Uint8Array, maxLength: number): string | u
   if (type.name === 'hierarchyid') return hierarchyPath(bytes);
   if (familyOf(type) !== 'spatial') return undefined;
   try {
-    return toWkt(decodeSpatial(type, bytes), maxLength);
+    return toWkt(decodeSpatial(type, bytes, maxLength), maxLength);
   } catch (error) {
     if (hasCode(error, 'damaged')) return undefined;
     throw error;
