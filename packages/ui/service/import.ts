@@ -7,8 +7,9 @@ import type { ImportReport } from '@core/services/import/report';
 import type { Source } from '@core/services/import/source';
 import type { Notation } from '@core/services/import/spelling/notation';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useId, useRef, useState } from 'react';
+import { useId, useState } from 'react';
 import { useDescriptions, useReloadCatalog } from './catalog';
+import { useJob } from './useJob';
 import { useServices } from './useServices';
 
 /** What the user has chosen. The rest is proposed. */
@@ -45,22 +46,17 @@ export function useImportRun(connectionId: string) {
   const queryClient = useQueryClient();
   const reloadCatalog = useReloadCatalog(connectionId);
   const [rowsDone, setRowsDone] = useState(0);
-  const controller = useRef<AbortController>(undefined);
-  useEffect(() => () => controller.current?.abort(), []);
 
-  const mutation = useMutation({
-    mutationFn(plan: ImportPlan) {
-      controller.current = new AbortController();
-      setRowsDone(0);
-      return imports.run(connectionId, plan, { signal: controller.current.signal, onProgress: setRowsDone });
-    },
-    onSettled() {
-      reloadCatalog();
-      queryClient.invalidateQueries({ queryKey: ['rows'] });
-    },
-    meta: { showsOwnError: true },
+  function reloadScreens() {
+    reloadCatalog();
+    queryClient.invalidateQueries({ queryKey: ['rows'] });
+  }
+
+  const run = useJob((plan: ImportPlan, signal) => {
+    setRowsDone(0);
+    return imports.run(connectionId, plan, { signal, onProgress: setRowsDone }).finally(reloadScreens);
   });
-  return { mutation, rowsDone, cancel: () => controller.current?.abort() };
+  return { ...run, rowsDone };
 }
 
 export function useShareFailedRows({ reading }: ImportPlan, report: ImportReport, name: string) {

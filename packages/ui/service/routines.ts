@@ -1,8 +1,8 @@
 import type { ObjectName } from '@core/services/catalog/databaseObject';
 import type { Argument } from '@core/services/routines/callOf';
 import type { Routine } from '@core/services/routines/routine';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useJob } from './useJob';
 import { useServices } from './useServices';
 
 export function useRoutine(connectionId: string, { schema, name }: ObjectName) {
@@ -13,26 +13,9 @@ export function useRoutine(connectionId: string, { schema, name }: ObjectName) {
   });
 }
 
-/** One call at a time, which is cancelled when the screen closes. */
 export function useRoutineCall(connectionId: string, routine: Routine) {
   const { routines } = useServices();
-  const running = useRef<AbortController>(undefined);
-  const { mutate, isIdle, isPending, data, error } = useMutation({
-    mutationFn: (values: Argument[]) => routines.call(connectionId, routine, values, running.current?.signal),
-    onSettled: () => {
-      running.current = undefined;
-    },
-    meta: { showsOwnError: true },
-  });
-  useEffect(() => () => running.current?.abort(), []);
-
-  function start(values: Argument[]) {
-    if (running.current) return;
-    running.current = new AbortController();
-    mutate(values);
-  }
-
-  return { start, cancel: () => running.current?.abort(), isIdle, isPending, result: data, error };
+  return useJob((values: Argument[], signal) => routines.call(connectionId, routine, values, signal));
 }
 
 export type RoutineCall = ReturnType<typeof useRoutineCall>;

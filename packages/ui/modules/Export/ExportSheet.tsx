@@ -33,8 +33,7 @@ function ExportSheet({ title, scope, partial, formats, job, close }: Offer & { c
   const { t } = useTranslation();
   const [format, setFormat] = useState(formats[0]);
   const [raw, setRaw] = useState(false);
-  const { exporting, rowsWritten } = useExport(job);
-  const { isPending, error } = exporting;
+  const { start, isPending, error, rowsWritten } = useExport(job);
   const options = formats.map((value) => ({ value, label: t(`exporting.formats.${value}`) }));
 
   const footer = (
@@ -46,13 +45,13 @@ function ExportSheet({ title, scope, partial, formats, job, close }: Offer & { c
         icon={Share}
         label={t('exporting.start')}
         busy={isPending}
-        onPress={() => exporting.mutate({ format, raw }, { onSuccess: close })}
+        onPress={() => start({ format, raw }, close)}
       />
     </>
   );
 
   return (
-    <Sheet title={title} footer={footer} holdsTyping={isPending}>
+    <Sheet title={title} footer={footer} firm={isPending}>
       <Block>
         {error && <ErrorBanner error={error} />}
         <Text color="textMuted">{isPending ? t('exporting.written', counted(rowsWritten)) : scope}</Text>

@@ -23,14 +23,19 @@ interface Props {
   report: ImportReport;
 }
 
-export function ReportStep({ plan, report, onDone }: Props & { onDone(): void }) {
+export function ReportStep({ plan, report, onOpen, onDone }: Props & { onOpen?(): void; onDone(): void }) {
   const { t } = useTranslation();
   const { inserted, failed, notTried, unknown, stop } = report;
   return (
     <ScrollScreen
       title={t('importing.title')}
       subtitle={`${plan.target.schema}.${plan.target.name}`}
-      footer={<Button grow kind="primary" label={t('common.done')} onPress={onDone} />}
+      footer={
+        <>
+          {onOpen && inserted > 0 && <Button grow label={t('importing.report.open')} onPress={onOpen} />}
+          <Button grow kind="primary" label={t('common.done')} onPress={onDone} />
+        </>
+      }
     >
       <Block>
         <Outcome report={report} />
@@ -49,11 +54,13 @@ export function ReportStep({ plan, report, onDone }: Props & { onDone(): void })
           detail={t('importing.report.unknownDetail', { place: unknown.place })}
         />
       )}
-      <Row
-        icon={CircleDashed}
-        title={t('importing.report.notTried', { rows: formatCount(notTried) })}
-        detail={stop?.place && t('importing.report.from', { place: stop.place })}
-      />
+      {notTried > 0 && (
+        <Row
+          icon={CircleDashed}
+          title={t('importing.report.notTried', { rows: formatCount(notTried) })}
+          detail={stop?.place && t('importing.report.from', { place: stop.place })}
+        />
+      )}
       {failed > 0 && <Failures plan={plan} report={report} />}
     </ScrollScreen>
   );

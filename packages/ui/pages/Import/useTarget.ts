@@ -42,5 +42,6 @@ export function useTarget(connectionId: string, sourceName: string, openedFrom: 
     mapColumn: (sourceColumn: string, to: TableColumn | undefined) =>
       setChanges({ ...changes, [keyOf(sourceColumn)]: to }),
     planFor,
+    hasChanges: Object.keys({ ...typedName, ...changes }).length > 0,
   };
 }
