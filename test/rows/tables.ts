@@ -48,19 +48,26 @@ export function tablesIn(workspace: () => Workspace) {
     };
   }
 
-  async function create(columns: string, values?: string, name = `t${++tableCount}`) {
+  async function createTable(columns: string, name = `t${++tableCount}`) {
     const { schema, run } = workspace();
-    await run(`CREATE TABLE ${quoteName(schema, name)} (${columns})`);
-    created.push(quoteName(schema, name));
-    if (values) await run(`INSERT INTO ${quoteName(schema, name)} VALUES ${values}`);
-    return open(name);
+    const quoted = quoteName(schema, name);
+    await run(`CREATE TABLE ${quoted} (${columns})`);
+    created.push(quoted);
+    return { schema, name, quoted };
+  }
+
+  /** Also fills and opens it. */
+  async function create(columns: string, values?: string, name?: string) {
+    const table = await createTable(columns, name);
+    if (values) await workspace().run(`INSERT INTO ${table.quoted} VALUES ${values}`);
+    return open(table.name);
   }
 
   async function dropCreated() {
     for (const name of created.splice(0)) await workspace().run(`DROP TABLE ${name}`);
   }
 
-  return { create, open, dropCreated, workspace };
+  return { create, createTable, open, dropCreated, workspace };
 }
 
 export function manyValues(count: number, row: (number: number) => string | number): string {

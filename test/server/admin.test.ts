@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { rowsOf } from '@test/support/tds/events';
 import { itExceptOn } from './support/itExceptOn';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('admin');
+const { schema, app, createTable } = setUpScratchTables('admin');
 const { admin } = app;
 
 const NO_REQUESTS = { Babelfish: 'has no sys.dm_exec_requests' };

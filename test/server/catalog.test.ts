@@ -1,8 +1,9 @@
 import { formatSqlType } from '@core/ports/sqlType';
+import { rowsOf } from '@test/support/tds/events';
 import { itExceptOn } from './support/itExceptOn';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('catalog');
+const { schema, app, createTable } = setUpScratchTables('catalog');
 
 async function describeNew(definition: string, thenRun?: (quoted: string) => string) {
   const table = await createTable(definition);
@@ -139,4 +140,19 @@ describe('views', () => {
     const view = await describeView('part', (table) => `SELECT a, price FROM ${table}`);
     expect(view.readOnly).toBe('viewLacksKey');
   });
+});
+
+itExceptOn({ Azure: 'has one database', Babelfish: 'ignores the database of sp_executesql' })(
+  'lists another database without moving the shared session there',
+  async () => {
+    const { name } = await createTable('n int');
+    const table = { schema: schema.name, name, kind: 'table' };
+    expect(await app.catalog.listObjects(app.id, undefined, 'master')).not.toContainEqual(table);
+    expect(await app.catalog.listObjects(app.id)).toContainEqual(table);
+  },
+);
+
+itExceptOn({ Babelfish: 'never locks its catalog' })('gives up on a catalog that is locked', async () => {
+  await rowsOf(await schema.connect(), `BEGIN TRANSACTION; CREATE TABLE ${schema.quoted}.pending (n int)`);
+  await expect(app.catalog.listObjects(app.id)).rejects.toThrow('holds a lock');
 });

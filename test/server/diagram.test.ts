@@ -1,8 +1,8 @@
 import type { Diagram } from '@core/diagram/model';
 import { edgeNames } from '@test/support/edgeNames';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('diagram');
+const { schema, app, createTable } = setUpScratchTables('diagram');
 let diagram: Diagram;
 
 beforeAll(async () => {

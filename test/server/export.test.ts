@@ -1,8 +1,8 @@
 import type { OpenTable } from '@core/services/rows/RowService';
 import { exportReaders } from '@test/support/exportReaders';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('export');
+const { schema, app, createTable } = setUpScratchTables('export');
 const LONG_TEXT = 'Αθήνα '.repeat(500);
 const EXPECTED = [
   ['id', 'amount', 'note'],

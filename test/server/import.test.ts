@@ -4,7 +4,7 @@ import { itExceptOn } from './support/itExceptOn';
 import { setUpScratchTables } from './support/scratchTables';
 
 const tables = setUpScratchTables('imports');
-const { create, scratch } = tables;
+const { create, schema } = tables;
 const { run, prepare, exported } = importsIn(tables);
 
 describeImporting(tables, itExceptOn);
@@ -24,11 +24,11 @@ it('keeps a check constraint in force', async () => {
 it('fires a trigger, and does not count its rows', async () => {
   const audit = await create('id int');
   const { plan, quoted } = await prepare(columnsWith(), FILE);
-  await scratch.run(`
-    CREATE TRIGGER ${scratch.quoted}.audited ON ${quoted} AFTER INSERT
+  await schema.run(`
+    CREATE TRIGGER ${schema.quoted}.audited ON ${quoted} AFTER INSERT
     AS INSERT INTO ${audit.quoted} SELECT id FROM inserted UNION ALL SELECT id FROM inserted`);
   expect(await run(plan)).toMatchObject({ inserted: 501, failed: 0 });
-  expect(await scratch.run(`SELECT COUNT(*) FROM ${audit.quoted}`)).toEqual([['1002']]);
+  expect(await schema.run(`SELECT COUNT(*) FROM ${audit.quoted}`)).toEqual([['1002']]);
 });
 
 it.each([
@@ -37,8 +37,8 @@ it.each([
   ['rolls back', "RAISERROR ('No zeros.', 16, 1); ROLLBACK TRANSACTION;"],
 ])('leaves no row of a batch whose trigger %s', async (name, refusal) => {
   const { plan, quoted, count } = await prepare(columnsWith(), FILE);
-  await scratch.run(`
-    CREATE TRIGGER ${scratch.quoted}.[${name}] ON ${quoted} AFTER INSERT
+  await schema.run(`
+    CREATE TRIGGER ${schema.quoted}.[${name}] ON ${quoted} AFTER INSERT
     AS IF EXISTS (SELECT * FROM inserted WHERE n = 0) BEGIN ${refusal} END`);
   expect(await run(plan)).toMatchObject({ inserted: 1, failures: [{ message: expect.stringContaining('No zeros.') }] });
   expect(await count()).toBe(1);
@@ -94,6 +94,6 @@ it.each([
   const copy = await prepare(columns, await exported(original.table, { format, raw }));
   expect((await run(copy.plan)).failures).toEqual([]);
 
-  const rowsIn = ({ quoted }) => scratch.run(`SELECT * FROM ${quoted} ORDER BY id`);
+  const rowsIn = ({ quoted }) => schema.run(`SELECT * FROM ${quoted} ORDER BY id`);
   expect(await rowsIn(copy)).toEqual(await rowsIn(original));
 });

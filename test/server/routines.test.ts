@@ -3,9 +3,9 @@ import { callScript } from '@core/services/routines/callScript';
 import { DEFAULT } from '@core/services/rows/row';
 import { quoteName } from '@core/tsql/quoteName';
 import { itExceptOn } from './support/itExceptOn';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('routines');
+const { schema, app, createTable } = setUpScratchTables('routines');
 const itWithCatalog = itExceptOn({ Babelfish: 'has no sys.parameters' });
 
 const input = (name: string, type: string) => ({ name, takes: 'value', type: parseSqlType(type), isOutput: false });

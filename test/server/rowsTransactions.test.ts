@@ -1,8 +1,9 @@
 import { oneRowCall, ROW_COUNT } from '@core/services/rows/statements/calls';
 import { rowsOf } from '@test/support/tds/events';
+import { itExceptOn } from './support/itExceptOn';
 import { setUpScratchTables } from './support/scratchTables';
 
-const { create, scratch, workspace } = setUpScratchTables();
+const { create, open, schema, workspace } = setUpScratchTables();
 
 const sharedSession = () => workspace().services.links.client(workspace().connectionId, 'browse');
 
@@ -10,7 +11,7 @@ const sharedSession = () => workspace().services.links.client(workspace().connec
 async function withTrigger(when: string, body: (table: string) => string) {
   const opened = await create('id int IDENTITY PRIMARY KEY, n int', '(0)');
   const { quoted, table } = opened;
-  await scratch.run(`CREATE TRIGGER ${scratch.quoted}.on_${table.name} ON ${quoted} ${when} AS ${body(quoted)}`);
+  await schema.run(`CREATE TRIGGER ${schema.quoted}.on_${table.name} ON ${quoted} ${when} AS ${body(quoted)}`);
   return opened;
 }
 
@@ -20,7 +21,7 @@ describe('under a trigger', () => {
     const { update } = await withTrigger('AFTER UPDATE', () => `INSERT INTO ${audit.quoted} VALUES (1), (2)`);
     await rowsOf(await sharedSession(), `SET NOCOUNT ${nocount}`);
     await update(0, { n: '7' });
-    expect(await scratch.run(`SELECT COUNT(*) FROM ${audit.quoted}`)).toEqual([['2']]);
+    expect(await schema.run(`SELECT COUNT(*) FROM ${audit.quoted}`)).toEqual([['2']]);
   });
 
   it('a new row comes back as the trigger left it', async () => {
@@ -56,10 +57,37 @@ describe('under a trigger', () => {
   });
 });
 
+describe('after a column was altered', () => {
+  it.each([
+    ['decimal(9,4)', 'decimal(9,2)', '1.2345'],
+    ['datetime2(3)', 'datetime2(0)', '2026-04-03 09:15:00.600'],
+    ['nvarchar(9)', 'varchar(18)', 'Łódź'],
+  ])('from %s to %s, %s is not stored', async (before, after, value) => {
+    const { update, quoted, run } = await create(`id int PRIMARY KEY, v ${before}`, '(1, NULL)');
+    await run(`ALTER TABLE ${quoted} ALTER COLUMN v ${after}`);
+    await expect(update(0, { v: value })).rejects.toThrow('was altered after');
+    expect(await run(`SELECT v FROM ${quoted}`)).toEqual([[null]]);
+  });
+
+  itExceptOn({ Babelfish: 'gives no browse metadata' })('under a view, a value is not rounded', async () => {
+    const { quoted, run } = await create('id int PRIMARY KEY, v decimal(9,4)', '(1, NULL)');
+    await run(`CREATE VIEW ${schema.quoted}.outdated AS SELECT id, v FROM ${quoted}`);
+    const { update } = await open('outdated');
+    await run(`ALTER TABLE ${quoted} ALTER COLUMN v decimal(9,2)`);
+    await expect(update(0, { v: '1.2345' })).rejects.toThrow('was altered after');
+  });
+
+  it('the other columns can still be edited', async () => {
+    const { update, quoted, run } = await create('id int PRIMARY KEY, n int, v int', '(1, 0, 0)');
+    await run(`ALTER TABLE ${quoted} ALTER COLUMN v bigint`);
+    expect(await update(0, { n: '7' })).toEqual(['1', '7', '0']);
+  });
+});
+
 describe('behind another session’s lock', () => {
   async function withLockedRow() {
     const opened = await create('id int PRIMARY KEY, n int', '(1, 0), (2, 0)');
-    await rowsOf(await scratch.connect(), `BEGIN TRANSACTION; UPDATE ${opened.quoted} SET n = 1 WHERE id = 1`);
+    await rowsOf(await schema.connect(), `BEGIN TRANSACTION; UPDATE ${opened.quoted} SET n = 1 WHERE id = 1`);
     return opened;
   }
 
@@ -67,12 +95,12 @@ describe('behind another session’s lock', () => {
     const { update, quoted } = await withLockedRow();
     const [first] = await Promise.allSettled([update(0, { n: '7' }), update(1, { n: '8' })]);
     expect(first).toMatchObject({ reason: { message: expect.stringMatching(/lock/) } });
-    expect(await scratch.run(`SELECT n FROM ${quoted} WHERE id = 2`)).toEqual([['8']]);
+    expect(await schema.run(`SELECT n FROM ${quoted} WHERE id = 2`)).toEqual([['8']]);
   });
 
   it('a page gives up on a table whose structure is being changed', async () => {
     const { cells, quoted } = await create('id int PRIMARY KEY');
-    await rowsOf(await scratch.connect(), `BEGIN TRANSACTION; ALTER TABLE ${quoted} ADD n int`);
+    await rowsOf(await schema.connect(), `BEGIN TRANSACTION; ALTER TABLE ${quoted} ADD n int`);
     await expect(cells()).rejects.toThrow(/lock/);
   });
 
@@ -90,7 +118,7 @@ describe('behind another session’s lock', () => {
     });
 
     await expect(change).rejects.toMatchObject({ code: 'cancelled' });
-    await rowsOf(await scratch.connect(), `SET LOCK_TIMEOUT 1000; UPDATE ${quoted} SET n = n + 1 WHERE id = 2`);
-    expect(await scratch.run(`SELECT n FROM ${quoted} WHERE id = 2`)).toEqual([['1']]);
+    await rowsOf(await schema.connect(), `SET LOCK_TIMEOUT 1000; UPDATE ${quoted} SET n = n + 1 WHERE id = 2`);
+    expect(await schema.run(`SELECT n FROM ${quoted} WHERE id = 2`)).toEqual([['1']]);
   });
 });

@@ -5,7 +5,7 @@ import { setUpScratchTables } from './support/scratchTables';
 
 // What the demo server cannot run. rows.test.ts has the rest.
 
-const { create, open, scratch, workspace } = setUpScratchTables();
+const { create, open, schema, workspace } = setUpScratchTables();
 
 describe('a key that the server makes', () => {
   it('with a default is found again', async () => {
@@ -14,14 +14,14 @@ describe('a key that the server makes', () => {
   });
 
   it('from a sequence is found again, in a table with a trigger', async () => {
-    const sequence = `${scratch.quoted}.numbers`;
-    await scratch.run(`CREATE SEQUENCE ${sequence} AS int START WITH 40`);
+    const sequence = `${schema.quoted}.numbers`;
+    await schema.run(`CREATE SEQUENCE ${sequence} AS int START WITH 40`);
     const { insert, quoted } = await create(`id int PRIMARY KEY DEFAULT (NEXT VALUE FOR ${sequence}), n int`);
     try {
-      await scratch.run(`CREATE TRIGGER ${scratch.quoted}.counted ON ${quoted} AFTER INSERT AS PRINT 'added'`);
+      await schema.run(`CREATE TRIGGER ${schema.quoted}.counted ON ${quoted} AFTER INSERT AS PRINT 'added'`);
       expect(await insert({ n: '7' })).toEqual(['40', '7']);
     } finally {
-      await scratch.run(`DROP TABLE ${quoted}; DROP SEQUENCE ${sequence}`);
+      await schema.run(`DROP TABLE ${quoted}; DROP SEQUENCE ${sequence}`);
     }
   });
 
@@ -56,7 +56,7 @@ itExceptOn({ Babelfish: 'loses its variables in this batch' })(
   'edits by a sql_variant key the row of that base type',
   async () => {
     const { quoted, table } = await create('id sql_variant PRIMARY KEY, n int', '(12, 1)');
-    await scratch.run(`INSERT INTO ${quoted} VALUES (CAST(12 AS float), 2)`);
+    await schema.run(`INSERT INTO ${quoted} VALUES (CAST(12 AS float), 2)`);
     const { cells, update } = await open(table.name);
     const [, [, untouched]] = await cells();
     await update(0, { n: '7' });
@@ -66,7 +66,7 @@ itExceptOn({ Babelfish: 'loses its variables in this batch' })(
 
 it('edits a table with a filtered index', async () => {
   const { update, quoted } = await create('id int PRIMARY KEY, n int', '(1, 0)');
-  await scratch.run(`CREATE INDEX positive ON ${quoted} (n) WHERE n > 0`);
+  await schema.run(`CREATE INDEX positive ON ${quoted} (n) WHERE n > 0`);
   expect(await update(0, { n: '7' })).toEqual(['1', '7']);
 });
 
@@ -85,12 +85,12 @@ itExceptOn({ Babelfish: 'speaks only English' })('saves dates in April under a G
 itExceptOn({ Babelfish: 'has no hierarchyid' })('edits a hierarchyid key by its path', async () => {
   const { update, quoted } = await create('node hierarchyid PRIMARY KEY', "('/1/')");
   await update(0, { node: '/2/5/' });
-  expect(await scratch.run(`SELECT node.ToString() FROM ${quoted}`)).toEqual([['/2/5/']]);
+  expect(await schema.run(`SELECT node.ToString() FROM ${quoted}`)).toEqual([['/2/5/']]);
 });
 
 itExceptOn({ Babelfish: 'gives no browse metadata' })('edits a row through a view', async () => {
   const { quoted } = await create('id int PRIMARY KEY, n int', '(1, 0)');
-  await scratch.run(`CREATE VIEW ${scratch.quoted}.renamed AS SELECT id AS code, n AS amount FROM ${quoted}`);
+  await schema.run(`CREATE VIEW ${schema.quoted}.renamed AS SELECT id AS code, n AS amount FROM ${quoted}`);
   expect(await (await open('renamed')).update(0, { amount: '7' })).toEqual(['1', '7']);
 });
 
@@ -106,7 +106,7 @@ describe('a blob', () => {
   it('of one byte more is not loaded', async () => {
     const { rows, table, refs, update, quoted } = await create('id int PRIMARY KEY, v varbinary(max)', '(1, NULL)');
     await update(0, { v: blob });
-    await scratch.run(`UPDATE ${quoted} SET v = v + 0x01`);
+    await schema.run(`UPDATE ${quoted} SET v = v + 0x01`);
     await expect(rows.readValue(table, refs[0], 'v')).rejects.toMatchObject({ code: 'tooLarge' });
   });
 });

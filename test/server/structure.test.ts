@@ -2,9 +2,9 @@ import type { ObjectName } from '@core/services/catalog/databaseObject';
 import { quoteName } from '@core/tsql/quoteName';
 import { rowsOf } from '@test/support/tds/events';
 import { itExceptOn } from './support/itExceptOn';
-import { setUpScratchCatalog } from './support/scratchCatalog';
+import { setUpScratchTables } from './support/scratchTables';
 
-const { schema, app, createTable } = setUpScratchCatalog('old sales');
+const { schema, app, createTable } = setUpScratchTables('old sales');
 const { catalog, structure } = app;
 
 const itWithDefaults = itExceptOn({ Babelfish: 'cannot drop a default by its constraint’s name' });
@@ -69,7 +69,7 @@ it('shows the server’s message when a new name is taken', async () => {
 it('gives up on a table that another session holds', async () => {
   const table = await createTable('n int');
   await rowsOf(await schema.connect(), `BEGIN TRANSACTION; INSERT ${table.quoted} VALUES (1)`);
-  await expect(structure.dropTable(app.id, table)).rejects.toThrow(/held the table|lock timeout/);
+  await expect(structure.dropTable(app.id, table)).rejects.toThrow(/holds a lock|lock timeout/);
 });
 
 describe('a table that a foreign key refers to', () => {

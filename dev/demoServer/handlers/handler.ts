@@ -20,5 +20,6 @@ export interface Handler {
 export interface SystemView extends ObjectName {
   /** A list such as `object_id int, name sysname`. */
   columns: string;
-  rows(session: Session): Cell[][];
+  /** One that is a function gets its arguments. */
+  rows(session: Session, inputs: Cell[]): Cell[][];
 }

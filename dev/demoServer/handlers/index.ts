@@ -1,6 +1,6 @@
 import { adminHandlers } from './admin';
 import { sessionViews } from './admin/sessions';
-import { browseMetadataHandler } from './browseMetadata';
+import { browseMetadataHandler, browseMetadataView } from './browseMetadata';
 import { columnViews } from './columnViews';
 import type { Handler, SystemView } from './handler';
 import { keyViews } from './keyViews';
@@ -8,6 +8,7 @@ import { objectListViews } from './objectLists';
 import { planHandlers } from './plans';
 import { routineDefinitionHandler, routineViews } from './routines';
 import { structureHandlers } from './structure';
+import { whoHandler } from './who';
 
 /** The plans come first, because under SHOWPLAN nothing else may run. */
 export const handlers: Handler[] = [
@@ -15,6 +16,7 @@ export const handlers: Handler[] = [
   browseMetadataHandler,
   ...structureHandlers,
   routineDefinitionHandler,
+  whoHandler,
   ...adminHandlers,
 ];
 
@@ -22,6 +24,7 @@ export const handlers: Handler[] = [
 export const systemViews: SystemView[] = [
   ...objectListViews,
   ...columnViews,
+  browseMetadataView,
   ...keyViews,
   ...routineViews,
   ...sessionViews,

@@ -10,6 +10,18 @@ export const TYPE_CODES: Record<CatalogObject['kind'], string> = {
   tableFunction: 'IF',
 };
 
+function objectView(viewName: string, onlyKind?: CatalogObject['kind']): SystemView {
+  return {
+    schema: 'sys',
+    name: viewName,
+    columns: 'name sysname, object_id int, schema_id int, type varchar(2), is_ms_shipped bit',
+    rows: ({ database, server: { catalog } }) =>
+      catalog.objects
+        .filter(({ kind }) => database === SHOP && (!onlyKind || kind === onlyKind))
+        .map(({ name, id, schema, kind }) => [name, id, catalog.schemas.indexOf(schema) + 1, TYPE_CODES[kind], false]),
+  };
+}
+
 /** The views that a newcomer reads to see what the server holds. */
 export const objectListViews: SystemView[] = [
   {
@@ -24,26 +36,10 @@ export const objectListViews: SystemView[] = [
     columns: 'name sysname, schema_id int',
     rows: ({ server: { catalog } }) => catalog.schemas.map((name, index) => [name, index + 1]),
   },
-  {
-    schema: 'sys',
-    name: 'objects',
-    columns: 'name sysname, object_id int, schema_id int, type varchar(2), is_ms_shipped bit',
-    rows: ({ database, server: { catalog } }) =>
-      (database === SHOP ? catalog.objects : []).map(({ name, id, schema, kind }) => [
-        name,
-        id,
-        catalog.schemas.indexOf(schema) + 1,
-        TYPE_CODES[kind],
-        false,
-      ]),
-  },
-  {
-    schema: 'sys',
-    name: 'tables',
-    columns: 'name sysname, object_id int, schema_id int',
-    rows: ({ server: { catalog } }) =>
-      catalog.tables.map(({ name, id, schema }) => [name, id, catalog.schemas.indexOf(schema) + 1]),
-  },
+  objectView('objects'),
+  objectView('tables', 'table'),
+  objectView('views', 'view'),
+  objectView('procedures', 'procedure'),
   {
     schema: 'INFORMATION_SCHEMA',
     name: 'TABLES',

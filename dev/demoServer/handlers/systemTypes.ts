@@ -1,5 +1,6 @@
-import type { SqlType, SqlTypeName } from '@core/ports/sqlType';
+import { familyOf, type SqlType, type SqlTypeName } from '@core/ports/sqlType';
 import { isUnicode } from '@core/ports/values/typeSizes';
+import { COLLATION_NAME } from '../product';
 
 const CLR_SYSTEM_TYPE = 240;
 
@@ -44,6 +45,8 @@ export const TYPE_IDS: Record<SqlTypeName | 'timestamp', number> = {
 const CLR_TYPE_IDS = [TYPE_IDS.hierarchyid, TYPE_IDS.geometry, TYPE_IDS.geography, TYPE_IDS.udt];
 
 export const systemTypeIdOf = (typeId: number) => (CLR_TYPE_IDS.includes(typeId) ? CLR_SYSTEM_TYPE : typeId);
+
+export const collationOf = (type: SqlType) => (familyOf(type) === 'text' ? COLLATION_NAME : null);
 
 export function typeNameOf(typeId: number): string | undefined {
   return Object.entries(TYPE_IDS).find(([, id]) => id === typeId)?.[0];

@@ -1,19 +1,18 @@
 import { saveConnectionFile } from '@dev/probe/connectionFile';
 import { createProbeServices } from '@dev/probe/probeServices';
-import { tablesIn, type Workspace } from '@test/rows/tables';
+import { tablesIn } from '@test/rows/tables';
 import { setUpScratchSchema } from './scratchSchema';
 
-/** Tables in a scratch schema, opened through the app's services. */
+/** A scratch schema to make tables in, and the app's services with the `id` of a connection to the test server. */
 export function setUpScratchTables(prefix = 'rows') {
-  const scratch = setUpScratchSchema(prefix);
-  let workspace: Workspace;
+  const schema = setUpScratchSchema(prefix);
+  const app = { ...createProbeServices(), id: '' };
 
   beforeAll(async () => {
-    const services = createProbeServices();
-    const connectionId = await saveConnectionFile(services, String(process.env.CULVERT_TEST_SERVER));
-    workspace = { services, connectionId, schema: scratch.name, run: scratch.run };
+    app.id = await saveConnectionFile(app, process.env.CULVERT_TEST_SERVER);
   });
-  afterAll(() => workspace.services.links.disconnect(workspace.connectionId));
+  afterAll(() => app.links.disconnect(app.id));
 
-  return { ...tablesIn(() => workspace), scratch };
+  const tables = tablesIn(() => ({ services: app, connectionId: app.id, schema: schema.name, run: schema.run }));
+  return { ...tables, schema, app };
 }

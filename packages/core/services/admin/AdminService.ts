@@ -1,6 +1,7 @@
 import type { SqlCall } from '@core/ports/sqlClient';
-import { fetchReply, type Reply } from '@core/results/fetchReply';
+import type { Reply } from '@core/results/fetchReply';
 import type { ObjectName } from '../catalog/databaseObject';
+import { fetchUnlessLocked } from '../catalog/lockTimeout';
 import type { LinkService } from '../links/LinkService';
 import { DATABASE_INFO, readDatabaseInfo } from './info/databaseInfo';
 import { readTableInfo } from './info/readTableInfo';
@@ -22,13 +23,13 @@ export class AdminService {
 
   async listSessions(connectionId: string, signal?: AbortSignal) {
     const monitor = await this.needs.links.client(connectionId, 'monitor', signal);
-    const reply = await fetchReply(monitor, [LIST_SESSIONS], signal);
+    const reply = await fetchUnlessLocked(monitor, [LIST_SESSIONS], signal);
     return readSessions(reply, monitor.server, this.needs.links.sessionIds(connectionId));
   }
 
   async lastSql(connectionId: string, session: SessionIdentity, signal?: AbortSignal) {
     const monitor = await this.needs.links.client(connectionId, 'monitor', signal);
-    return readLastSql(await fetchReply(monitor, [lastSqlCall(session)], signal));
+    return readLastSql(await fetchUnlessLocked(monitor, [lastSqlCall(session)], signal));
   }
 
   /** Fails with `notFound`, and kills nothing, if the session has ended or its id has gone to another. */
@@ -61,6 +62,6 @@ export class AdminService {
   }
 
   private async browse(connectionId: string, call: SqlCall, signal?: AbortSignal): Promise<Reply> {
-    return fetchReply(await this.needs.links.client(connectionId, 'browse', signal), [call], signal);
+    return fetchUnlessLocked(await this.needs.links.client(connectionId, 'browse', signal), [call], signal);
   }
 }

@@ -1,8 +1,8 @@
 import type { SqlCall, SqlParameter } from '@core/ports/sqlClient';
 import type { Reply } from '@core/results/fetchReply';
+import { LIMIT_LOCK_WAIT } from '../catalog/lockTimeout';
 import { textParameter } from '../catalog/parameters';
 
-const LOCK_WAIT_MS = 5000;
 const REFUSAL: SqlParameter = { name: '@refusal', type: { name: 'nvarchar', length: 4000 }, value: null, output: true };
 
 const ENGINE_EDITION = "CAST(SERVERPROPERTY('EngineEdition') AS int)";
@@ -10,9 +10,8 @@ export const IS_EXPRESS = `${ENGINE_EDITION} = 4`;
 /** Azure SQL Database, Synapse and Fabric. A managed instance, 8, is a whole server with an Agent and logins. */
 export const IS_AZURE_DATABASE = `${ENGINE_EDITION} IN (5, 6, 11, 12)`;
 
-/** Even the catalog can be locked, and other screens queue behind this call, so it gives up on a lock. */
 export function impatientCall(statements: string[], parameters: SqlParameter[] = []): SqlCall {
-  return { sql: [`SET LOCK_TIMEOUT ${LOCK_WAIT_MS};`, ...statements].join('\n'), parameters };
+  return { sql: [LIMIT_LOCK_WAIT, ...statements].join('\n'), parameters };
 }
 
 interface Statements {

@@ -9,8 +9,9 @@ async function openShop() {
   const { id } = await demo.saveConnection(services);
   return {
     session: await services.links.client(id, 'browse'),
-    listObjects: () => services.catalog.listObjects(id),
-    describeTable: (name: string, schema = 'dbo') => services.catalog.describe(id, { schema, name }),
+    listObjects: (database?: string) => services.catalog.listObjects(id, undefined, database),
+    describeTable: (name: string, schema = 'dbo', database?: string) =>
+      services.catalog.describe(id, { schema, name }, undefined, database),
   };
 }
 
@@ -52,6 +53,17 @@ it('finds a view read only when it leaves out part of the key', async () => {
   const { session, describeTable } = await openShop();
   await fetchReply(session, 'CREATE VIEW dbo.Quantities AS SELECT OrderId, Quantity FROM dbo.OrderLines');
   expect(await describeTable('Quantities')).toMatchObject({ readOnly: 'viewLacksKey' });
+});
+
+it('lists the objects of another database', async () => {
+  const { listObjects } = await openShop();
+  expect(await listObjects('master')).toEqual([]);
+});
+
+it('describes a table of another database', async () => {
+  const { session, describeTable } = await openShop();
+  await fetchReply(session, 'USE master');
+  expect(await describeTable('Orders', 'dbo', 'shop')).toMatchObject({ key: ['OrderId'] });
 });
 
 it('names a table that is not there', async () => {

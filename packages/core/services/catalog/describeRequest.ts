@@ -1,6 +1,8 @@
-import type { ServerInfo, SqlRequest } from '@core/ports/sqlClient';
+import type { ServerInfo } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
 import type { ObjectName } from './databaseObject';
+import { LIMIT_LOCK_WAIT } from './lockTimeout';
+import type { Statement } from './nestedCall';
 import { objectParameters, textParameter } from './parameters';
 import { callByVersion, SINCE_2016 } from './versionedCall';
 
@@ -16,8 +18,8 @@ export const OBJECT = `
 
 // A login may see a table and not its alias types, hence the outer join to sys.types.
 const columnsWith = (flags: string) => `
-  SELECT c.name, c.max_length, c.precision, c.scale, c.is_nullable, c.is_identity, c.is_computed,
-         ${flags},
+  SELECT c.name, c.system_type_id, c.max_length, c.precision, c.scale,
+         c.is_nullable, c.is_identity, c.is_computed, c.is_column_set, ${flags},
          CASE WHEN t.is_user_defined = 0 THEN t.name ELSE TYPE_NAME(c.system_type_id) END AS system_type,
          CASE WHEN t.is_user_defined = 1 THEN t.name END AS user_type,
          c.collation_name,
@@ -55,23 +57,34 @@ export const FOREIGN_KEYS = `
   WHERE fk.parent_object_id = @id
   ORDER BY fk.name, fc.constraint_column_id;`;
 
+// A view shows its base table's masks, which are declared on that table alone.
+const MASKED_COLUMNS = `
+    SELECT OBJECT_SCHEMA_NAME(c.object_id) AS source_schema, OBJECT_NAME(c.object_id) AS source_table,
+           c.name AS source_column
+    FROM sys.columns AS c
+    WHERE c.is_masked = 1;`;
+
 // Browse mode 1 names each column's base table, and adds as hidden columns the parts of a key that the view leaves out.
 // A view that is broken, or that the login may not read, still has columns to list, so its error ends here.
-const VIEW_SOURCES = `
+const viewSourcesWith = (masks: string) => `
   IF @type = 'V'
   BEGIN TRY
-    EXEC sys.sp_describe_first_result_set @selectAll, NULL, 1;
+    EXEC sys.sp_describe_first_result_set @selectAll, NULL, 1;${masks}
   END TRY
   BEGIN CATCH
     PRINT ERROR_MESSAGE();
   END CATCH;`;
 
-const describeWith = (flags: string) =>
-  [OBJECT, columnsWith(flags), UNIQUE_KEYS, FOREIGN_KEYS, VIEW_SOURCES].join('\n');
+const describeWith = (flags: string, masks = '') =>
+  [LIMIT_LOCK_WAIT, OBJECT, columnsWith(flags), UNIQUE_KEYS, FOREIGN_KEYS, viewSourcesWith(masks)].join('\n');
 
 /** Its reply is for `readDescription`. */
-export function describeRequest(server: ServerInfo, object: ObjectName): SqlRequest {
-  const texts = { range: SINCE_2016, newer: describeWith(FLAGS_SINCE_2016), older: describeWith(FLAGS_BEFORE_2016) };
+export function describeRequest(server: ServerInfo, object: ObjectName): Statement {
+  const texts = {
+    range: SINCE_2016,
+    newer: describeWith(FLAGS_SINCE_2016, MASKED_COLUMNS),
+    older: describeWith(FLAGS_BEFORE_2016),
+  };
   const selectAll = textParameter('@selectAll', `SELECT * FROM ${quoteName(object.schema, object.name)}`);
-  return [callByVersion(server, texts, [...objectParameters(object), selectAll])];
+  return callByVersion(server, texts, [...objectParameters(object), selectAll]);
 }

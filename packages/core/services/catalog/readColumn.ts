@@ -1,6 +1,7 @@
 import { familyOf, formatSqlType, isSqlTypeName, type SqlType } from '@core/ports/sqlType';
 import { parseSqlType } from '@core/ports/values/parseSqlType';
 import { isUnicode } from '@core/ports/values/typeSizes';
+import { readShape } from './columnShape';
 import type { Fields } from './readRecords';
 import type { Generation, TableColumn } from './tableDescription';
 
@@ -10,20 +11,24 @@ const TIMESTAMP = 'timestamp';
 
 export function readColumn(fields: Fields): TableColumn {
   const type = readType(fields);
-  const hasCodePage = familyOf(type) === 'text' && !isUnicode(type);
   return {
     name: fields.text('name'),
     type,
     declaredType: readDeclaredType(fields),
+    shape: readShape(fields),
     isNullable: fields.flag('is_nullable'),
     hasDefault: fields.number('default_object_id') !== 0,
     default: fields.optionalText('default_definition'),
     collation: fields.optionalText('collation_name'),
-    codePage: hasCodePage ? fields.optionalNumber('code_page') : undefined,
+    codePage: hasCodePage(type) ? fields.optionalNumber('code_page') : undefined,
     generated: readGeneration(fields),
     isHidden: fields.flag('is_hidden'),
     isMasked: fields.flag('is_masked'),
   };
+}
+
+export function hasCodePage(type: SqlType): boolean {
+  return familyOf(type) === 'text' && !isUnicode(type);
 }
 
 export function readDeclaredType(fields: Fields): string {
@@ -37,7 +42,7 @@ export function readDeclaredType(fields: Fields): string {
 
 function readGeneration(fields: Fields): Generation | undefined {
   if (fields.flag('is_identity')) return 'identity';
-  if (fields.flag('is_computed')) return 'computed';
+  if (fields.flag('is_computed') || fields.flag('is_column_set')) return 'computed';
   if (fields.optionalText('system_type') === TIMESTAMP) return 'rowversion';
   return fields.number('generated_always_type') === 0 ? undefined : 'period';
 }

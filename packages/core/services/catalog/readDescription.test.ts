@@ -3,11 +3,12 @@ import { readDescription } from './readDescription';
 
 type Cells = Record<string, string | number | null>;
 
+const SHAPE: Cells = { system_type_id: 56, max_length: 4, precision: 10, scale: 0, collation_name: null };
+
 const COLUMN: Cells = {
   name: 'a',
-  max_length: 4,
-  precision: 10,
-  scale: 0,
+  ...SHAPE,
+  is_column_set: 0,
   is_nullable: 0,
   is_identity: 0,
   is_computed: 0,
@@ -16,7 +17,6 @@ const COLUMN: Cells = {
   is_masked: 0,
   system_type: 'int',
   user_type: null,
-  collation_name: null,
   code_page: null,
   default_object_id: 0,
   default_definition: null,
@@ -26,6 +26,7 @@ const SOURCE: Cells = {
   is_hidden: 0,
   name: 'a',
   system_type_name: 'int',
+  ...SHAPE,
   source_server: null,
   source_database: 'shop',
   source_schema: 'dbo',
@@ -45,19 +46,20 @@ function resultSet(defaults: Cells, rows: Cells[]): ResultSet {
   };
 }
 
-function read({ columns = [{}], keys = [], sources }: { columns?: Cells[]; keys?: Cells[]; sources?: Cells[] }) {
+function read({ columns = [{}], keys = [], sources, masked = [] }: Record<string, Cells[]>) {
   return readDescription({ schema: 'dbo', name: 'Sample' }, [
     resultSet({ type: sources ? 'V ' : 'U ' }, [{}]),
     resultSet(COLUMN, columns),
     resultSet({ name: 'first', is_primary_key: 0, column_name: 'a' }, keys),
     resultSet({}, []),
-    ...(sources?.length ? [resultSet(SOURCE, sources)] : []),
+    ...(sources?.length ? [resultSet(SOURCE, sources), resultSet(SOURCE, masked)] : []),
   ]);
 }
 
 it.each([
   ['a rowversion', { system_type: 'timestamp' }, { generated: 'rowversion', type: { name: 'binary', length: 8 } }],
   ['a hidden period', { generated_always_type: 1, is_hidden: 1 }, { generated: 'period', isHidden: true }],
+  ['a sparse set’s', { system_type: 'xml', is_column_set: 1 }, { generated: 'computed' }],
   ['a CLR', { system_type: null, user_type: 'Point' }, { declaredType: 'Point', type: { name: 'udt' } }],
   ['a json', { system_type: 'json' }, { declaredType: 'json', type: { name: 'nvarchar', length: 'max' } }],
 ])('reads %s column', (_, cells, column) => {
@@ -107,6 +109,15 @@ describe('a view', () => {
     ['cannot be described', [], 'viewWithoutBaseTable'],
   ])('is read only when it %s', (_, sources, reason) => {
     expect(read({ columns, sources }).readOnly).toBe(reason);
+  });
+
+  it('is read only when its base table masks the key', () => {
+    expect(read({ columns, sources: [{}, other], masked: [{}] }).readOnly).toBe('maskedKey');
+  });
+
+  it('does not write text whose code page has changed under it', () => {
+    const recoded = { ...other, system_type_name: 'varchar(9)', collation_name: 'Greek_CI_AS' };
+    expect(read({ columns, sources: [{}, recoded] }).columns[1].generated).toBe('computed');
   });
 
   it('has its expressions marked as computed', () => {

@@ -10,12 +10,12 @@ import type { TableDescription } from './tableDescription';
 
 /** Reads the reply to `describeRequest`. */
 export function readDescription({ schema, name }: ObjectName, resultSets: ResultSet[]): TableDescription {
-  const [object, columnRows, uniqueKeyRows, foreignKeyRows, browseMetadata] = resultSets;
+  const [object, columnRows, uniqueKeyRows, foreignKeyRows, browseMetadata, maskedColumns] = resultSets;
   const typeCode = readTypeCode({ schema, name }, object);
   const columns = readRecords(columnRows, readColumn);
   const uniqueKeys = readUniqueKeys(uniqueKeyRows);
   const common = { schema, name, uniqueKeys, foreignKeys: readForeignKeys(foreignKeyRows) };
-  if (typeCode === 'V') return { ...common, kind: 'view', ...readView(columns, browseMetadata) };
+  if (typeCode === 'V') return { ...common, kind: 'view', ...readView(columns, browseMetadata, maskedColumns) };
   return { ...common, kind: 'table', columns, ...chooseKey(uniqueKeys, columns) };
 }
 

@@ -2,20 +2,36 @@ import { parseSqlType } from '@core/ports/values/parseSqlType';
 import type { ResultSet } from '@core/results/resultSet';
 import { quoteName } from '@core/tsql/quoteName';
 import { chooseKey } from './chooseKey';
+import { readShape } from './columnShape';
+import { hasCodePage } from './readColumn';
 import { type Fields, readRecords } from './readRecords';
 import type { Editing, TableColumn } from './tableDescription';
 
 const TABLE_NAME_PARTS = ['source_server', 'source_database', 'source_schema', 'source_table'];
+const ORIGIN_PARTS = ['source_schema', 'source_table', 'source_column'];
 
 type Source = ReturnType<typeof readSource>;
 
 /** Judges by the server's browse metadata whether a view can be edited, and which of its columns. */
-export function readView(columns: TableColumn[], browseMetadata?: ResultSet): Editing & { columns: TableColumn[] } {
+export function readView(
+  listed: TableColumn[],
+  browseMetadata?: ResultSet,
+  maskedColumns?: ResultSet,
+): Editing & { columns: TableColumn[] } {
   const sources = browseMetadata ? readRecords(browseMetadata, readSource) : [];
+  const masked = maskedColumns ? readRecords(maskedColumns, readOrigin) : [];
+  const shown = new Map(sources.filter(({ isLeftOut }) => !isLeftOut).map((source) => [source.name, source]));
+  const columns = listed.map((column) => ({
+    ...column,
+    isMasked: column.isMasked || masked.includes(shown.get(column.name)?.origin ?? ''),
+  }));
   const editing = judge(sources, columns);
   if (editing.readOnly) return { ...editing, columns };
-  const shown = new Map(sources.filter(({ isLeftOut }) => !isLeftOut).map((source) => [source.name, source]));
   return { ...editing, columns: columns.map((column) => withSource(column, shown.get(column.name))) };
+}
+
+function readOrigin(fields: Fields): string {
+  return quoteName(...ORIGIN_PARTS.map((part) => fields.optionalText(part) ?? ''));
 }
 
 function readSource(fields: Fields) {
@@ -25,6 +41,9 @@ function readSource(fields: Fields) {
     type: parseSqlType(fields.optionalText('system_type_name') ?? ''),
     table: fields.optionalText('source_table') && quoteName(...tableName),
     column: fields.optionalText('source_column'),
+    origin: readOrigin(fields),
+    shape: readShape(fields),
+    collation: fields.optionalText('collation_name'),
     isLeftOut: fields.flag('is_hidden'),
     isInKey: fields.flag('is_part_of_unique_key'),
     isIdentity: fields.flag('is_identity_column'),
@@ -46,7 +65,11 @@ function judge(sources: Source[], columns: TableColumn[]): Editing {
 
 /** The catalog keeps a view's types as they were when it was made. A value has to fit the base column of today. */
 function withSource(column: TableColumn, source?: Source): TableColumn {
-  const current = { ...column, type: source?.type ?? column.type };
-  if (source?.isIdentity) return { ...current, generated: 'identity' };
-  return source?.isWritable ? current : { ...current, generated: column.generated ?? 'computed' };
+  if (!source) return { ...column, generated: 'computed' };
+  const { type = column.type, shape, collation } = source;
+  const codePage = hasCodePage(type) && collation === column.collation ? column.codePage : undefined;
+  const current = { ...column, type, shape, collation, codePage };
+  if (source.isIdentity) return { ...current, generated: 'identity' };
+  const canBeChecked = !hasCodePage(type) || codePage !== undefined;
+  return source.isWritable && canBeChecked ? current : { ...current, generated: column.generated ?? 'computed' };
 }

@@ -1,7 +1,10 @@
 import type { SqlType } from '@core/ports/sqlType';
 import type { ObjectName } from './databaseObject';
 
-/** Why the server alone writes a column. `period` covers every GENERATED ALWAYS column, a ledger's too. */
+/**
+ * Why the server alone writes a column. `period` covers every GENERATED ALWAYS column, a ledger's too. A column set
+ * counts as `computed`, because a write to it resets every sparse column.
+ */
 export type Generation = 'identity' | 'computed' | 'rowversion' | 'period';
 
 export interface TableColumn {
@@ -10,6 +13,8 @@ export interface TableColumn {
   type: SqlType;
   /** For people to read: `decimal(19,4)`, `rowversion`, or an alias type's own name. */
   declaredType: string;
+  /** The type and collation as the server spells them, by which a change can tell that the column was altered. */
+  shape?: string;
   isNullable: boolean;
   /** Always false in a view, although its base table's defaults apply. */
   hasDefault: boolean;

@@ -1,6 +1,7 @@
-import type { ServerInfo, SqlCall, SqlParameter } from '@core/ports/sqlClient';
+import type { ServerInfo, SqlParameter } from '@core/ports/sqlClient';
 import { formatSqlType } from '@core/ports/sqlType';
 import satisfies from 'semver/functions/satisfies';
+import type { Statement } from './nestedCall';
 import { textParameter } from './parameters';
 
 export const SINCE_2016 = '>=13';
@@ -12,14 +13,14 @@ export function callByVersion(
   server: ServerInfo,
   { range, newer, older }: { range: string; newer: string; older: string },
   parameters: SqlParameter[],
-): SqlCall {
+): Statement {
   if (satisfies(server.version, range)) return { sql: newer, parameters };
   if (satisfies(server.version, AZURE_OR_2014)) return callByEdition({ azure: newer, other: older }, parameters);
   return { sql: older, parameters };
 }
 
 /** The server chooses, which costs no round trip. Both texts go as values, since it could not compile the wrong one. */
-function callByEdition({ azure, other }: { azure: string; other: string }, parameters: SqlParameter[]): SqlCall {
+function callByEdition({ azure, other }: { azure: string; other: string }, parameters: SqlParameter[]): Statement {
   const declarations = parameters.map(({ name, type }) => `${name} ${formatSqlType(type)}`);
   const passedOn = [`N'${declarations.join(', ')}'`, ...parameters.map(({ name }) => name)];
   return {

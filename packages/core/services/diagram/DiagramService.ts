@@ -2,8 +2,8 @@ import { type DiagramStyle, printedDiagram } from '@core/diagram/documents';
 import { layOutDiagram } from '@core/diagram/layOutDiagram';
 import type { Diagram } from '@core/diagram/model';
 import type { PdfPrinter } from '@core/ports/pdfPrinter';
-import { fetchReply } from '@core/results/fetchReply';
 import type { ObjectName } from '../catalog/databaseObject';
+import { fetchUnlessLocked } from '../catalog/lockTimeout';
 import type { LinkService } from '../links/LinkService';
 import { entitiesRequest } from './entitiesRequest';
 import { readEntities } from './readEntities';
@@ -14,7 +14,7 @@ export class DiagramService {
   /** One round trip. `tables` come from `chooseTables`: at least one, and at most `MAX_TABLES`. */
   async load(connectionId: string, tables: ObjectName[], signal?: AbortSignal): Promise<Diagram> {
     const session = await this.needs.links.client(connectionId, 'browse', signal);
-    const { resultSets } = await fetchReply(session, entitiesRequest(tables), signal);
+    const { resultSets } = await fetchUnlessLocked(session, entitiesRequest(tables), signal);
     return layOutDiagram(readEntities(resultSets));
   }
 

@@ -1,5 +1,6 @@
 import type { SqlParameter, SqlRequest } from '@core/ports/sqlClient';
 import type { ObjectName } from '../catalog/databaseObject';
+import { LIMIT_LOCK_WAIT } from '../catalog/lockTimeout';
 import { nameParameter } from '../catalog/parameters';
 
 function nameList(prefix: string, names: string[]): SqlParameter[] {
@@ -20,6 +21,8 @@ export function entitiesRequest(tables: ObjectName[]): SqlRequest {
   );
   const isChosen = `o.type = 'U' AND s.name IN (${listed(schemas)}) AND o.name IN (${listed(names)})`;
   const sql = `
+    ${LIMIT_LOCK_WAIT}
+
     SELECT o.object_id, s.name AS schema_name, o.name AS table_name,
            c.column_id, c.name, c.max_length, c.precision, c.scale,
            CASE WHEN t.is_user_defined = 0 THEN t.name ELSE TYPE_NAME(c.system_type_id) END AS system_type,

@@ -1,11 +1,11 @@
 import { atStage, hasCode, type StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { SqlCall, SqlClient, SqlColumn, SqlEvent, SqlValue } from '@core/ports/sqlClient';
-import { fetchReply } from '@core/results/fetchReply';
 import { RunRecorder } from '@core/results/RunRecorder';
 import type { Run } from '@core/results/run';
 import { quoteName } from '@core/tsql/quoteName';
 import type { ObjectName } from '../catalog/databaseObject';
+import { fetchUnlessLocked } from '../catalog/lockTimeout';
 import { textParameter } from '../catalog/parameters';
 import type { LinkService } from '../links/LinkService';
 import { NotSentError } from '../links/linkErrors';
@@ -30,7 +30,7 @@ export class RoutineService {
   async describe(connectionId: string, object: ObjectName, signal?: AbortSignal): Promise<Routine> {
     const session = await this.needs.links.client(connectionId, 'browse', signal);
     const parameters = [textParameter('@quotedName', quoteName(object.schema, object.name))];
-    const { resultSets } = await fetchReply(session, [{ sql: DESCRIBE_ROUTINE, parameters }], signal);
+    const { resultSets } = await fetchUnlessLocked(session, [{ sql: DESCRIBE_ROUTINE, parameters }], signal);
     return readRoutine(object, resultSets);
   }
 

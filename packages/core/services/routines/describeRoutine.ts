@@ -2,6 +2,7 @@ import { CulvertError } from '@core/ports/errors';
 import type { ResultSet } from '@core/results/resultSet';
 import type { ObjectName } from '../catalog/databaseObject';
 import { KINDS } from '../catalog/listObjects';
+import { LIMIT_LOCK_WAIT } from '../catalog/lockTimeout';
 import { readType } from '../catalog/readColumn';
 import { type Fields, readRecords } from '../catalog/readRecords';
 import { readDefaults } from './readDefaults';
@@ -11,6 +12,7 @@ const CLR_TYPES = ['PC', 'FS', 'FT'];
 
 // A login may see a routine and not its parameters' types, hence the outer join to sys.types.
 export const DESCRIBE_ROUTINE = `
+  ${LIMIT_LOCK_WAIT}
   DECLARE @id int = OBJECT_ID(@quotedName);
 
   SELECT o.type, m.definition,

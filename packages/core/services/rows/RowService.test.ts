@@ -53,6 +53,23 @@ it('reads the new rowversion after an edit', async () => {
   expect(edited.cells[2]).not.toEqual(added.cells[2]);
 });
 
+it.each(['Customers', 'CustomerContacts'])('undoes an edit of %s by an outdated description', async (name) => {
+  workspace.schema = 'dbo';
+  const { rows, table, refs, run } = await tables.open(name);
+  const outdated = {
+    ...table,
+    columns: table.columns.map((each) => (each.name === 'City' ? { ...each, shape: '' } : each)),
+  };
+  await expect(rows.update(outdated, refs[0], changesOf({ City: 'Ys' }))).rejects.toThrow('was altered after');
+  expect(await run("SELECT City FROM dbo.Customers WHERE City = 'Ys'")).toEqual([]);
+});
+
+it('edits a row through a view', async () => {
+  workspace.schema = 'dbo';
+  const { update } = await tables.open('CustomerContacts');
+  expect(await update(0, { City: 'Tromsø' })).toContain('Tromsø');
+});
+
 it('finds a row by a ref that went through JSON', async () => {
   const { rows, table, refs } = await tables.create('id varbinary(2) PRIMARY KEY, n int', '(0x01, 1), (0x02, 2)');
   expect(await rows.readValue(table, JSON.parse(JSON.stringify(refs[1])), 'n')).toBe('2');

@@ -1,23 +1,24 @@
 import { CulvertError, hasCode } from '@core/ports/errors';
-import type { SqlCall, SqlClient, SqlRow, SqlValue } from '@core/ports/sqlClient';
-import { fetchReply, type Reply, ServerError } from '@core/results/fetchReply';
+import type { SqlRow, SqlValue } from '@core/ports/sqlClient';
+import type { Reply } from '@core/results/fetchReply';
+import { isServerError } from '@core/results/isServerError';
 import { formatSize } from '@core/values/formatSize';
+import { fetchUnlessLocked } from '../catalog/lockTimeout';
+import type { Statement } from '../catalog/nestedCall';
 import type { ForeignKey, TableDescription } from '../catalog/tableDescription';
 import type { LinkService } from '../links/LinkService';
 import { NotSentError } from '../links/linkErrors';
 import { CHOICES_PAGE_SIZE, type ChoicePage, type ChoiceQuery, choiceColumns, readChoice } from './choices';
 import { MAX_VALUE_BYTES } from './columnValue';
 import type { Change, Row, RowPage, RowRef } from './row';
-import { blocked, keyNotUnique, OutcomeUnknownError, rolledBack, rowGone, rowMoved } from './rowErrors';
+import { columnAltered, keyNotUnique, OutcomeUnknownError, rolledBack, rowGone, rowMoved } from './rowErrors';
 import { PAGE_SIZE, type RowQuery } from './rowQuery';
 import { oneRowCall, ROW_COUNT, readCall } from './statements/calls';
 import { selectChoices } from './statements/choices';
-import type { Statement } from './statements/Parameters';
 import { RowLayout, shownText } from './statements/RowLayout';
 import { selectPage, selectRow, selectValue } from './statements/reads';
+import { ALTERED_ERROR } from './statements/unaltered';
 import { deleteRow, insertRow, updateRow } from './statements/writes';
-
-const LOCK_TIMEOUT_ERROR = 1222;
 
 /** A described table or view, on its connection. */
 export type OpenTable = TableDescription & { connectionId: string };
@@ -83,27 +84,19 @@ export class RowService {
 
   private async select({ connectionId }: OpenTable, statement: Statement, signal?: AbortSignal): Promise<SqlRow[]> {
     const session = await this.needs.links.client(connectionId, 'browse', signal);
-    return lastRows(await send(session, readCall(statement), signal));
+    return lastRows(await fetchUnlessLocked(session, [readCall(statement)], signal));
   }
 
   private async change(table: OpenTable, statement: Statement, signal?: AbortSignal): Promise<Row | undefined> {
     const session = await this.needs.links.client(table.connectionId, 'browse', signal);
-    const reply = await send(session, oneRowCall(statement), signal).catch((error) => {
+    const reply = await fetchUnlessLocked(session, [oneRowCall(statement)], signal).catch((error) => {
+      if (isServerError(error, ALTERED_ERROR)) throw columnAltered(error);
       throw isKnownToHaveFailed(error) ? error : new OutcomeUnknownError(error);
     });
     const count = Number(reply.outputs.get(ROW_COUNT));
     if (count !== 1) throw rolledBack(count);
     const rows = lastRows(reply);
     return rows.length === 1 ? new RowLayout(table).read(rows[0]) : undefined;
-  }
-}
-
-async function send(session: SqlClient, call: SqlCall, signal?: AbortSignal): Promise<Reply> {
-  try {
-    return await fetchReply(session, [call], signal);
-  } catch (error) {
-    const timedOut = error instanceof ServerError && error.errors.some(({ number }) => number === LOCK_TIMEOUT_ERROR);
-    throw timedOut ? blocked(error) : error;
   }
 }
 

@@ -1,3 +1,4 @@
+import { CulvertError } from '@core/ports/errors';
 import type { SqlRow } from '@core/ports/sqlClient';
 import { familyOf } from '@core/ports/sqlType';
 import { exactText } from '@core/values/exactText';
@@ -39,7 +40,17 @@ export function choiceColumns(referenced: TableDescription, { referencedColumns 
     ({ name, type }) => familyOf(type) === 'text' && !referencedColumns.includes(name) && !SECRET_NAME.test(name),
   );
   const [label] = LABEL_NAMES.flatMap((pattern) => texts.filter(({ name }) => pattern.test(name)));
-  return { key: referencedColumns.map((name) => columnNamed(referenced, name)), label };
+  const key = referencedColumns.map((name) => columnNamed(referenced, name));
+  if (key.some(({ isMasked }) => isMasked)) {
+    throw new CulvertError(
+      'unsupported',
+      `The key of ${referenced.name} is masked, so a choice could name another row.`,
+      {
+        hint: 'Type the value instead.',
+      },
+    );
+  }
+  return { key, label };
 }
 
 export function readChoice({ key }: ChoiceColumns, row: SqlRow): Choice {

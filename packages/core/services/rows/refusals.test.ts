@@ -7,6 +7,7 @@ import { RowService } from './RowService';
 import { OutcomeUnknownError } from './rowErrors';
 import { checkFilter } from './statements/filter';
 import { orderBy } from './statements/order';
+import { selectPage } from './statements/reads';
 import { updateRow } from './statements/writes';
 
 const column = (name, type, traits = {}) => ({ name, type: parseSqlType(type), declaredType: type, ...traits });
@@ -58,6 +59,11 @@ it('refuses text that a sql_variant’s base type cannot hold', async () => {
   await expect(serviceOn().update(tableWith('sql_variant'), '1.5', holdingInt)).rejects.toThrow('whole number');
 });
 
+it('offers no choices from a masked key', async () => {
+  const choices = serviceOn().rows.readChoices(tableWith('int', { isMasked: true }), { referencedColumns: ['v'] });
+  await expect(choices).rejects.toThrow('is masked');
+});
+
 it('refuses a row that was read under another key', async () => {
   await expect(serviceOn().update({ ...tableWith('int'), key: ['v'] }, '7')).rejects.toThrow('rows have changed');
 });
@@ -75,6 +81,11 @@ describe('a statement', () => {
     const key = column('id', 'varchar(9)', { codePage: 1253, collation: 'Greek_CS_AS' });
     const { sql } = updateRow(tableOf(key, column('v', 'int')), ref, [{ column: 'v', value: '7' }]);
     expect(sql).toContain('WHERE [id] = CAST(@p1 COLLATE Greek_CS_AS AS varchar(9))');
+  });
+
+  it.each(['json', 'vector'])('casts a %s column before it takes its start', (declaredType) => {
+    const { sql } = selectPage(tableWith('nvarchar(max)', { declaredType }), {}, 0);
+    expect(sql).toContain('SUBSTRING(CAST([v] AS nvarchar(max)), 1, 512)');
   });
 
   it('leaves out hidden period columns', () => {
@@ -111,5 +122,5 @@ describe('a change that gets no answer', () => {
 
 it('names the cause when a page gives up waiting for a lock', async () => {
   const { rows } = serviceOn(() => [{ kind: 'message', message: { kind: 'error', number: 1222, text: '' } }]);
-  await expect(rows.readPage(tableWith('int'))).rejects.toThrow('Another session has locked these rows');
+  await expect(rows.readPage(tableWith('int'))).rejects.toThrow('Another session holds a lock');
 });

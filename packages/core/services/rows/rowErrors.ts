@@ -51,9 +51,9 @@ export function rolledBack(count: number): CulvertError {
   });
 }
 
-export function blocked(cause: unknown): CulvertError {
-  return new CulvertError('server', 'Another session has locked these rows. Nothing was changed.', {
-    hint: 'Try again once its transaction has ended. It may be one that is open in the query editor.',
+export function columnAltered(cause: unknown): CulvertError {
+  return new CulvertError('conflict', 'A column was altered after this table was opened, so nothing was changed.', {
+    hint: 'Refresh the table, then try again.',
     cause,
   });
 }

@@ -54,7 +54,7 @@ it.each([
 
 it('says that nothing changed when the table stayed locked', async () => {
   const { structure, id } = await openFake(new FakeSqlClient(() => [serverError({ number: 1222 })]));
-  await expect(structure.dropTable(id, orders)).rejects.toThrow('so nothing was changed');
+  await expect(structure.dropTable(id, orders)).rejects.toThrow('holds a lock on this. Nothing was changed.');
 });
 
 it('says that the outcome is unknown when the link is lost', async () => {

@@ -1,13 +1,11 @@
 import { hasCode, StagedError } from '@core/ports/errors';
 import type { SqlCall } from '@core/ports/sqlClient';
-import { fetchReply, ServerError } from '@core/results/fetchReply';
 import type { ObjectName } from '../catalog/databaseObject';
+import { fetchUnlessLocked } from '../catalog/lockTimeout';
 import type { LinkService } from '../links/LinkService';
 import { NotSentError } from '../links/linkErrors';
 import { checkNewName } from './checkNewName';
-import { dropColumn, dropTable, LOCK_WAIT_SECONDS, renameColumn, renameTable } from './statements';
-
-const LOCK_TIMEOUT_ERROR = 1222;
+import { dropColumn, dropTable, renameColumn, renameTable } from './statements';
 
 /** Renames and drops tables and columns. Each change is one round trip, and happens whole or not at all. */
 export class StructureService {
@@ -34,7 +32,7 @@ export class StructureService {
   private async run(connectionId: string, call: SqlCall): Promise<void> {
     const session = await this.needs.links.client(connectionId, 'browse');
     try {
-      await fetchReply(session, [call]);
+      await fetchUnlessLocked(session, [call]);
     } catch (error) {
       throw explained(error);
     }
@@ -46,10 +44,6 @@ function refuseIf(problem: string | undefined): void {
 }
 
 function explained(error: unknown): unknown {
-  if (error instanceof ServerError && error.errors.some(({ number }) => number === LOCK_TIMEOUT_ERROR)) {
-    const message = `Another session held the table for ${LOCK_WAIT_SECONDS} seconds, so nothing was changed.`;
-    return new StagedError('query', 'timeout', message, { hint: 'Try again when it is less busy.', cause: error });
-  }
   if (hasCode(error, 'linkLost') && !(error instanceof NotSentError)) {
     const message = 'The connection was lost, so the change may or may not have been made.';
     return new StagedError('query', 'linkLost', message, { hint: 'Check before you try again.', cause: error });

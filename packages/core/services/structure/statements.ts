@@ -1,13 +1,11 @@
 import type { SqlCall, SqlParameter } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
 import type { ObjectName } from '../catalog/databaseObject';
+import { LIMIT_LOCK_WAIT } from '../catalog/lockTimeout';
 import { nameParameter, objectParameters, textParameter } from '../catalog/parameters';
 
-export const LOCK_WAIT_SECONDS = 10;
-
-/** While a change waits for its lock, everyone else who wants the table waits behind it, so the wait is short. */
 function change(sql: string, parameters: SqlParameter[] = []): SqlCall {
-  return { sql: `SET LOCK_TIMEOUT ${LOCK_WAIT_SECONDS * 1000};\nSET XACT_ABORT ON;\n${sql}`, parameters };
+  return { sql: `${LIMIT_LOCK_WAIT}\nSET XACT_ABORT ON;\n${sql}`, parameters };
 }
 
 /** `sp_rename` parses the old name, so that one is quoted. It takes the new one as it is, brackets and all. */

@@ -1,6 +1,7 @@
 import { hasCode, StagedError } from '@core/ports/errors';
 import type { SqlClient } from '@core/ports/sqlClient';
-import { fetchReply, ServerError } from '@core/results/fetchReply';
+import { fetchReply } from '@core/results/fetchReply';
+import { isServerError } from '@core/results/isServerError';
 import { readRecords } from '@core/services/catalog/readRecords';
 import { NotSentError } from '@core/services/links/linkErrors';
 import type { SessionIdentity } from './sessionState';
@@ -21,7 +22,7 @@ export async function killSession(client: SqlClient, session: SessionIdentity): 
 }
 
 function explained(error: unknown): unknown {
-  if (error instanceof ServerError && error.errors.some(({ number }) => number === MAY_NOT_KILL_ERROR)) {
+  if (isServerError(error, MAY_NOT_KILL_ERROR)) {
     return new StagedError('query', 'forbidden', 'This login may not kill sessions.', {
       hint: 'It needs ALTER ANY CONNECTION, or KILL DATABASE CONNECTION on Azure SQL Database.',
       cause: error,

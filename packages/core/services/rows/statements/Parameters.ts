@@ -6,11 +6,6 @@ import type { TableColumn } from '../../catalog/tableDescription';
 import { fitToColumn } from '../columnValue';
 import { ColumnError } from '../rowErrors';
 
-export interface Statement {
-  sql: string;
-  parameters: SqlParameter[];
-}
-
 export const LONGEST_NVARCHAR = MAX_SIZED_BYTES / 2;
 
 /** No variable can have these types, and the server converts to each from its (max) type. */

@@ -1,10 +1,11 @@
 import { quoteName } from '@core/tsql/quoteName';
+import type { Statement } from '../../catalog/nestedCall';
 import type { TableColumn, TableDescription } from '../../catalog/tableDescription';
 import { CHOICES_PAGE_SIZE, type ChoiceColumns, type ChoiceQuery } from '../choices';
 import { type FilterRule, operatorsFor } from '../rowQuery';
 import { prefixOf, textOf, whereAll } from './expressions';
 import { checkFilter, filterCondition } from './filter';
-import { LONGEST_NVARCHAR, Parameters, type Statement } from './Parameters';
+import { LONGEST_NVARCHAR, Parameters } from './Parameters';
 import { offsetFetch } from './reads';
 
 /** The key's columns, then the label if there is one. Nothing can refer to a row whose key holds NULL. */

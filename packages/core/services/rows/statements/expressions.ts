@@ -19,6 +19,9 @@ const COMPARED_AS: Partial<Record<SqlTypeName, string>> = {
   image: 'varbinary(max)',
 };
 
+/** These count as nvarchar(max), but the server neither cuts nor compares them without a cast. */
+const SENT_AS_TEXT = ['json', 'vector'];
+
 /** The CONVERT styles that write a type as the grid shows it, where the default one does not. */
 const TEXT_STYLES: Partial<Record<SqlTypeName, number>> = {
   money: 2,
@@ -56,6 +59,7 @@ export function whereAll(conditions: string[]): string {
   return conditions.length === 0 ? '' : `WHERE ${conditions.join(' AND ')}`;
 }
 
-function castBy(types: Partial<Record<SqlTypeName, string>>, { name, type }: TableColumn): string {
-  return type.name in types ? `CAST(${quoteName(name)} AS ${types[type.name]})` : quoteName(name);
+function castBy(types: Partial<Record<SqlTypeName, string>>, { name, type, declaredType }: TableColumn): string {
+  const target = type.name === 'nvarchar' && SENT_AS_TEXT.includes(declaredType) ? 'nvarchar(max)' : types[type.name];
+  return target ? `CAST(${quoteName(name)} AS ${target})` : quoteName(name);
 }

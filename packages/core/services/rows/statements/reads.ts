@@ -1,4 +1,5 @@
 import { quoteName } from '@core/tsql/quoteName';
+import type { Statement } from '../../catalog/nestedCall';
 import type { TableDescription } from '../../catalog/tableDescription';
 import { columnNamed, shownColumns } from '../columns';
 import { MAX_VALUE_BYTES } from '../columnValue';
@@ -8,7 +9,7 @@ import { isLarge, sizeOf, whereAll } from './expressions';
 import { filterCondition } from './filter';
 import { keyOf, whereKey } from './key';
 import { orderBy } from './order';
-import { Parameters, type Statement } from './Parameters';
+import { Parameters } from './Parameters';
 import { RowLayout } from './RowLayout';
 
 /** One row more than a page, which tells whether another page follows without counting the table. */

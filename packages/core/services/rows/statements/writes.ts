@@ -1,12 +1,14 @@
 import { quoteName } from '@core/tsql/quoteName';
+import type { Statement } from '../../catalog/nestedCall';
 import type { TableColumn, TableDescription } from '../../catalog/tableDescription';
 import { columnNamed } from '../columns';
 import { type Change, DEFAULT, type RowRef } from '../row';
 import { ColumnError } from '../rowErrors';
 import { ROW_COUNT } from './calls';
 import { type KeyPart, keyColumns, keyOf, matches, whereKey } from './key';
-import { Parameters, type Statement } from './Parameters';
+import { Parameters } from './Parameters';
 import { type SavedKeyPart, savedRow } from './savedRow';
+import { requireUnaltered } from './unaltered';
 
 // Each of these is for `oneRowCall`. It takes @@ROWCOUNT at once, which leaves out the rows that triggers touched,
 // and ends by selecting the row as it now is.
@@ -30,6 +32,7 @@ export function insertRow(table: TableDescription, changes: Change[]): Statement
     ${saved.output}
     ${values ? `VALUES (${values})` : 'DEFAULT VALUES'};
     SET ${ROW_COUNT} = @@ROWCOUNT;
+    ${requireUnaltered(table, assignments, parameters)}
     ${saved.select}`;
   return { sql, parameters: parameters.list };
 }
@@ -49,6 +52,7 @@ export function updateRow(table: TableDescription, ref: RowRef, changes: Change[
     ${saved.output}
     ${whereKey(key)};
     SET ${ROW_COUNT} = @@ROWCOUNT;
+    ${requireUnaltered(table, assignments, parameters)}
     ${saved.select}`;
   return { sql, parameters: parameters.list };
 }
@@ -60,6 +64,7 @@ export function deleteRow(table: TableDescription, ref: RowRef): Statement {
     DELETE FROM ${quoteName(table.schema, table.name)}
     ${whereKey(key)};
     SET ${ROW_COUNT} = @@ROWCOUNT;
+    ${requireUnaltered(table, [], parameters)}
     ${savedRow(table, key).select}`;
   return { sql, parameters: parameters.list };
 }
