@@ -1,33 +1,42 @@
 import type { ObjectName } from '@core/services/catalog/databaseObject';
-import type { Services } from '@core/services/createServices';
 import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import { useServices } from './useServices';
 
-export function objectsQuery({ catalog }: Services, connectionId: string) {
+/** The database whose names the hooks below it give, if an editor's USE has left the connection's own. */
+export const CatalogDatabase = createContext<string | undefined>(undefined);
+
+export function useObjectsQuery(connectionId: string) {
+  const { catalog } = useServices();
+  const database = useContext(CatalogDatabase);
   return queryOptions({
-    queryKey: ['catalog', connectionId],
-    queryFn: ({ signal }) => catalog.listObjects(connectionId, signal),
+    queryKey: ['catalog', connectionId, database],
+    queryFn: ({ signal }) => catalog.listObjects(connectionId, signal, database),
   });
 }
 
 export function useObjects(connectionId: string) {
-  return useQuery(objectsQuery(useServices(), connectionId));
+  return useQuery(useObjectsQuery(connectionId));
 }
 
-function descriptionQuery({ catalog }: Services, connectionId: string, { schema, name }: ObjectName) {
-  return queryOptions({
-    queryKey: ['catalog', connectionId, schema, name],
-    queryFn: ({ signal }) => catalog.describe(connectionId, { schema, name }, signal),
-  });
+function useDescriptionQuery(connectionId: string) {
+  const { catalog } = useServices();
+  const database = useContext(CatalogDatabase);
+  return ({ schema, name }: ObjectName) =>
+    queryOptions({
+      queryKey: ['catalog', connectionId, database, schema, name],
+      queryFn: ({ signal }) => catalog.describe(connectionId, { schema, name }, signal, database),
+    });
 }
 
 export function useDescription(connectionId: string, table: ObjectName) {
-  return useQuery(descriptionQuery(useServices(), connectionId, table));
+  const queryFor = useDescriptionQuery(connectionId);
+  return useQuery(queryFor(table));
 }
 
 export function useDescriptions(connectionId: string, tables: ObjectName[]) {
-  const services = useServices();
-  return useQueries({ queries: tables.map((table) => descriptionQuery(services, connectionId, table)) });
+  const queryFor = useDescriptionQuery(connectionId);
+  return useQueries({ queries: tables.map(queryFor) });
 }
 
 /** Loads again whatever screens show of a connection's objects. */

@@ -3,9 +3,8 @@ import { suggest, tablesOf } from '@core/services/completion/suggest';
 import { Vocabulary } from '@core/services/completion/Vocabulary';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { objectsQuery, useDescriptions } from './catalog';
+import { useDescriptions, useObjectsQuery } from './catalog';
 import { useLinkStatus } from './links';
-import { useServices } from './useServices';
 
 const NAMES_STAY_FRESH_MS = 60_000;
 
@@ -13,7 +12,7 @@ const NAMES_STAY_FRESH_MS = 60_000;
 export function useVocabulary(connectionId: string, isWanted: boolean): Vocabulary {
   const isConnected = useLinkStatus(connectionId).state === 'connected';
   const { data } = useQuery({
-    ...objectsQuery(useServices(), connectionId),
+    ...useObjectsQuery(connectionId),
     enabled: isWanted && isConnected,
     staleTime: NAMES_STAY_FRESH_MS,
   });

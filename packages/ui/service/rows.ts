@@ -1,6 +1,7 @@
 import { hasCode } from '@core/ports/errors';
 import type { ObjectName } from '@core/services/catalog/databaseObject';
 import type { ForeignKey } from '@core/services/catalog/tableDescription';
+import { countUnseen, mayHaveShifted } from '@core/services/rows/pageShift';
 import type { OpenTable } from '@core/services/rows/RowService';
 import type { Change, Row, RowPage, RowRef } from '@core/services/rows/row';
 import type { RowQuery } from '@core/services/rows/rowQuery';
@@ -14,7 +15,11 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
+/** Once edits have changed `rows` in place, `asRead` has them as the server gave them. */
+type EditedPage = RowPage & { asRead?: Row[] };
+
 const pagesKey = (table: OpenTable) => ['rows', table];
+const pageKey = (table: OpenTable, query: RowQuery, page: number) => [...pagesKey(table), query, page];
 
 /** Described once, for the grid and the screens above it. */
 export function useOpenTable(connectionId: string, { schema, name }: ObjectName) {
@@ -33,9 +38,24 @@ export function useOpenTable(connectionId: string, { schema, name }: ObjectName)
 export function useRowPage(table: OpenTable, query: RowQuery, page: number) {
   const { rows } = useServices();
   return useQuery({
-    queryKey: [...pagesKey(table), query, page],
+    queryKey: pageKey(table, query, page),
     queryFn: ({ signal }) => rows.readPage(table, query, page, signal),
     placeholderData: keepPreviousData,
+  });
+}
+
+/** Call it before leaving a page. It reads the page again if edits may have moved rows into it, and counts those. */
+export function useCatchUpPage(table: OpenTable, query: RowQuery, page: number) {
+  const queryClient = useQueryClient();
+  const queryKey = pageKey(table, query, page);
+  return useMutation({
+    async mutationFn() {
+      const shown = queryClient.getQueryData<EditedPage>(queryKey);
+      if (!shown?.asRead || !mayHaveShifted(table, query, shown.asRead, shown.rows)) return 0;
+      await queryClient.refetchQueries({ queryKey, exact: true }, { throwOnError: true });
+      return countUnseen(shown.rows, queryClient.getQueryData<RowPage>(queryKey)?.rows ?? []);
+    },
+    meta: { showsOwnError: true },
   });
 }
 
@@ -83,8 +103,7 @@ export function useDeleteRow(table: OpenTable) {
   const page = useOpenPage(table);
   return useMutation({
     mutationFn: (ref: RowRef) => rows.remove(table, ref),
-    // A row moves up from the next page, and would be skipped if this one were only shortened.
-    onSuccess: page.reload,
+    onSuccess: (kept, ref) => page.change((shown) => replaceRow(shown, ref, kept)),
     onError: page.reloadIfOutdated,
   });
 }
@@ -103,12 +122,16 @@ function useOpenPage(table: OpenTable) {
       if (hasCode(error, 'conflict')) reload();
     },
     change(edit: (rows: Row[]) => Row[]) {
-      queryClient.setQueriesData<RowPage>(filter, (page) => page && { ...page, rows: edit(page.rows) });
+      const pages = queryClient.setQueriesData<EditedPage>(
+        filter,
+        (page) => page && { ...page, rows: edit(page.rows), asRead: page.asRead ?? page.rows },
+      );
+      if (pages.some(([, page]) => page?.hasMore && page.rows.length === 0)) reload();
     },
   };
 }
 
-function replaceRow(rows: Row[], ref: RowRef, saved: Row): Row[] {
+function replaceRow(rows: Row[], ref: RowRef, saved?: Row): Row[] {
   const wanted = hashKey([ref]);
-  return rows.map((row) => (hashKey([row.ref]) === wanted ? saved : row));
+  return rows.flatMap((row) => (hashKey([row.ref]) === wanted ? (saved ?? []) : row));
 }
