@@ -1,13 +1,15 @@
 import type { OpenTable } from '@core/services/rows/RowService';
 import { PAGE_SIZE, type RowQuery } from '@core/services/rows/rowQuery';
 import { useNavigation } from '@react-navigation/native';
+import { counted } from '@ui/assets/i18n/counted';
 import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 import { IconButton } from '@ui/components/IconButton';
+import { showSuccess } from '@ui/components/Toast';
 import { DatabaseScreen } from '@ui/modules/LinkNotice/DatabaseScreen';
-import { useRowPage } from '@ui/service/rows';
+import { useCatchUpPage, useRowPage } from '@ui/service/rows';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Table from 'lucide-react-native/icons/table';
@@ -31,11 +33,18 @@ export function TableScreen({ table, query, onQuery, describeAgain }: Props) {
   const { connectionId, schema, name, readOnly } = table;
   const [page, setPage] = useState(0);
   const rowPage = useRowPage(table, query, page);
+  const catchUp = useCatchUpPage(table, query, page);
   const loaded = rowPage.isSuccess && !rowPage.isPlaceholderData ? rowPage.data : undefined;
 
   function changeQuery(change: RowQuery) {
     onQuery({ ...query, ...change });
     setPage(0);
+  }
+
+  function turnTo(next: number) {
+    catchUp.mutate(undefined, {
+      onSuccess: (unseen) => (unseen > 0 ? showSuccess(t('table.pager.movedIn', counted(unseen))) : setPage(next)),
+    });
   }
 
   function refresh() {
@@ -57,7 +66,7 @@ export function TableScreen({ table, query, onQuery, describeAgain }: Props) {
   );
   const footer = (
     <>
-      <Pager page={page} loaded={loaded} onTurn={setPage} />
+      <Pager page={page} loaded={loaded} onTurn={turnTo} />
       {!readOnly && (
         <Button
           kind="primary"
