@@ -66,5 +66,5 @@ it('shares the rows that an existing table refused', async () => {
   await press('Share failed rows');
 
   await waitFor(() => expect(files.shared).toHaveLength(1));
-  expect(Buffer.from(files.shared[0].bytes).toString()).toBe('\ufeffname,parentid\r\nMate,first\r\n');
+  expect(Buffer.from(files.shared[0].bytes).toString()).toBe('\ufeffname,"parentid"\r\nMate,first\r\n');
 });
