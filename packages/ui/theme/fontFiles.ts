@@ -1,4 +1,4 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import { Sora_400Regular } from '@expo-google-fonts/sora/400Regular';
 import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
 import { fonts } from './typography';
@@ -6,5 +6,5 @@ import { fonts } from './typography';
 export const fontFiles = {
   [fonts.regular]: Sora_400Regular,
   [fonts.semiBold]: Sora_600SemiBold,
-  [fonts.mono]: JetBrainsMono_400Regular,
+  [fonts.mono]: RobotoMono_400Regular,
 };

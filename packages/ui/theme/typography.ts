@@ -1,7 +1,8 @@
 export const fonts = {
   regular: 'Sora_400Regular',
   semiBold: 'Sora_600SemiBold',
-  mono: 'JetBrainsMono_400Regular',
+  // It has no ligatures, which would draw `<>` as one sign and which React Native cannot turn off.
+  mono: 'RobotoMono_400Regular',
 } as const;
 
 export const textStyles = {
@@ -11,8 +12,7 @@ export const textStyles = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
-  // Without this, JetBrains Mono draws `<>` and `!=` as single signs, which are not what was typed.
-  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual' as const] },
+  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
 };
 
 export type TextVariant = keyof typeof textStyles;

@@ -1,5 +1,5 @@
 import { space, TOUCH_TARGET } from '@ui/theme/metrics';
-import { fonts, textStyles } from '@ui/theme/typography';
+import { fonts } from '@ui/theme/typography';
 import { useColors } from '@ui/theme/useColors';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   afterIcon: { paddingLeft: space.sm },
-  mono: { fontFamily: fonts.mono, fontVariant: textStyles.mono.fontVariant, fontSize: 14 },
+  mono: { fontFamily: fonts.mono, fontSize: 14 },
   multiline: { minHeight: 112, maxHeight: 220, paddingVertical: space.md, textAlignVertical: 'top' },
 });
