@@ -1,11 +1,12 @@
 import type { Chart } from '@core/services/charts/chart';
+import { List } from '@ui/components/List';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { usePullToRefresh } from '@ui/hooks/usePullToRefresh';
 import { OfflineNotice } from '@ui/modules/SavedChart/OfflineNotice';
 import { useRefreshAllCharts } from '@ui/service/charts';
 import { useIsOnline } from '@ui/service/network';
 import { space } from '@ui/theme/metrics';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChartCard } from './ChartCard';
 import { ReorderSheet } from './ReorderSheet';
 
@@ -19,7 +20,7 @@ export function ChartList({ charts }: { charts: Chart[] }) {
   const reorder = () => openSheet((close) => <ReorderSheet charts={charts} onDone={close} />);
 
   return (
-    <FlatList
+    <List
       data={charts}
       renderItem={({ item }) => <ChartCard chart={item} onReorder={charts.length > 1 ? reorder : undefined} />}
       ListHeaderComponent={isOnline ? null : <OfflineNotice />}

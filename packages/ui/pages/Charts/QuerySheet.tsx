@@ -1,13 +1,13 @@
 import { type Query, searchQueries } from '@core/services/queries/savedQuery';
 import { Block } from '@ui/components/Block';
 import { SearchField } from '@ui/components/Field/SearchField';
+import { List } from '@ui/components/List';
 import { NoMatches } from '@ui/components/NoMatches';
 import { Row } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { useConnectionName } from '@ui/modules/SavedChart/useConnectionName';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 /** Asks which saved query a new chart draws. */
 export function QuerySheet({ queries, onChoose }: { queries: Query[]; onChoose(id: string): void }) {
@@ -18,11 +18,10 @@ export function QuerySheet({ queries, onChoose }: { queries: Query[]; onChoose(i
       <Block>
         <SearchField label={t('charts.searchQueries')} value={search} onChangeText={setSearch} />
       </Block>
-      <FlatList
+      <List
         data={searchQueries(queries, search)}
         renderItem={({ item }) => <QueryRow query={item} onPress={() => onChoose(item.id)} />}
         ListEmptyComponent={<NoMatches />}
-        keyboardShouldPersistTaps="handled"
       />
     </Sheet>
   );

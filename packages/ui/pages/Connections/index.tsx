@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { List } from '@ui/components/List';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
 import { useConnections } from '@ui/service/connections';
 import Database from 'lucide-react-native/icons/database';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { ConnectionRow } from './ConnectionRow';
 
 export function ConnectionsPage() {
@@ -15,7 +15,7 @@ export function ConnectionsPage() {
 
   return (
     <ListScreen title={t('common.tabs.Connections')} query={connections} add={add} empty={empty}>
-      {(records) => <FlatList data={records} renderItem={({ item }) => <ConnectionRow connection={item} />} />}
+      {(records) => <List data={records} renderItem={({ item }) => <ConnectionRow connection={item} />} />}
     </ListScreen>
   );
 }

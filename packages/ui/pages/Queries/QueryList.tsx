@@ -1,12 +1,12 @@
 import { type Query, searchQueries } from '@core/services/queries/savedQuery';
 import { Block } from '@ui/components/Block';
 import { SearchField } from '@ui/components/Field/SearchField';
+import { List } from '@ui/components/List';
 import { NoMatches } from '@ui/components/NoMatches';
 import { useCharts } from '@ui/service/charts';
 import { useConnections } from '@ui/service/connections';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { QueryRow } from './QueryRow';
 
 export function QueryList({ queries }: { queries: Query[] }) {
@@ -21,7 +21,7 @@ export function QueryList({ queries }: { queries: Query[] }) {
     <QueryRow
       query={item}
       connection={connections.data?.records.find(({ id }) => id === item.connectionId)}
-      charts={charts.data?.records.filter(({ queryId }) => queryId === item.id) ?? []}
+      allCharts={charts.data?.records}
     />
   );
 
@@ -33,12 +33,7 @@ export function QueryList({ queries }: { queries: Query[] }) {
       {matches.length === 0 ? (
         <NoMatches />
       ) : (
-        <FlatList
-          data={matches}
-          renderItem={renderQuery}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
+        <List data={matches} renderItem={renderQuery} keyboardDismissMode="on-drag" />
       )}
     </>
   );

@@ -17,13 +17,13 @@ const PREVIEW_LENGTH = 300;
 interface Props {
   query: Query;
   connection?: Connection;
-  /** The charts that draw this query. */
-  charts: Chart[];
+  allCharts?: Chart[];
 }
 
-export function QueryRow({ query, connection, charts }: Props) {
+export function QueryRow({ query, connection, allCharts = [] }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const charts = allCharts.filter(({ queryId }) => queryId === query.id);
   const actions = useQueryActions(query, charts);
 
   return (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { List } from '@ui/components/List';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
 import { useRename } from '@ui/components/Sheet/useRename';
 import { useCreateScript, useScripts } from '@ui/service/scripts';
 import Braces from 'lucide-react-native/icons/braces';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { ScriptRow } from './ScriptRow';
 
 export function ScriptsPage() {
@@ -25,7 +25,7 @@ export function ScriptsPage() {
       add={{ label: t('scripts.add'), onPress: () => askForName('', createAndOpen, t('scripts.add')) }}
       empty={{ icon: Braces, title: t('scripts.empty.title'), message: t('scripts.empty.message') }}
     >
-      {(records) => <FlatList data={records} renderItem={({ item }) => <ScriptRow script={item} />} />}
+      {(records) => <List data={records} renderItem={({ item }) => <ScriptRow script={item} />} />}
     </ListScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { List } from '@ui/components/List';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
 import { useMenu } from '@ui/components/Sheet/useMenu';
 import { KeyRow } from '@ui/modules/KeyPicker/KeyRow';
@@ -6,7 +7,6 @@ import { useWaysToAddKey } from '@ui/modules/KeyPicker/useWaysToAddKey';
 import { useSshKeys } from '@ui/service/sshKeys';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 export function SshKeysPage() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function SshKeysPage() {
       empty={{ icon: KeyRound, title: t('sshKeys.empty.title'), message: t('sshKeys.empty.message') }}
     >
       {(records) => (
-        <FlatList
+        <List
           data={records}
           renderItem={({ item }) => (
             <KeyRow sshKey={item} onPress={() => navigation.navigate('SshKey', { keyId: item.id })} />

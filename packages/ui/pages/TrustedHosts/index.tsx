@@ -1,11 +1,11 @@
 import { EmptyState } from '@ui/components/EmptyState';
+import { List } from '@ui/components/List';
 import { Loaded } from '@ui/components/Loaded';
 import { Screen } from '@ui/components/Screen/Screen';
 import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useTrustedHosts } from '@ui/service/hostKeys';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { TrustedHostRow } from './TrustedHostRow';
 
 export function TrustedHostsPage() {
@@ -18,7 +18,7 @@ export function TrustedHostsPage() {
           <>
             <UnreadableNotice count={unreadable} />
             {records.length > 0 ? (
-              <FlatList data={records} renderItem={({ item }) => <TrustedHostRow host={item} />} />
+              <List data={records} renderItem={({ item }) => <TrustedHostRow host={item} />} />
             ) : (
               <EmptyState
                 icon={ShieldCheck}

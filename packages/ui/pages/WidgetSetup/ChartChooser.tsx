@@ -6,6 +6,7 @@ import { Block } from '@ui/components/Block';
 import { EmptyState } from '@ui/components/EmptyState';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { IconButton } from '@ui/components/IconButton';
+import { List } from '@ui/components/List';
 import { Loaded } from '@ui/components/Loaded';
 import { Text } from '@ui/components/Text';
 import { WidgetPreview } from '@ui/modules/WidgetPreview';
@@ -16,7 +17,7 @@ import { useColors } from '@ui/theme/useColors';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 const WIDEST_CHOICE = 420;
@@ -53,7 +54,7 @@ export function ChartChooser({ widgetId, onDone }: ChooserProps) {
           records.length === 0 ? (
             <EmptyState icon={ChartColumn} title={t('widgets.setup.empty')} message={t('widgets.setup.emptyHint')} />
           ) : (
-            <FlatList
+            <List
               data={records}
               initialNumToRender={5}
               contentContainerStyle={styles.list}
