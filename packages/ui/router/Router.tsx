@@ -33,36 +33,37 @@ const Stack = createNativeStackNavigator<Routes>();
 /** On iOS 26 a drag anywhere across the screen would otherwise go back. */
 const takesSidewaysDrags = { fullScreenGestureEnabled: false };
 
+/** On the phone an import runs when it is first read, so `getComponent` loads a page only when it opens. */
 export function Router() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="ConnectionEditor" component={ConnectionEditorPage} />
-      <Stack.Screen name="QueryEditor" component={QueryEditorPage} options={takesSidewaysDrags} />
-      <Stack.Screen name="ChartBuilder" component={ChartBuilderPage} />
-      <Stack.Screen name="Chart" component={ChartPage} options={takesSidewaysDrags} />
-      <Stack.Screen name="TrustedHosts" component={TrustedHostsPage} />
-      <Stack.Screen name="SshKeys" component={SshKeysPage} />
-      <Stack.Screen name="SshKey" component={SshKeyPage} />
-      <Stack.Screen name="Browser" component={BrowserPage} />
-      <Stack.Screen name="Structure" component={StructurePage} />
-      <Stack.Screen name="Table" component={TablePage} options={takesSidewaysDrags} />
-      <Stack.Screen name="RecordEditor" component={RecordEditorPage} />
-      <Stack.Screen name="Blob" component={BlobPage} />
-      <Stack.Screen name="Map" component={MapPage} options={takesSidewaysDrags} />
-      <Stack.Screen name="AiSettings" component={AiSettingsPage} />
-      <Stack.Screen name="ScriptEditor" component={ScriptEditorPage} />
-      <Stack.Screen name="Routine" component={RoutinePage} options={takesSidewaysDrags} />
-      <Stack.Screen name="Diagram" component={DiagramPage} options={takesSidewaysDrags} />
-      <Stack.Screen name="Import" component={ImportPage} />
-      <Stack.Screen name="DatabaseInfo" component={DatabaseInfoPage} />
-      <Stack.Screen name="TableInfo" component={TableInfoPage} />
-      <Stack.Screen name="Sessions" component={SessionsPage} />
-      <Stack.Screen name="Jobs" component={JobsPage} />
-      <Stack.Screen name="Job" component={JobPage} />
-      <Stack.Screen name="Users" component={UsersPage} />
-      <Stack.Screen name="User" component={UserPage} />
-      <Stack.Screen name="About" component={AboutPage} />
+      <Stack.Screen name="ConnectionEditor" getComponent={() => ConnectionEditorPage} />
+      <Stack.Screen name="QueryEditor" getComponent={() => QueryEditorPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="ChartBuilder" getComponent={() => ChartBuilderPage} />
+      <Stack.Screen name="Chart" getComponent={() => ChartPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="TrustedHosts" getComponent={() => TrustedHostsPage} />
+      <Stack.Screen name="SshKeys" getComponent={() => SshKeysPage} />
+      <Stack.Screen name="SshKey" getComponent={() => SshKeyPage} />
+      <Stack.Screen name="Browser" getComponent={() => BrowserPage} />
+      <Stack.Screen name="Structure" getComponent={() => StructurePage} />
+      <Stack.Screen name="Table" getComponent={() => TablePage} options={takesSidewaysDrags} />
+      <Stack.Screen name="RecordEditor" getComponent={() => RecordEditorPage} />
+      <Stack.Screen name="Blob" getComponent={() => BlobPage} />
+      <Stack.Screen name="Map" getComponent={() => MapPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="AiSettings" getComponent={() => AiSettingsPage} />
+      <Stack.Screen name="ScriptEditor" getComponent={() => ScriptEditorPage} />
+      <Stack.Screen name="Routine" getComponent={() => RoutinePage} options={takesSidewaysDrags} />
+      <Stack.Screen name="Diagram" getComponent={() => DiagramPage} options={takesSidewaysDrags} />
+      <Stack.Screen name="Import" getComponent={() => ImportPage} />
+      <Stack.Screen name="DatabaseInfo" getComponent={() => DatabaseInfoPage} />
+      <Stack.Screen name="TableInfo" getComponent={() => TableInfoPage} />
+      <Stack.Screen name="Sessions" getComponent={() => SessionsPage} />
+      <Stack.Screen name="Jobs" getComponent={() => JobsPage} />
+      <Stack.Screen name="Job" getComponent={() => JobPage} />
+      <Stack.Screen name="Users" getComponent={() => UsersPage} />
+      <Stack.Screen name="User" getComponent={() => UserPage} />
+      <Stack.Screen name="About" getComponent={() => AboutPage} />
     </Stack.Navigator>
   );
 }

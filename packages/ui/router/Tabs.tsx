@@ -12,11 +12,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Connections" component={ConnectionsPage} />
-      <Tab.Screen name="Queries" component={QueriesPage} />
-      <Tab.Screen name="Scripts" component={ScriptsPage} />
-      <Tab.Screen name="Charts" component={ChartsPage} />
-      <Tab.Screen name="Settings" component={SettingsPage} />
+      <Tab.Screen name="Connections" getComponent={() => ConnectionsPage} />
+      <Tab.Screen name="Queries" getComponent={() => QueriesPage} />
+      <Tab.Screen name="Scripts" getComponent={() => ScriptsPage} />
+      <Tab.Screen name="Charts" getComponent={() => ChartsPage} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsPage} />
     </Tab.Navigator>
   );
 }
