@@ -25,11 +25,10 @@ interface Props {
   tall?: boolean;
   /** A stray tap beside the sheet, or a drag, does not close it. */
   firm?: boolean;
-  holdsTyping?: boolean;
 }
 
 /** The frame of a sheet that `useOpenSheet` shows. */
-export function Sheet({ title, children, footer, tall, holdsTyping, firm = holdsTyping }: Props) {
+export function Sheet({ title, children, footer, tall, firm }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -54,6 +53,9 @@ export function Sheet({ title, children, footer, tall, holdsTyping, firm = holds
           accessible={false}
           enablePanDownToClose={!firm}
           enableContentPanningGesture={false}
+          // Over-dragging pads the sheet's foot, and a focused field would scroll that padding into sight.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={dismiss}
           backdropComponent={firm ? FirmBackdrop : Backdrop}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
@@ -66,7 +68,7 @@ export function Sheet({ title, children, footer, tall, holdsTyping, firm = holds
               style={[{ maxHeight, paddingBottom: insets.bottom + space.sm }, tall && { height: maxHeight }]}
             >
               <View style={styles.header}>
-                <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+                <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
@@ -97,5 +99,6 @@ function FirmBackdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
 });

@@ -1,3 +1,4 @@
+import { onAbort } from '@core/ports/abort';
 import { atom, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -27,10 +28,11 @@ export function useOpenSheet() {
       const id = nextId();
       const close = (answer?: Answer) => {
         setSheets((sheets) => sheets.filter((sheet) => sheet.id !== id));
+        stopListening();
         resolve(answer);
       };
       const opened = { id, content: render(close), dismiss: () => close() };
-      signal?.addEventListener('abort', opened.dismiss, { once: true });
+      const stopListening = onAbort(signal, opened.dismiss);
       Keyboard.dismiss();
       setSheets((sheets) => [...sheets, opened]);
     });
