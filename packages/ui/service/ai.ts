@@ -1,6 +1,6 @@
 import type { AiForm } from '@core/services/ai/aiSettings';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useAbortableMutation } from './useAbortableMutation';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -22,20 +22,13 @@ export function useRemoveAiKey() {
 /** A request to the assistant, which ends with the component at the latest. */
 export function useSuggestion(connectionId?: string) {
   const { ai } = useServices();
-  const request = useRef<AbortController>(undefined);
-  const suggestion = useMutation({
-    mutationFn: (prompt: string) => {
-      request.current = new AbortController();
-      return ai.suggest(prompt, connectionId, request.current.signal);
-    },
-    meta: { showsOwnError: true },
-  });
-
-  useEffect(() => () => request.current?.abort(), []);
+  const { mutation, abort } = useAbortableMutation((prompt: string, signal) =>
+    ai.suggest(prompt, connectionId, signal),
+  );
 
   const cancel = () => {
-    request.current?.abort();
-    suggestion.reset();
+    abort();
+    mutation.reset();
   };
-  return { suggestion, cancel };
+  return { suggestion: mutation, cancel };
 }

@@ -2,8 +2,9 @@ import type { UnlockOptions } from '@core/ports/keyFiles';
 import { keyIdsOf } from '@core/services/connections/hops';
 import type { ImportOptions } from '@core/services/sshKeys/SshKeyService';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useConnections } from './connections';
+import { useAbortableMutation } from './useAbortableMutation';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -73,18 +74,11 @@ export function useDeleteKey(keyId: string, onDeleted: () => void) {
 /** A mutation that unlocks a key. It reports its progress, and stops on `cancel` or when its sheet closes. */
 export function useUnlocking<Input, Result>(unlock: (input: Input, options: UnlockOptions) => Promise<Result>) {
   const [fraction, setFraction] = useState<number>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
-
-  const { mutate, isPending } = useMutation({
-    mutationFn(input: Input) {
-      running.current = new AbortController();
-      return unlock(input, { signal: running.current.signal, onProgress: setFraction });
-    },
-    onSettled: () => setFraction(undefined),
-    meta: { showsOwnError: true },
-  });
-  return { mutate, isPending, fraction, cancel: () => running.current?.abort() };
+  const { mutation, abort } = useAbortableMutation((input: Input, signal) =>
+    unlock(input, { signal, onProgress: setFraction }).finally(() => setFraction(undefined)),
+  );
+  const { mutate, isPending, isSuccess } = mutation;
+  return { mutate, isPending, isSuccess, fraction, cancel: abort };
 }
 
 export type Unlocking = Omit<ReturnType<typeof useUnlocking>, 'mutate'>;

@@ -15,5 +15,5 @@ export function useSaveAndDraw() {
     });
   }
 
-  return { save, isSaving: saving.isPending };
+  return { save, isSaving: saving.isPending, isSaved: saving.isSuccess };
 }

@@ -25,5 +25,6 @@ export function useSaveDraft({ source, query, saved }: BuilderStart, { title, de
     savingQuery.mutate({ title, sql, connectionId }, { onSuccess: ({ id }) => saveChart(id) });
   }
 
-  return { save, isSaving: savingQuery.isPending || savingChart.isSaving };
+  // The screen still takes taps while it slides away.
+  return { save, isSaving: savingQuery.isPending || savingChart.isSaving || savingChart.isSaved };
 }

@@ -10,6 +10,7 @@ import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
 import { UnlockProgress } from '@ui/modules/KeyPicker/UnlockProgress';
 import { useSavedPasswordKinds } from '@ui/service/connections';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useState } from 'react';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +29,15 @@ export function Editor({ saved }: { saved?: Connection }) {
   const openSheet = useOpenSheet();
   const saving = useSaveConnection();
   const savedKinds = useSavedPasswordKinds(saved?.id).data ?? [];
+  // The form keeps what it opened with, while `saved` follows other devices.
+  const [openedAs] = useState(saved);
   const form = useForm({ defaultValues: toFields(saved ?? DEFAULT_CONNECTION), resolver: zodResolver(formRules) });
   const { control } = form;
   const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
   function toDraft(settings: ConnectionSettings): ConnectionDraft {
     const { passwords, passphrases } = form.getValues();
-    return { id: saved?.id, settings, passwords, passphrases };
+    return { id: saved?.id, openedAs, settings, passwords, passphrases };
   }
 
   function test(settings: ConnectionSettings) {
@@ -68,7 +71,7 @@ export function Editor({ saved }: { saved?: Connection }) {
         grow
         kind="primary"
         label={t('common.save')}
-        busy={saving.isPending}
+        busy={saving.isPending || saving.isSuccess}
         onPress={form.handleSubmit(save, reportMissingKey)}
       />
     </>
