@@ -2,7 +2,7 @@ import { CulvertError } from '@core/ports/errors';
 import type { OutgoingFile } from '@core/ports/files';
 import type { Ports } from '@core/ports/ports';
 import type { SqlColumn, SqlRow } from '@core/ports/sqlClient';
-import { distinctNames } from './distinctNames';
+import { distinctNames } from '@core/results/distinctNames';
 import { FORMATS, type FormatName } from './formats';
 import type { FormatWriter } from './formats/format';
 

@@ -15,6 +15,8 @@ const SIGNATURE_BYTES = 20;
 const CSV_NAME = /\.(csv|tsv|tab|txt)$/i;
 const DATABASE_NAME = /\.(mdb|accdb|db3?|sqlite3?)$/i;
 const OTHER_NAME = /\.(xls[xmb]?|ods|numbers|docx?|rtf|(nd)?json|jsonl|xml|html?|sql|parquet|bak)$/i;
+/** An old Office document, JSON, or a web page that was saved in place of a download. */
+const OTHER_START = /^(\xd0\xcf.\xe0|(\xef\xbb\xbf)?\s*((\[\s*)?\{\s*"|<(\?xml|!doctype|html|table)))/i;
 
 // Their libraries are large, so each is loaded by the first file that needs it.
 const loadAccess = (): typeof import('./openAccess') => require('./openAccess');
@@ -43,14 +45,14 @@ async function openBytes(name: string, bytes: Uint8Array, sqlite: Sqlite): Promi
       'Open it in the program that made it, and save a copy without a password.',
     );
   }
-  if (OTHER_NAME.test(name) || !['txt', 'bin'].includes(formatOf(start).extension)) {
+  if (OTHER_NAME.test(name) || OTHER_START.test(signature) || !['txt', 'bin'].includes(formatOf(start).extension)) {
     throw unsupportedFile(
       `${name} is not a CSV, SQLite or Access file.`,
       'Save a spreadsheet as CSV, or unpack an archive.',
     );
   }
   checkSize({ name, size: bytes.length }, MAX_CSV_BYTES);
-  return loadCsv().openCsv(name, bytes);
+  return loadCsv().openCsv(name, bytes, new Intl.DateTimeFormat().resolvedOptions().locale);
 }
 
 function checkSize({ name, size }: { name: string; size: number }, limit: number): void {

@@ -22,10 +22,10 @@ export async function interpret(
 ): Promise<Reading> {
   const pause = pauseFor(signal);
   const { notation, doubts = {} } = (table.csv && (await proposeNotation(table, chosen, pause))) ?? {};
-  const valuesAt = (column: number) => table.rows.map((row) => row[column]);
+  const distinctAt = (column: number) => [...new Set(table.rows.map((row) => row[column]))];
   const columns: SqlColumn[] = [];
   for (const [at, { name, type }] of table.columns.entries()) {
-    columns.push({ name, type: type ?? (await proposeType(valuesAt(at), notation, pause)) });
+    columns.push({ name, type: type ?? (await proposeType(distinctAt(at), notation, pause)) });
   }
   return { table, columns, notation, doubts };
 }

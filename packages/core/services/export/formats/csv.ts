@@ -36,6 +36,15 @@ function fieldWriter(type: SqlType, raw: boolean): CellWriter<string> {
   }
 }
 
+/**
+ * The last name is always quoted. That tells the import that a line of bare commas is a row of NULLs, and not a
+ * spreadsheet's blank row. A quote straight after the byte-order mark would trip readers that do not expect the mark.
+ */
+function headerLine(names: string[]): string {
+  const needsMark = (name: string, at: number) => at > 0 && at === names.length - 1 && !name.startsWith('"');
+  return names.map((name, at) => (needsMark(name, at) ? `"${name}"` : name)).join(',');
+}
+
 /** RFC 4180. */
 export const csv: Format = {
   mimeType: 'text/csv',
@@ -44,7 +53,7 @@ export const csv: Format = {
     const header = columns.map(({ name }) => name).map(raw ? field : guardedField);
     const fieldsOf = rowConverter(columns, ({ type }) => fieldWriter(type, raw));
     return textWriter(target, {
-      head: `${raw ? '' : BYTE_ORDER_MARK}${header.join(',')}\r\n`,
+      head: `${raw ? '' : BYTE_ORDER_MARK}${headerLine(header)}\r\n`,
       row: (row) => `${fieldsOf(row).join(',')}\r\n`,
     });
   },

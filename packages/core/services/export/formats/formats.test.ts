@@ -2,6 +2,7 @@ import { parseSqlType } from '@core/ports/values/parseSqlType';
 import { createServices } from '@core/services/createServices';
 import { unguardFormula } from '@core/values/formulaGuard';
 import { exportReaders, readXml } from '@test/support/exportReaders';
+import { tableOf } from '@test/support/importing';
 import { createTestPorts } from '@test/support/testPorts';
 import { strFromU8, unzipSync } from 'fflate';
 import { FORMATS } from '.';
@@ -175,4 +176,14 @@ describe('Access XML', () => {
     const [field] = readXml(await writeText('xml', oneColumn(type)))('xsd:sequence')[1].childNodes;
     expect(field.attributes['od:jetType']).toBe(jetType);
   });
+});
+
+it.each([false, true])('keeps a row of NULLs through a CSV and its import when raw is %s', async (raw) => {
+  const rows = [
+    [null, null],
+    ['oak', ''],
+    [null, null],
+  ];
+  const file = await write('csv', { columns: [column('name'), column('note')], rows }, { raw });
+  expect((await tableOf(file)).rows).toEqual(rows);
 });

@@ -41,6 +41,16 @@ it.each([
   ['size,note\n5" nail, two ', ['size', 'note'], [['5" nail', ' two ']]],
   [', id ,ID\n1,2,3', ['Column1', 'id', 'ID_2'], [['1', '2', '3']]],
   ['region,2025,2026\nNorth,1,2', ['region', '2025', '2026'], [['North', '1', '2']]],
+  [
+    'name,city,\nAnn,Oslo,x\nBo,Rome,y',
+    ['name', 'city', 'Column3'],
+    [
+      ['Ann', 'Oslo', 'x'],
+      ['Bo', 'Rome', 'y'],
+    ],
+  ],
+  ['price\n19,95\n7,50', ['price'], [['19.95'], ['7.50']]],
+  ['\ufeffid,name\r\n1,oak\r\n,\r\n', ['id', 'name'], [['1', 'oak']]],
   ['id,name', ['id', 'name'], []],
 ])('reads %j', async (content, names, rows) => {
   expect(await tableOf(content)).toMatchObject({ names, rows });
@@ -68,6 +78,7 @@ it.each([
   ['a long row', 'a,b\n"x\r\ny",1\nx,2,3\nx,4', 'Line 4 has 3 fields, but the table has 2.'],
   ['a short row', 'sep=;\na;b\nx;1\n\nx', 'Line 5 has 1 field, but the table has 2.'],
   ['an unquoted comma before an empty field', 'a,b\nx,1\nDoe, J,\nx,2', 'Line 3 has 3 fields'],
+  ['an unquoted comma in every row', 'name,city\nDoe, J,Oslo\nRoe, K,Rome', 'Line 2 has 3 fields'],
   ['a quote that never closes', 'a,b\nx,1\nx,"2\nx,3', 'Line 3 opens a quote'],
   ['a quote that runs into the next one', 'a,b\nx,"1\nx,"2"\nx,3', 'Line 2 opens a quote'],
 ])('names the line of %s', async (_, content, message) => {

@@ -1,16 +1,19 @@
 import { CulvertError } from '@core/ports/errors';
+import { distinctNames } from '@core/results/distinctNames';
 import { formatCount } from '@core/values/formatCount';
 import { unguardFormula } from '@core/values/formulaGuard';
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { distinctNames } from '../../export/distinctNames';
 import { forEachInSlices, type Pause, pauseFor } from '../inSlices';
 import type { Source, SourceTable } from '../source';
+import { decode, proposeEncoding, wrongEncoding } from './encoding';
 import { type CsvLayout, NO_HEADER } from './layout';
-import { proposeEncoding, proposeLayout } from './proposeLayout';
+import { proposeLayout } from './proposeLayout';
 import { type CsvRecord, readRecords, usedWidth } from './records';
 
-export function openCsv(fileName: string, bytes: Uint8Array): Source {
-  const encoding = proposeEncoding(bytes);
+/** As our export writes it. A spreadsheet, whose blank rows look like rows of NULLs, quotes no plain name. */
+const LAST_NAME_QUOTED = /^[^\r\n]*,("[^"]*")+\r\n/;
+
+export function openCsv(fileName: string, bytes: Uint8Array, locale: string): Source {
+  const encoding = proposeEncoding(bytes, locale);
   const layoutWith = (chosen: Partial<CsvLayout>) => proposeLayout(bytes, { encoding, ...chosen });
   return {
     fileName,
@@ -18,25 +21,19 @@ export function openCsv(fileName: string, bytes: Uint8Array): Source {
     layout: layoutWith,
     async read(name, chosen, signal) {
       const layout = layoutWith(chosen);
-      const pause = pauseFor(signal);
-      return toTable(name, await readRecords(decode(bytes, layout), layout.separator, pause), layout, pause);
+      return toTable(name, decode(bytes, layout.encoding), layout, pauseFor(signal));
     },
   };
 }
 
-function decode(bytes: Uint8Array, { encoding }: CsvLayout): string {
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw wrongEncoding(encoding, cause);
-  }
-}
-
-async function toTable(name: string, records: CsvRecord[], layout: CsvLayout, pause: Pause): Promise<SourceTable> {
+async function toTable(name: string, text: string, layout: CsvLayout, pause: Pause): Promise<SourceTable> {
+  const records = await readRecords(text, layout.separator, pause);
   const header = headerOf(records, layout);
   const below = records.filter(({ line }) => line > header.line);
   // In a file of one column, an empty line is the only way to write NULL.
-  const body = header.fields.length === 1 ? below : below.filter((record) => !isBlank(record));
+  const hasNullRows = header.fields.length === 1 || LAST_NAME_QUOTED.test(text);
+  const isNullRow = ({ fields }: CsvRecord) => hasNullRows && fields.length === header.fields.length;
+  const body = below.filter((record) => !isBlank(record) || isNullRow(record));
   checkWidths(header, body);
 
   const isUsed = (at: number) => header.fields[at]?.trim() || body.some(({ fields }) => fields[at]);
@@ -90,12 +87,5 @@ function checkWidths(header: CsvRecord, body: CsvRecord[]): void {
   const fields = found === 1 ? '1 field' : `${found} fields`;
   throw new CulvertError('invalid', `Line ${formatCount(ragged.line)} has ${fields}, but the table has ${width}.`, {
     hint: 'Check the separator and the header row, or mend that line in the file.',
-  });
-}
-
-function wrongEncoding(encoding: string, cause?: unknown): CulvertError {
-  return new CulvertError('invalid', `The file is not text in the encoding ${encoding.toUpperCase()}.`, {
-    hint: 'Choose the encoding that it was saved in.',
-    cause,
   });
 }

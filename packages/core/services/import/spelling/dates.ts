@@ -9,6 +9,8 @@ const MONTHS = 'january february march april may june july august september octo
 /** As in SQL Server, 49 is 2049 and 50 is 1950. */
 const TWO_DIGIT_YEAR_CUTOFF = 49;
 
+/** What T-SQL takes as it is. */
+const PLAIN = /^\d{4}-(0[1-9]|1[0-2])-([0-2]\d|3[01])( \d\d:\d\d:\d\d(\.\d+)?)?$/;
 const TIME = /^(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:\s?([ap])\.?m\.?)?$/i;
 const DAY_TIME_ZONE = /^(.{6,20}?)(?:,?[T\s]+(\d\d?:.+?)\s?(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
@@ -33,6 +35,7 @@ export function respellTime(text: string): string | undefined {
 
 /** As `YYYY-MM-DD`, then any time and offset, each after a space. */
 export function respellDate(text: string, order: DateOrder): string | undefined {
+  if (PLAIN.test(text)) return text;
   const [, dayText, timeText, zone] = DAY_TIME_ZONE.exec(text) ?? [];
   const day = dayText && respellDay(dayText, order);
   if (!day || !timeText) return day;

@@ -7,11 +7,15 @@ const NUMBERS: Record<DecimalMark, RegExp> = {
   comma: /^([+−-]?)(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?(e[+-]?\d+)?$/i,
 };
 
+/** What T-SQL takes as it is. */
+const PLAIN: Record<DecimalMark, RegExp> = { point: /^-?\d+(\.\d+)?$/, comma: /^-?\d+$/ };
+
 /** `(42.10)` or `42.10-`. */
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
 
 /** The same digits as T-SQL writes them, or nothing if the text is no number. */
 export function respellNumber(text: string, mark: DecimalMark): string | undefined {
+  if (PLAIN[mark].test(text)) return text;
   const match = NUMBERS[mark].exec(text) ?? NUMBERS[mark].exec(text.replace(ACCOUNTING_NEGATIVE, '-$1$2'));
   if (!match) return undefined;
   const [, sign, whole, fraction, exponent = ''] = match;
