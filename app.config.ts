@@ -75,12 +75,15 @@ const config: ExpoConfig = {
   version,
   scheme: 'culvert',
   platforms: ['ios', 'android'],
+  // No screen keeps clear of a notch at its side, or has room above a sideways keyboard. An iPad still turns.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   ios: {
     bundleIdentifier: variant.id,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Culvert connects to the SQL Server and SSH hosts that you add on this network.',
@@ -131,6 +134,7 @@ const config: ExpoConfig = {
     ['react-native-nfc-manager', nfc],
     'react-native-quick-crypto',
     './plugins/withNetworkSecurity',
+    './plugins/withRoomForRecords',
     ['expo-widgets', iosWidgets],
     ['react-native-android-widget', { widgets: [androidWidget] }],
     './plugins/withPrivateWidgetImages',

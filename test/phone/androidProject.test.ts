@@ -53,6 +53,12 @@ it('opens culvert: links, and no others', async () => {
   expect(links.map((link) => link.$)).toEqual([{ 'android:scheme': 'culvert' }]);
 });
 
+it('stays upright', async () => {
+  const { activity: activities } = (await readAndroidManifest()).application[0];
+
+  expect(activities[0].$).toMatchObject({ 'android:name': '.MainActivity', 'android:screenOrientation': 'portrait' });
+});
+
 it('keeps its data out of backups and transfers', async () => {
   expect(await applicationAttributes()).toMatchObject({
     'android:allowBackup': 'false',
@@ -62,6 +68,10 @@ it('keeps its data out of backups and transfers', async () => {
 
 it('does not install on Android 7, whose SSLEngine checks no host name', () => {
   expect(readBuilt('android/gradle.properties')).toContain('android.minSdkVersion=26');
+});
+
+it('has room for more than AsyncStorage’s usual 6 MB of records', () => {
+  expect(readBuilt('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512');
 });
 
 it.each(['system', 'user'])('trusts the %s’s certificate authorities', async (source) => {

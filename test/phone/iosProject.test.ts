@@ -64,3 +64,10 @@ it('may refresh in the background, and do nothing else there', () => {
     BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
   });
 });
+
+it('stays upright on an iPhone', () => {
+  expect(info.UISupportedInterfaceOrientations).toEqual([
+    'UIInterfaceOrientationPortrait',
+    'UIInterfaceOrientationPortraitUpsideDown',
+  ]);
+});
