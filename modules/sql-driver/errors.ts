@@ -8,6 +8,11 @@ export function malformed(detail: string): CulvertError {
   });
 }
 
+/** A false length would take the bytes of the next cells for data. */
+export function longerThanDeclared(length: number, maxLength: number): CulvertError {
+  return malformed(`a value has ${length} bytes, and its type allows ${maxLength}`);
+}
+
 export function connectionClosed(message = 'The server closed the connection.'): CulvertError {
   return new CulvertError('linkLost', message, { hint: 'Connect again.' });
 }

@@ -76,6 +76,11 @@ it.each([
   ['a date after 9999', oneCell('28', '03 ffffff')],
   ['a time after midnight', oneCell('29 00', withLength(1, integer(86_400, 3)))],
   ['half a UTF-16 unit', oneCell(`e7 0800 ${LATIN1}`, '0300 610062')],
+  ['three bytes in a varchar(2)', oneCell(`a7 0200 ${LATIN1}`, withLength(2, '616263'))],
+  ['two characters in an nchar(1)', oneCell(`ef 0200 ${LATIN1}`, withLength(2, utf16('ab')))],
+  ['three bytes in a varbinary(2)', oneCell('a5 0200', withLength(2, '010203'))],
+  ['nine bytes in a decimal of five', oneCell('6a 05 09 00', '09 01 0102030405060708')],
+  ['three bytes in a sql_variant of varbinary(2)', oneCell('62 491f0000', withLength(4, 'a5 02 0200 010203'))],
   ['a value shorter than announced', oneCell(VARBINARY_MAX_TYPE, plpValue(bytes('0102'), { total: 3 }))],
   ['a value longer than announced', oneCell(VARBINARY_MAX_TYPE, plpValue(bytes('0102'), { total: 1 }))],
 ])('closes the session at %s', async (_, reply) => {

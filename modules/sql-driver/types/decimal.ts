@@ -1,7 +1,7 @@
 import { parseExactNumber } from '@core/ports/values/numbers';
 import { MAX_PRECISION, precisionOf, scaleOf } from '@core/ports/values/typeSizes';
 import type { ByteReader } from '../bytes/byteReader';
-import { malformed } from '../errors';
+import { longerThanDeclared, malformed } from '../errors';
 import { DataType, type TypeInfo, type ValueWriter } from './dataType';
 import { writeNullable } from './lengths/byteLength';
 
@@ -38,13 +38,14 @@ export function readDecimalDigits(input: ByteReader): { precision: number; scale
 }
 
 export function readDecimalInfo(input: ByteReader, name: 'decimal' | 'numeric'): TypeInfo {
-  input.skip(1); // the greatest length, which each value repeats or undercuts
+  const maxLength = input.uint8();
   const { precision, scale } = readDecimalDigits(input);
   return {
     type: { name, precision, scale },
     read(row) {
       const at = row.skipBVarbyte();
       const length = row.position - at;
+      if (length > maxLength) throw longerThanDeclared(length, maxLength);
       return length === 0 ? null : decimalText(row.view, at, length, scale);
     },
   };

@@ -2,11 +2,11 @@ import type { SqlValue } from '@core/ports/sqlClient';
 import { requireLength, variantBaseType } from '@core/ports/values/strings';
 import { MAX_SIZED_BYTES } from '@core/ports/values/typeSizes';
 import { ByteReader } from '../bytes/byteReader';
-import { malformed } from '../errors';
+import { longerThanDeclared, malformed } from '../errors';
 import { encodeUtf16 } from '../text/utf16';
 import { ownBytes } from './binary';
 import { readCodePageDecoder, readUnicodeDecoder } from './characters';
-import { DataType, type Scalar, type TypeInfo, type ValueWriter } from './dataType';
+import { DataType, type Decode, type Scalar, type TypeInfo, type ValueWriter } from './dataType';
 import { DATE } from './date';
 import { dateTime2 } from './dateTime2';
 import { dateTimeOffset } from './dateTimeOffset';
@@ -30,6 +30,12 @@ function scalarOf(baseType: number, properties: ByteReader): Scalar | undefined 
   return FIXED_TYPES.get(baseType);
 }
 
+function readSized(decode: Decode, properties: ByteReader, data: ByteReader): SqlValue {
+  const maxLength = properties.uint16();
+  if (data.remaining > maxLength) throw longerThanDeclared(data.remaining, maxLength);
+  return decode(data.bytes(data.remaining));
+}
+
 function readData(baseType: number, properties: ByteReader, data: ByteReader): SqlValue {
   const scalar = scalarOf(baseType, properties);
   if (scalar?.size === data.remaining) return scalar.text(data.view, data.position);
@@ -40,13 +46,13 @@ function readData(baseType: number, properties: ByteReader, data: ByteReader): S
       return decimalText(data.view, data.position, data.remaining, readDecimalDigits(properties).scale);
     case DataType.BIGBINARY:
     case DataType.BIGVARBINARY:
-      return ownBytes(data.bytes(data.remaining));
+      return readSized(ownBytes, properties, data);
     case DataType.BIGCHAR:
     case DataType.BIGVARCHAR:
-      return readCodePageDecoder(properties)(data.bytes(data.remaining));
+      return readSized(readCodePageDecoder(properties), properties, data);
     case DataType.NCHAR:
     case DataType.NVARCHAR:
-      return readUnicodeDecoder(properties)(data.bytes(data.remaining));
+      return readSized(readUnicodeDecoder(properties), properties, data);
     default:
       throw malformed(`a sql_variant has the base type ${baseType} and ${data.remaining} bytes`);
   }

@@ -2,6 +2,7 @@ import type { SqlType, SqlTypeName } from '@core/ports/sqlType';
 import { requireLength } from '@core/ports/values/strings';
 import { isUnicode } from '@core/ports/values/typeSizes';
 import type { ByteWriter } from '../../bytes/byteWriter';
+import { longerThanDeclared } from '../../errors';
 import type { Collation } from '../../text/collation';
 import type { Decode, TypeInfo } from '../dataType';
 import { plpReader, writePlp } from './plp';
@@ -19,7 +20,9 @@ export function sized(name: SqlTypeName, maxBytes: number, decode: Decode): Type
     type: { name, length: maxBytes / unitSize({ name }) },
     read(input) {
       const length = input.uint16();
-      return length === CHARBIN_NULL ? null : decode(input.bytes(length));
+      if (length <= maxBytes) return decode(input.bytes(length));
+      if (length === CHARBIN_NULL) return null;
+      throw longerThanDeclared(length, maxBytes);
     },
   };
 }
