@@ -1,4 +1,5 @@
 import type { ByteWriter } from '../../bytes/byteWriter';
+import type { StreamReader } from '../../bytes/streamReader';
 import { malformed } from '../../errors';
 import type { Decode, ValueReader } from '../dataType';
 import { LargeValue } from './largeValue';
@@ -8,6 +9,20 @@ import { LargeValue } from './largeValue';
 const PLP_NULL = -1;
 const UNKNOWN_PLP_LEN = -2;
 const PLP_TERMINATOR = 0;
+const CHUNK_LENGTH_SIZE = 4;
+
+/** Most values are one chunk that has arrived whole, and need no gathering. Reads nothing of any other. */
+function takeOnlyChunk(input: StreamReader, total: number): Uint8Array | undefined {
+  const { view, position } = input;
+  const start = position + CHUNK_LENGTH_SIZE;
+  if (total <= 0 || total + 2 * CHUNK_LENGTH_SIZE > input.remaining) return undefined;
+  if (view.getUint32(position, true) !== total || view.getUint32(start + total, true) !== PLP_TERMINATOR)
+    return undefined;
+  input.position = start;
+  const bytes = input.bytes(total);
+  input.position += CHUNK_LENGTH_SIZE;
+  return bytes;
+}
 
 export function plpReader(decode: Decode): ValueReader {
   let value: LargeValue | undefined;
@@ -21,6 +36,8 @@ export function plpReader(decode: Decode): ValueReader {
       if (total === PLP_NULL) return null;
       if (total < UNKNOWN_PLP_LEN) throw malformed('a large value has a negative length');
       if (total !== UNKNOWN_PLP_LEN) input.reserve(total);
+      const whole = takeOnlyChunk(input, total);
+      if (whole) return decode(whole);
       value = new LargeValue();
       input.checkpoint = input.position;
     }

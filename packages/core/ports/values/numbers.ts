@@ -1,11 +1,16 @@
 import Decimal from 'decimal.js';
 import { formatSqlType, type SqlType, type SqlTypeName } from '../sqlType';
 import { refuse } from './refuse';
-import { MONEY_SCALE, precisionOf, scaleOf } from './typeSizes';
+import { MAX_PRECISION, MONEY_SCALE, precisionOf, scaleOf } from './typeSizes';
 
-const NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,4})?$/i;
+const NUMBER = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d{1,4}))?$/i;
 
-const range = (min: string, max: string, scale = 0) => ({ min: new Decimal(min), max: new Decimal(max), scale });
+const range = (min: string, max: string, scale = 0) => ({
+  min: BigInt(min.replace('.', '')),
+  max: BigInt(max.replace('.', '')),
+  scale,
+  words: `${min} to ${max}`,
+});
 
 const RANGES: Partial<Record<SqlTypeName, ReturnType<typeof range>>> = {
   tinyint: range('0', '255'),
@@ -21,10 +26,8 @@ const REAL_DIGITS = { safe: 6, enough: 9 };
 const FLOAT_SAFE_DIGITS = 15;
 const MAX_PRINTABLE_DIGITS = 100;
 
-function parseNumber(text: string): Decimal {
-  const trimmed = text.trim();
-  if (!NUMBER.test(trimmed)) refuse('Enter a number, with a point as its decimal mark and no separators.');
-  return new Decimal(trimmed);
+function matchNumber(text: string): RegExpExecArray {
+  return NUMBER.exec(text.trim()) ?? refuse('Enter a number, with a point as its decimal mark and no separators.');
 }
 
 export function parseBit(text: string): 0 | 1 {
@@ -36,21 +39,23 @@ export function parseBit(text: string): 0 | 1 {
 
 /** An integer, decimal or money value as a count of the type's smallest step: 1.5 in decimal(5,2) is 150. */
 export function parseExactNumber(type: SqlType, text: string): bigint {
-  const number = parseNumber(text);
+  const [, sign, whole, fraction = '', exponent = '0'] = matchNumber(text);
   const limits = RANGES[type.name];
   const scale = limits?.scale ?? scaleOf(type);
-  if (number.decimalPlaces() > scale) {
+  const written = whole + fraction;
+  const keptCount = Math.max(0, whole.length + Number(exponent) + scale);
+  if (/[1-9]/.test(written.slice(keptCount))) {
     if (scale === 0) refuse('Enter a whole number.');
     refuse(`Too many digits after the point: ${formatSqlType(type)} keeps ${scale}.`);
   }
-  if (limits && (number.lessThan(limits.min) || number.greaterThan(limits.max))) {
-    refuse(`Enter a number from ${limits.min} to ${limits.max}.`);
+  const digits = written.slice(0, keptCount).padEnd(keptCount, '0').replace(/^0+/, '');
+  if (!limits && digits.length > precisionOf(type)) {
+    refuse(`Too many digits before the point: ${formatSqlType(type)} holds ${precisionOf(type) - scale}.`);
   }
-  const wholeDigits = precisionOf(type) - scale;
-  if (!limits && !number.isZero() && number.e >= wholeDigits) {
-    refuse(`Too many digits before the point: ${formatSqlType(type)} holds ${wholeDigits}.`);
-  }
-  return BigInt(number.toFixed(scale).replace('.', ''));
+  // A number that is cut here is still far outside every range.
+  const steps = BigInt(`${sign}0${digits.slice(0, MAX_PRECISION)}`);
+  if (limits && (steps < limits.min || steps > limits.max)) refuse(`Enter a number from ${limits.words}.`);
+  return steps;
 }
 
 /** The shortest text that reads back as the same 32-bit value. */
@@ -64,7 +69,7 @@ export function realText(value: number): string {
 
 /** The nearest real or float, provided that it keeps every digit that was given. */
 export function parseApproximateNumber(type: SqlType, text: string): number {
-  const number = parseNumber(text);
+  const number = new Decimal(matchNumber(text)[0]);
   const isReal = type.name === 'real';
   const value = isReal ? Math.fround(number.toNumber()) : number.toNumber();
   if (!Number.isFinite(value)) refuse(`The number is too large for ${type.name}.`);
