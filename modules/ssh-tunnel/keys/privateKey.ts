@@ -1,4 +1,4 @@
-import { type PublicKeyInfo, SECURITY_KEY_TYPE, type UnlockOptions } from '@core/ports/keyFiles';
+import { type PublicKeyInfo, SECURITY_KEY_TYPE } from '@core/ports/keyFiles';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { bitLen, bytesToNumberBE } from '@noble/curves/utils.js';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../crypto/publicKey';
 import type { SshCrypto } from '../crypto/sshCrypto';
 import { withLeadingZeros, withoutLeadingZeros } from '../wire/magnitude';
-import type { KeyDerivations } from './encryption/derivation';
+import type { Unlocking } from './encryption/derivation';
 import { damaged, unsupportedType } from './errors';
 import type { SecurityKey } from './hardware/securityKey';
 
@@ -33,11 +33,6 @@ export type PrivateKey = Ed25519Key | EcdsaKey | RsaKey;
 
 /** What a key file can hold. */
 export type FileKey = PrivateKey | SecurityKey;
-
-export interface Unlocking extends UnlockOptions {
-  passphrase: Uint8Array;
-  derivations: KeyDerivations;
-}
 
 /** What the reader of each format gives. */
 export interface ParsedFile {

@@ -2,7 +2,7 @@ import { escapeMarkup } from '@core/values/markup';
 import { type ChartColors, colorOf, type Drawing, type LabelMark, type Mark } from './marks';
 import { linePath, rounded, slicePath } from './paths';
 
-export const AREA_OPACITY = 0.12;
+const AREA_OPACITY = 0.12;
 /** From the middle of a line down to its baseline, in ems. Android's renderer has no `dominant-baseline`. */
 const BASELINE = 0.35;
 

@@ -1,7 +1,6 @@
 import { untilAborted } from '@core/ports/abort';
-import { unlockCancelled } from '@core/ports/keyFiles';
+import { type UnlockOptions, unlockCancelled } from '@core/ports/keyFiles';
 import { damaged, tooCostly } from '../errors';
-import type { Unlocking } from '../privateKey';
 
 const MB = 1024 * 1024;
 const MAX_PBKDF2_ITERATIONS = 10_000_000;
@@ -41,6 +40,11 @@ export interface KeyDerivations {
   pbkdf2(passphrase: Uint8Array, length: number, options: Pbkdf2Options): Promise<Uint8Array>;
   scrypt(passphrase: Uint8Array, length: number, options: ScryptOptions): Promise<Uint8Array>;
   argon2(passphrase: Uint8Array, length: number, options: Argon2Options): Promise<Uint8Array>;
+}
+
+export interface Unlocking extends UnlockOptions {
+  passphrase: Uint8Array;
+  derivations: KeyDerivations;
 }
 
 /** Turns the passphrase into `length` bytes, with work factors that have been checked. */

@@ -6,9 +6,8 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { SshReader } from '../../wire/sshReader';
 import { uint32Bytes } from '../../wire/sshWriter';
 import { aesCbc } from '../encryption/ciphers';
-import { withArgon2 } from '../encryption/derivation';
+import { type Unlocking, withArgon2 } from '../encryption/derivation';
 import { lookUp, unsupportedEncryption, unsupportedFormat } from '../errors';
-import type { Unlocking } from '../privateKey';
 import type { PuttyText } from './puttyText';
 
 export const PUTTY_CIPHER = aesCbc(256);
