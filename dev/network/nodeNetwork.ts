@@ -10,6 +10,9 @@ import { listenOnLoopback } from './listenOnLoopback';
 import { NodeSocket } from './nodeSocket';
 import { NodeTlsEngine } from './nodeTlsEngine';
 
+/** The system's two hours would leave a query waiting that long on a dead link. */
+const KEEPALIVE_IDLE_MS = 30_000;
+
 const FAILURES: Record<string, string> = {
   ENOTFOUND: 'hostNotFound',
   EAI_AGAIN: 'hostNotFound',
@@ -45,7 +48,7 @@ function describeFailure(error: unknown, address: Address): Error {
 
 async function connect(address: Address, signal?: AbortSignal): Promise<Socket> {
   if (signal?.aborted) throw connectCancelled();
-  const socket = new net.Socket().setNoDelay().setKeepAlive(true);
+  const socket = new net.Socket().setNoDelay().setKeepAlive(true, KEEPALIVE_IDLE_MS);
   const cancel = () => socket.destroy(connectCancelled());
   signal?.addEventListener('abort', cancel);
   try {
