@@ -1,9 +1,9 @@
 import type { SqlCall, SqlClient } from '@core/ports/sqlClient';
-import { fetchReply } from '@core/results/fetchReply';
 import { quoteWhereNeeded } from '@core/tsql/quoteName';
 import { group, sort } from 'd3-array';
 import { hasRows, type ObjectName } from '../catalog/databaseObject';
 import { LIST_OBJECTS, readObjects } from '../catalog/listObjects';
+import { fetchUnlessLocked, LIMIT_LOCK_WAIT } from '../catalog/lockTimeout';
 import { nameParameter } from '../catalog/parameters';
 import { readRecords } from '../catalog/readRecords';
 
@@ -12,7 +12,7 @@ const MAX_CHARACTERS = 20_000;
 
 /** A line for each table and view, with its columns. Those that the prompt speaks of come first, as not all may fit. */
 export async function readSchemaNames(client: SqlClient, prompt: string, signal?: AbortSignal): Promise<string[]> {
-  const objects = readObjects((await fetchReply(client, LIST_OBJECTS, signal)).resultSets);
+  const objects = readObjects((await fetchUnlessLocked(client, LIST_OBJECTS, signal)).resultSets);
   const promptWords = wordsOf(prompt);
   const relevance = ({ name }: ObjectName) => {
     const nameWords = [...wordsOf(name)];
@@ -21,7 +21,7 @@ export async function readSchemaNames(client: SqlClient, prompt: string, signal?
   const tables = sort(objects.filter(hasRows), (table) => -relevance(table)).slice(0, MAX_TABLES);
   if (tables.length === 0) return [];
 
-  const { resultSets } = await fetchReply(client, [listColumns(tables)], signal);
+  const { resultSets } = await fetchUnlessLocked(client, [listColumns(tables)], signal);
   const columns = readRecords(resultSets[0], (fields) => ({
     table: quoteWhereNeeded(fields.text('schema_name'), fields.text('table_name')),
     name: quoteWhereNeeded(fields.text('name')),
@@ -49,6 +49,7 @@ function wordsOf(text: string): Set<string> {
 function listColumns(tables: ObjectName[]): SqlCall {
   const parameters = tables.map(({ name }, at) => nameParameter(`@name${at}`, name));
   const sql = `
+    ${LIMIT_LOCK_WAIT}
     SELECT s.name AS schema_name, o.name AS table_name, c.name
     FROM sys.columns AS c
     JOIN sys.objects AS o ON o.object_id = c.object_id

@@ -86,6 +86,13 @@ it('ends a script after 60 s', async () => {
   expect([state().ending, received.at(-1)]).toEqual([{ kind: 'timedOut' }, { kind: 'stop' }]);
 });
 
+it('sends no query after 60 s in which no timer ran', async () => {
+  const { state, query, session } = await startRun();
+  jest.setSystemTime(Date.now() + 61_000);
+  await query('UPDATE');
+  expect([state().ending, session.requests]).toEqual([{ kind: 'timedOut' }, []]);
+});
+
 it('cancels the running query on Stop', async () => {
   const { run, query, session } = await startRun(() => new Deferred().promise);
   const sent = jest.spyOn(session, 'query');

@@ -39,6 +39,7 @@ export class ScriptRun {
   private reply?: (message: string) => void;
   private latestQuery?: Promise<void>;
   private timeLimit?: ReturnType<typeof setTimeout>;
+  private deadline = 0;
 
   constructor(
     private readonly code: string,
@@ -60,6 +61,7 @@ export class ScriptRun {
       return;
     }
     this.session = session;
+    this.deadline = Date.now() + TIME_LIMIT_SECONDS * 1000;
     this.timeLimit = setTimeout(() => this.end({ kind: 'timedOut' }), TIME_LIMIT_SECONDS * 1000);
     this.update({ activity: 'running' });
   }
@@ -67,7 +69,9 @@ export class ScriptRun {
   private receive(text: string, reply: (message: string) => void): void {
     if (!this.session || this.stopper.signal.aborted) return;
     const message = readMessage(text);
-    if (message.kind === 'ready') this.startScript(reply);
+    // In the background Android runs no timers, though the sandbox and the socket go on.
+    if (message.kind === 'query' && Date.now() > this.deadline) this.end({ kind: 'timedOut' });
+    else if (message.kind === 'ready') this.startScript(reply);
     else if (message.kind === 'log') this.log(message.text);
     else if (message.kind === 'query') this.latestQuery = this.answer(this.session, message);
     else if (message.kind === 'failed') this.end({ ...message, message: cutToLine(message.message) });

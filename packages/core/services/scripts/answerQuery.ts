@@ -1,10 +1,10 @@
 import { CulvertError } from '@core/ports/errors';
 import type { SqlClient, SqlEvent, SqlMessage, SqlRow, SqlValue } from '@core/ports/sqlClient';
+import { distinctNames } from '@core/results/distinctNames';
 import { ServerError } from '@core/results/fetchReply';
 import { formatCount } from '@core/values/formatCount';
 import { formatSize } from '@core/values/formatSize';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { distinctNames } from '../export/distinctNames';
 import { MAX_RESULT_CHARACTERS, MAX_ROWS } from './limits';
 import type { ScriptParameter, ToSandbox } from './sandbox/messages';
 import { toSqlParameter } from './toSqlParameter';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_ROW_LIMIT = 100_000;
+const MAX_ROW_LIMIT = 100_000;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 const ROW_LIMIT_RULE = 'Enter a whole number from 1 to 100,000.';
