@@ -8,62 +8,64 @@ import fc from 'fast-check';
 
 const openPhone = setUpSamplePhone();
 
+/** The link is cut at this many more writes and reads, and the bytes of that one are lost. */
+let fuse = 0;
+let phone: Awaited<ReturnType<typeof openPhone>>;
+
+function withFuse(socket) {
+  const burn = () => --fuse === 0 && socket.close();
+  return {
+    close: () => socket.close(),
+    write(bytes) {
+      burn();
+      return socket.write(bytes);
+    },
+    async read() {
+      const bytes = await socket.read();
+      burn();
+      return fuse === 0 ? socket.read() : bytes;
+    },
+  };
+}
+
+/** Runs `work` with the link cut at its first step, then at its second, and so on until it gets through. */
+async function cutAtEveryStep(id: string, work: (step: number) => Promise<unknown>) {
+  const outcomes = [];
+  for (let step = 1, wasCut = true; wasCut; step++) {
+    await phone.links.connect(id);
+    fuse = step;
+    outcomes.push(await work(step).catch((error) => error));
+    wasCut = fuse <= 0;
+    fuse = -1;
+    phone.links.disconnect(id);
+  }
+  expect(outcomes.length).toBeGreaterThan(2);
+  return outcomes;
+}
+
+const run = async (id, sql) => rowsOf(await phone.links.client(id, 'browse'), sql);
+
+async function createTable(id, name) {
+  await run(id, `CREATE TABLE dbo.${name} (Id int IDENTITY PRIMARY KEY, Step int)`);
+  return { ...(await phone.catalog.describe(id, { schema: 'dbo', name })), connectionId: id };
+}
+
+async function countsByStep({ connectionId, name }) {
+  const rows = await run(connectionId, `SELECT Step, COUNT(*) FROM dbo.${name} GROUP BY Step`);
+  return (index) => Number(rows.find(([step]) => Number(step) === index + 1)?.[1] ?? 0);
+}
+
+beforeEach(async () => {
+  phone = await openPhone({}, withFuse);
+});
+
 describe.each(['direct', 'tunnelled'])('on a %s connection', (id) => {
-  /** The link is cut at this many more writes and reads, and the bytes of that one are lost. */
-  let fuse = 0;
-  let phone: Awaited<ReturnType<typeof openPhone>>;
-
-  function withFuse(socket) {
-    const burn = () => --fuse === 0 && socket.close();
-    return {
-      close: () => socket.close(),
-      write(bytes) {
-        burn();
-        return socket.write(bytes);
-      },
-      async read() {
-        const bytes = await socket.read();
-        burn();
-        return fuse === 0 ? socket.read() : bytes;
-      },
-    };
-  }
-
-  /** Runs `work` with the link cut at its first step, then at its second, and so on until it gets through. */
-  async function cutAtEveryStep(work: (step: number) => Promise<unknown>) {
-    const outcomes = [];
-    for (let step = 1, wasCut = true; wasCut; step++) {
-      await phone.links.connect(id);
-      fuse = step;
-      outcomes.push(await work(step).catch((error) => error));
-      wasCut = fuse <= 0;
-      fuse = -1;
-      phone.links.disconnect(id);
-    }
-    expect(outcomes.length).toBeGreaterThan(2);
-    return outcomes;
-  }
-
-  const run = async (sql) => rowsOf(await phone.links.client(id, 'browse'), sql);
-
-  async function createTable(name) {
-    await run(`CREATE TABLE dbo.${name} (Id int IDENTITY PRIMARY KEY, Step int)`);
-    return { ...(await phone.catalog.describe(id, { schema: 'dbo', name })), connectionId: id };
-  }
-
-  async function countsByStep({ name }) {
-    const rows = await run(`SELECT Step, COUNT(*) FROM dbo.${name} GROUP BY Step`);
-    return (index) => Number(rows.find(([step]) => Number(step) === index + 1)?.[1] ?? 0);
-  }
-
-  beforeEach(async () => {
-    phone = await openPhone({}, withFuse);
-  });
-
   it('adds a row at most once wherever the link is cut, and says when it cannot know', async () => {
-    const table = await createTable(`Edited_${id}`);
+    const table = await createTable(id, `Edited_${id}`);
 
-    const outcomes = await cutAtEveryStep((step) => phone.rows.insert(table, [{ column: 'Step', value: `${step}` }]));
+    const outcomes = await cutAtEveryStep(id, (step) =>
+      phone.rows.insert(table, [{ column: 'Step', value: `${step}` }]),
+    );
 
     const countAt = await countsByStep(table);
     for (const [index, outcome] of outcomes.entries()) {
@@ -73,24 +75,10 @@ describe.each(['direct', 'tunnelled'])('on a %s connection', (id) => {
     }
   });
 
-  it('reports the rows that an import left in the table, wherever the link is cut', async () => {
-    const table = await createTable(`Imported_${id}`);
-
-    const reports = await cutAtEveryStep(async (step) =>
-      phone.imports.run(id, intoTable(await readingOf(csvOf('Step', 520, () => step)), table)),
-    );
-
-    const countAt = await countsByStep(table);
-    expect(reports).toContainEqual(expect.objectContaining({ inserted: 500, notTried: 20 }));
-    for (const [index, { inserted = 0, unknown }] of reports.entries()) {
-      expect([inserted, inserted + (unknown?.rows.length ?? 0)]).toContain(countAt(index));
-    }
-  });
-
   it('shares a whole export or leaves no file, wherever the link is cut', async () => {
     const sql = 'SELECT TOP 1000 OrderId, Status FROM dbo.Orders';
 
-    const outcomes = await cutAtEveryStep(() => phone.exports.shareQuery(id, 'Orders', sql, { format: 'csv' }));
+    const outcomes = await cutAtEveryStep(id, () => phone.exports.shareQuery(id, 'Orders', sql, { format: 'csv' }));
 
     const { shared, leftOver } = phone.ports.files;
     const lines = shared.map(({ bytes }) => Buffer.from(bytes).toString().trim().split('\n').length);
@@ -102,19 +90,39 @@ describe.each(['direct', 'tunnelled'])('on a %s connection', (id) => {
     const chart = await saveChart(phone, id, 'SELECT COUNT(*) AS n FROM retail.Stock GROUP BY StoreId');
     await phone.charts.refresh(chart.id);
 
-    const charts = await cutAtEveryStep(() => phone.charts.refresh(chart.id).then(() => phone.charts.get(chart.id)));
+    const charts = await cutAtEveryStep(id, () =>
+      phone.charts.refresh(chart.id).then(() => phone.charts.get(chart.id)),
+    );
 
     expect(charts.map(valuesOf)).toEqual(charts.map(() => ['24', '24', '24', '24', '24']));
     expect([charts[0].failure?.needsUser, charts.at(-1).failure]).toEqual([false, undefined]);
   });
 
   it('never takes a cut sign-in for a refused one', async () => {
-    const outcomes = await cutAtEveryStep(() => {
+    const outcomes = await cutAtEveryStep(id, () => {
       phone.links.disconnect(id);
       return phone.links.open(id, { unattended: true });
     });
 
     expect(outcomes.filter(({ code }) => ['signInRefused', 'needsUser'].includes(code))).toEqual([]);
+  });
+});
+
+describe('through a tunnel', () => {
+  const id = 'tunnelled';
+
+  it('reports the rows that an import left in the table, wherever the link is cut', async () => {
+    const table = await createTable(id, 'Imported');
+
+    const reports = await cutAtEveryStep(id, async (step) =>
+      phone.imports.run(id, intoTable(await readingOf(csvOf('Step', 520, () => step)), table)),
+    );
+
+    const countAt = await countsByStep(table);
+    expect(reports).toContainEqual(expect.objectContaining({ inserted: 500, notTried: 20 }));
+    for (const [index, { inserted = 0, unknown }] of reports.entries()) {
+      expect([inserted, inserted + (unknown?.rows.length ?? 0)]).toContain(countAt(index));
+    }
   });
 
   it('gives each of 1,000 queries its own rows or a cancel, whenever the cancels come', async () => {

@@ -7,15 +7,10 @@ import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
 import type { SshKeyService } from '../sshKeys/SshKeyService';
 import { nameForCopy } from '../storage/nameForCopy';
-import { type RecordList, RecordStore } from '../storage/RecordStore';
-import { ConnectionKeychain, type UnlockedConnection } from './ConnectionKeychain';
-import {
-  type Connection,
-  type ConnectionSettings,
-  checkSettings,
-  haveSameDestination,
-  storedConnectionSchema,
-} from './connection';
+import type { RecordList } from '../storage/RecordStore';
+import type { UnlockedConnection } from './ConnectionKeychain';
+import { ConnectionStore } from './ConnectionStore';
+import { type Connection, type ConnectionSettings, checkSettings, haveSameDestination } from './connection';
 import { type HopRole, hopsOf, keyIdsOf } from './hops';
 import { mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
 import { SyncedConnections } from './SyncedConnections';
@@ -39,8 +34,7 @@ export interface ConnectionDraft {
 export class ConnectionService {
   readonly revision: Watched<number>;
   readonly canSync: boolean;
-  private readonly store: RecordStore<Connection>;
-  private readonly keychain: ConnectionKeychain;
+  private readonly store: ConnectionStore;
   private readonly synced: SyncedConnections;
   /** Keeps a record and its passwords in step, for readers too. */
   private readonly turns = new TaskQueue();
@@ -48,26 +42,25 @@ export class ConnectionService {
   private readonly outdatedListeners: ((id: string) => void)[] = [];
 
   constructor(private readonly needs: Needs) {
-    this.store = new RecordStore(needs.storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
-    this.keychain = new ConnectionKeychain(needs.secrets);
+    this.store = new ConnectionStore(needs);
     this.synced = new SyncedConnections(needs);
-    this.revision = this.store.revision;
+    this.revision = this.store.records.revision;
     this.canSync = needs.secrets.canSync;
   }
 
   /** Sorted by name. */
   async list(): Promise<RecordList<Connection>> {
-    const { records, unreadable } = await this.store.list();
+    const { records, unreadable } = await this.store.records.list();
     return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
   }
 
   get(id: string): Promise<Connection> {
-    return this.store.get(id);
+    return this.store.records.get(id);
   }
 
   /** A connection with its passwords, for the connect path. */
   unlock(id: string): Promise<UnlockedConnection> {
-    return this.turns.run(() => this.read(id));
+    return this.turns.run(() => this.store.read(id));
   }
 
   /** Which passwords the keychain holds. No screen is given the passwords themselves. */
@@ -88,8 +81,8 @@ export class ConnectionService {
 
   duplicate(id: string): Promise<Connection> {
     return this.turns.run(async () => {
-      const { connection, passwords } = await this.read(id);
-      const takenNames = (await this.store.list()).records.map(({ name }) => name);
+      const { connection, passwords } = await this.store.read(id);
+      const takenNames = (await this.store.records.list()).records.map(({ name }) => name);
       return this.add({ ...connection, name: nameForCopy(connection.name, takenNames) }, passwords);
     });
   }
@@ -97,14 +90,14 @@ export class ConnectionService {
   /** Changes when the keychain hands this connection's passwords and keys out. */
   setSecretAccess(id: string, secretAccess: SecretAccess): Promise<Connection> {
     return this.turns.run(async () => {
-      const before = await this.read(id);
+      const before = await this.store.read(id);
       return this.replace(before, { ...before, connection: { ...before.connection, secretAccess } });
     });
   }
 
   remove(id: string): Promise<void> {
     return this.turns.run(async () => {
-      const before = await this.read(id);
+      const before = await this.store.read(id);
       await this.synced.share({ id, before }, () => this.erase(before));
       await this.updateKeyAccess();
     });
@@ -140,18 +133,14 @@ export class ConnectionService {
       const passwords = mergePasswords(settings, draft.passwords, before.passwords);
       const connection = { ...settings, id, secretAccess, createdAt, editId: this.newEditId(settings) };
       const after = { connection, passwords };
-      await this.synced.share({ id, before, after }, () => this.write(before, after));
+      await this.synced.share({ id, before, after }, () => this.store.write(before, after));
       return this.tidyAfterChange(before, after);
     });
   }
 
-  private async read(id: string): Promise<UnlockedConnection> {
-    return this.keychain.read(await this.store.get(id));
-  }
-
   /** Passwords that arrived since the editor opened may be for another host than the one that it shows. */
   private async readUnchanged(id: string, openedAs?: Connection): Promise<UnlockedConnection> {
-    const saved = await this.read(id);
+    const saved = await this.store.read(id);
     if (!openedAs || openedAs.editId === saved.connection.editId) return saved;
     throw new StagedError('validate', 'conflict', 'This connection was changed on another device meanwhile.', {
       hint: 'Close the editor and open it again to see that change.',
@@ -164,7 +153,7 @@ export class ConnectionService {
     const editId = this.newEditId(settings);
     const connection: Connection = { ...settings, id, secretAccess: 'whenUnlocked', createdAt, editId };
     const added = { connection, passwords };
-    await this.synced.share({ id, after: added }, () => this.write(undefined, added));
+    await this.synced.share({ id, after: added }, () => this.store.write(undefined, added));
     return connection;
   }
 
@@ -173,60 +162,40 @@ export class ConnectionService {
   }
 
   private async receive(id: string): Promise<void> {
-    const own = await this.store.find(id);
+    const own = await this.store.records.find(id);
     const news = await this.synced.collect(id, own);
     if (news === 'nothingNew') return;
     if (news === 'withdrawn') {
-      await this.erase(await this.read(id));
+      await this.erase(await this.store.read(id));
       await this.updateKeyAccess();
       return;
     }
-    await (own ? this.replace(await this.read(id), news) : this.write(undefined, news));
+    await (own ? this.replace(await this.store.read(id), news) : this.store.write(undefined, news));
   }
 
   private async replace(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
-    await this.write(before, after);
+    await this.store.write(before, after);
     return this.tidyAfterChange(before, after);
   }
 
   /** The old items go last, so the record never points at passwords that are gone. */
   private async tidyAfterChange(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
     if (!signInAlike(before, after)) this.announceOutdated(after.connection.id);
-    await this.keychain.keepOnly(after);
+    await this.store.keychain.keepOnly(after);
     await this.updateKeyAccess();
     return after.connection;
   }
 
   /** A key serves many connections, and is readable on a locked phone only while one of them has to be. */
   private async updateKeyAccess(): Promise<void> {
-    const { records } = await this.store.list();
+    const { records } = await this.store.records.list();
     const inBackground = records.filter(({ secretAccess }) => secretAccess === 'afterFirstUnlock');
     await this.needs.sshKeys.setBackgroundKeys(inBackground.flatMap(keyIdsOf));
   }
 
-  private write(before: UnlockedConnection | undefined, after: UnlockedConnection): Promise<void> {
-    return this.restoringOnFailure(before ?? { ...after, passwords: {} }, async () => {
-      await this.keychain.write(after);
-      await this.store.put(after.connection);
-    });
-  }
-
   private async erase(before: UnlockedConnection): Promise<void> {
-    await this.restoringOnFailure(before, async () => {
-      await this.keychain.keepOnly({ ...before, passwords: {} });
-      await this.store.remove(before.connection.id);
-    });
+    await this.store.erase(before);
     this.announceOutdated(before.connection.id);
-  }
-
-  private async restoringOnFailure(before: UnlockedConnection, change: () => Promise<void>): Promise<void> {
-    try {
-      await change();
-    } catch (error) {
-      // A keychain that refused the change may refuse this too, and the first failure is the one to report.
-      await Promise.allSettled([this.keychain.write(before), this.keychain.keepOnly(before)]);
-      throw error;
-    }
   }
 
   private announceOutdated(id: string): void {
