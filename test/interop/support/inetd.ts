@@ -23,11 +23,19 @@ export async function startInetd([program, ...options]: string[], env: Record<st
   async function stop(): Promise<void> {
     server.close();
     for (const { pid, exitCode, signalCode } of running) {
-      // A negative id takes in the processes that the child started.
-      if (exitCode === null && signalCode === null) process.kill(-pid, 'SIGKILL');
+      if (exitCode === null && signalCode === null) killWithChildren(pid);
     }
     await idle();
   }
 
   return { address: { host: LOOPBACK, port: await listenOnLoopback(server, port) }, log: () => log, idle, stop };
+}
+
+function killWithChildren(pid: number): void {
+  try {
+    process.kill(-pid, 'SIGKILL');
+  } catch (error) {
+    // It can end by itself just before Node tells of that.
+    if (error.code !== 'ESRCH') throw error;
+  }
 }
