@@ -5,8 +5,6 @@ import { openTab, press } from '@test/support/user';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const demo = setUpDemoServer();
 
 async function setUp() {

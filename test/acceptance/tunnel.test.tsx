@@ -9,8 +9,6 @@ import { fill, openTab, press, toggle } from '@test/support/user';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const demo = setUpDemoServer();
 const startBastion = setUpDemoBastion(demo);
 
