@@ -13,8 +13,6 @@ test.beforeEach(async ({ page, ports }) => {
   await tap(page, 'New script');
   await fill(page, { Name: 'Trial' });
   await tap(page, 'Save');
-  await tap(page, 'Choose connection');
-  await tap(page, /^Shop/);
 });
 
 async function run(page: Page, code: string) {

@@ -14,7 +14,7 @@ export function useAppTheme() {
 
   // The phone draws the keyboard, pickers and share sheets, and has to be told too.
   useEffect(() => {
-    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
 
   const isReady = (fontsLoaded || fontError !== null) && !settings.isPending;

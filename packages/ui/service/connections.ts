@@ -7,6 +7,12 @@ export function useConnections() {
   return useStored(connections.revision, ['connections'], () => connections.list());
 }
 
+/** With just one connection, a new query or script need not ask for it. */
+export function useOnlyConnectionId(): string | undefined {
+  const records = useConnections().data?.records;
+  return records?.length === 1 ? records[0].id : undefined;
+}
+
 export function useConnection(id: string) {
   const { connections } = useServices();
   return useStored(connections.revision, ['connections', id], () => connections.get(id));

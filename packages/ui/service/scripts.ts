@@ -2,6 +2,7 @@ import type { ScriptRun } from '@core/services/scripts/ScriptRun';
 import type { ScriptContent } from '@core/services/scripts/ScriptService';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useOnlyConnectionId } from './connections';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -17,7 +18,8 @@ export function useScript(id: string) {
 
 export function useCreateScript() {
   const { scripts } = useServices();
-  return (name: string) => scripts.create({ name, code: '' });
+  const connectionId = useOnlyConnectionId();
+  return (name: string) => scripts.create({ name, code: '', connectionId });
 }
 
 export function useChangeScript(id: string, { showsOwnError = false } = {}) {

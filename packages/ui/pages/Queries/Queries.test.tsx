@@ -47,6 +47,25 @@ it('asks for a connection when the query’s is not on this phone, and runs on i
   expect(await screen.findByLabelText('n: 2')).toBeOnTheScreen();
 });
 
+it('runs a new query on the only connection without asking for one', async () => {
+  await openQueries(saveSales);
+  await press('New query');
+  await screen.findByRole('button', { name: 'Run' });
+  await fill('SQL', SQL);
+  await press('Run');
+  expect(await screen.findByLabelText('n: 2')).toBeOnTheScreen();
+});
+
+it('asks before leaving SQL that the phone could not keep', async () => {
+  const { ports } = await openQueries(saveSales);
+  await press(/^Sales/);
+  ports.storage.isFull = true;
+  await fill('SQL', 'SELECT 2');
+  await screen.findByText('The phone could not save this.');
+  await press('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('reverts to the saved SQL', async () => {
   await openQueries(saveSales);
   await press(/^Sales/);

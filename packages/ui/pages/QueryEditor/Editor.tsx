@@ -4,6 +4,7 @@ import { startOfLine } from '@core/tsql/lines';
 import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
 import { Screen } from '@ui/components/Screen/Screen';
+import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
 import { useWatched } from '@ui/hooks/useWatched';
 import { useChooseConnection } from '@ui/modules/ChooseConnection';
 import { RunKey } from '@ui/modules/CodeInput/RunKey';
@@ -12,6 +13,7 @@ import { ExportResultButton } from '@ui/modules/Export/ExportResultButton';
 import { LinkNotice } from '@ui/modules/LinkNotice';
 import { Results } from '@ui/modules/Results';
 import { StructureButton } from '@ui/modules/StructurePanel';
+import { CatalogDatabase } from '@ui/service/catalog';
 import Database from 'lucide-react-native/icons/database';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
@@ -38,9 +40,11 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
   const chooseConnection = useChooseConnection();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && code.isEditing;
   const [isSqlHidden, setIsSqlHidden] = useState(false);
+  const isDraftAtRisk = useWatched(draft.problem) !== undefined && !isSaved && !code.isBlank;
   const isBusy = state.activity !== 'idle';
   const canLeaveSession = !isBusy && !state.inTransaction;
   useSessionGuard(state);
+  useDiscardGuard(isDraftAtRisk);
 
   const connectionAction = {
     icon: Database,
@@ -80,9 +84,9 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
 
   const [title, ...details] = [
     canChangeConnection && (query?.title ?? t('queries.add')),
-    query && !isSaved && t('queries.unsaved.mark'),
     connection?.name ?? t('queries.noConnection'),
     state.database ?? connection?.database,
+    query && !isSaved && t('queries.unsaved.mark'),
   ].flatMap((part) => part || []);
 
   const actions = (
@@ -102,35 +106,37 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
   );
 
   return (
-    <Screen title={title} subtitle={details.join(' · ')} actions={actions} footer={footer}>
-      {!isTyping && !state.loss && connection && <LinkNotice connectionId={connection.id} />}
-      {!isTyping && state.loss && <LossNotice loss={state.loss} onAccept={() => session.acceptLoss()} />}
-      <DraftNotice draft={draft} />
-      {state.inTransaction && <TransactionMark />}
-      <Pane share={code.isEditing ? 2 : 1} folded={isSqlHidden}>
-        <SqlInput
-          connectionId={connection?.id}
-          code={code}
-          notice={isTyping && <FirstError run={state.run} />}
-          keyAction={isTyping && <RunKey {...mainAction} />}
-        />
-      </Pane>
-      <Pane share={2.6} folded={isTyping || !(isBusy || state.run)}>
-        {state.activity !== 'idle' && <Progress session={session} activity={state.activity} />}
-        {!isBusy && state.run && (
-          <Results
-            run={state.run}
-            actions={(set) => (
-              <>
-                <ChartThisButton set={set} state={state} draft={draft} />
-                <ExportResultButton set={set} />
-              </>
-            )}
-            corner={resizeButton}
-            onPressLine={goToLine}
+    <CatalogDatabase value={state.database === connection?.database ? undefined : state.database}>
+      <Screen title={title} subtitle={details.join(' · ')} actions={actions} footer={footer}>
+        {!isTyping && !state.loss && connection && <LinkNotice connectionId={connection.id} />}
+        {!isTyping && state.loss && <LossNotice loss={state.loss} onAccept={() => session.acceptLoss()} />}
+        <DraftNotice draft={draft} />
+        {state.inTransaction && <TransactionMark />}
+        <Pane share={code.isEditing ? 2 : 1} folded={isSqlHidden}>
+          <SqlInput
+            connectionId={connection?.id}
+            code={code}
+            notice={isTyping && <FirstError run={state.run} />}
+            keyAction={isTyping && <RunKey {...mainAction} />}
           />
-        )}
-      </Pane>
-    </Screen>
+        </Pane>
+        <Pane share={2.6} folded={isTyping || !(isBusy || state.run)}>
+          {state.activity !== 'idle' && <Progress session={session} activity={state.activity} />}
+          {!isBusy && state.run && (
+            <Results
+              run={state.run}
+              actions={(set) => (
+                <>
+                  <ChartThisButton set={set} state={state} draft={draft} />
+                  <ExportResultButton set={set} />
+                </>
+              )}
+              corner={resizeButton}
+              onPressLine={goToLine}
+            />
+          )}
+        </Pane>
+      </Screen>
+    </CatalogDatabase>
   );
 }

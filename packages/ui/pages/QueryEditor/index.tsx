@@ -4,7 +4,7 @@ import { Loaded } from '@ui/components/Loaded';
 import { Screen } from '@ui/components/Screen/Screen';
 import { useWatched } from '@ui/hooks/useWatched';
 import type { PageProps } from '@ui/router/routes';
-import { useConnections } from '@ui/service/connections';
+import { useConnections, useOnlyConnectionId } from '@ui/service/connections';
 import { useDraft } from '@ui/service/editor';
 import { useMarkQuerySeen } from '@ui/service/queries';
 import { useEffect } from 'react';
@@ -33,6 +33,11 @@ function DraftEditor({ draft, connections }: { draft: Draft; connections?: Conne
   const { query, connectionId, isSaved } = useWatched(draft.state);
   const connection = connections?.find(({ id }) => id === connectionId);
   const markSeen = useMarkQuerySeen().mutate;
+  const onlyConnectionId = useOnlyConnectionId();
+
+  useEffect(() => {
+    if (!query && !connectionId && onlyConnectionId) draft.setConnection(onlyConnectionId);
+  }, [draft, query, connectionId, onlyConnectionId]);
 
   useEffect(() => {
     if (query && isSaved && !query.isSeen) markSeen(query);
