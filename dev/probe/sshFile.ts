@@ -36,6 +36,9 @@ export async function prepareTunnel(
     askPassphrase: async ({ keyName }) => {
       throw new CulvertError('needsUser', `The key ${keyName} is encrypted.`, { hint: 'Give its "passphrase".' });
     },
+    askForTap: async () => {
+      throw new CulvertError('needsUser', 'The probe cannot reach a security key.');
+    },
     showBanner: async ({ text }) => console.error(text),
   });
   const jump = ssh.jump && (await toHop(services, ssh.jump, folder));

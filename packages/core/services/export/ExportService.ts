@@ -1,6 +1,5 @@
 import type { SqlClient, SqlRequest, SqlRow } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
-import type { ObjectName } from '../catalog/databaseObject';
 import { shownColumns } from '../rows/columns';
 import type { OpenTable } from '../rows/RowService';
 import { type Cell, isCut, type Row } from '../rows/row';
@@ -38,8 +37,11 @@ export class ExportService {
     return this.shareQuery(table.connectionId, table.name, [readCall(selectUncutPage(table, query, page))], options);
   }
 
-  shareTable({ connectionId, schema, name }: ObjectName & { connectionId: string }, options: ExportOptions) {
-    return this.shareQuery(connectionId, name, `SELECT * FROM ${quoteName(schema, name)};`, options);
+  /** The columns are named, because `*` would give a column set in place of its sparse columns. */
+  shareTable(table: OpenTable, options: ExportOptions): Promise<number> {
+    const names = shownColumns(table).map(({ name }) => quoteName(name));
+    const sql = `SELECT ${names.join(', ')} FROM ${quoteName(table.schema, table.name)};`;
+    return this.shareQuery(table.connectionId, table.name, sql, options);
   }
 
   /** Streams past the row limit, on a session of its own, so that no screen waits behind it. */

@@ -27,9 +27,14 @@ it.each([
 
 it.each([
   ['Иван Петров', 'windows-1251', 'Иван'],
+  ['Işık Şahin', 'windows-1254', 'Işık'],
   ['Αθηνά Παππά', 'windows-1253', 'Αθηνά'],
   ['Dvořák\n2,Łukasz Żółć', 'windows-1250', 'Dvořák'],
 ])('asks about %j in a short %s file on an English phone', (name, encoding, word) => {
   const hint = expect.stringContaining(`${word} in ${encoding}`);
   expect(() => textOf(`id,name\n1,${name}`, encoding, 'en-US')).toThrow(expect.objectContaining({ hint }));
+});
+
+it('asks about one Chinese word among English ones', () => {
+  expect(() => textOf('the name of the town\n北京', 'gb18030', 'en-US')).toThrow('not text in the encoding UTF-8');
 });

@@ -13,10 +13,13 @@ const READINGS_SHOWN = 4;
 /** chardet scores valid UTF-8 with few accents so, and may score a code page higher for the plain words around them. */
 const VALID_UTF8_CONFIDENCE = 80;
 const LEAST_CONFIDENCE = 20;
-const CLEAR_LEAD = 2;
+const CLEAR_LEAD = 3;
 
 /** chardet scores these mostly by the ASCII words, which say nothing about the accents. */
 const LATIN: Encoding[] = ['windows-1250', 'windows-1252', 'windows-1254', 'windows-1257', 'windows-1258'];
+
+/** Too odd for the locale to settle: unused codes, the letters that Turkish replaces, or four accents in a row. */
+const RARE_IN_WESTERN = /[\u0080-\u009fðýþ]|[\u0080-\uffff]{4}/i;
 
 /** chardet gives the ISO name unless the sample has a byte that only the Windows code page uses. */
 const WINDOWS_NAMES: Record<string, Encoding> = {
@@ -52,11 +55,15 @@ function sureEncoding(sample: Uint8Array, locale: string): Encoding | undefined 
   const all = candidatesFor(sample);
   if (all.some(({ encoding, confidence }) => encoding === 'utf-8' && confidence >= VALID_UTF8_CONFIDENCE))
     return 'utf-8';
-  const leading = all.filter(({ confidence }) => confidence * CLEAR_LEAD >= all[0].confidence);
-  const likely = leading.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE).map(({ encoding }) => encoding);
+  const [best, next] = all;
+  if (!best || best.confidence < LEAST_CONFIDENCE) return undefined;
+  const isClear = best.confidence >= CLEAR_LEAD * (next?.confidence ?? 0);
+  if (isClear && best.encoding && !LATIN.includes(best.encoding)) return best.encoding;
+
   const local = LOCAL_ENCODINGS.find(([languages]) => languages.test(locale))?.[1] ?? 'windows-1252';
-  if (likely.includes(local)) return local;
-  return leading.length === 1 ? likely.find((encoding) => encoding && !LATIN.includes(encoding)) : undefined;
+  if (local === 'windows-1252' && RARE_IN_WESTERN.test(new TextDecoder(local).decode(sample))) return undefined;
+  const least = Math.max(LEAST_CONFIDENCE, best.confidence / CLEAR_LEAD);
+  return all.find(({ encoding, confidence }) => encoding === local && confidence >= least)?.encoding;
 }
 
 export function decode(bytes: Uint8Array, encoding: Encoding): string {
