@@ -1,6 +1,6 @@
 import type { SqlColumn, SqlRow } from '@core/ports/sqlClient';
 import { FlashList } from '@shopify/flash-list';
-import { space, TOUCH_TARGET } from '@ui/theme/metrics';
+import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { columnsBetween, placeColumns, smallTextWidth } from './columnLayout';
 import { GridHeader, type GridSort } from './GridHeader';
 import { GridRow, ROW_MENU_WIDTH } from './GridRow';
 import type { GridFrame } from './gridFrame';
+import { useRowHeight } from './useRowHeight';
 import { useShowValue } from './useShowValue';
 import { useSidewaysScroll } from './useSidewaysScroll';
 
@@ -40,6 +41,7 @@ export function ResultGrid(props: Props) {
   const colors = useColors();
   const showValue = useShowValue();
   const { fontScale } = useWindowDimensions();
+  const rowHeight = useRowHeight();
   const [viewWidth, setViewWidth] = useState(useSafeAreaFrame().width);
   const { onScroll, pinned, from, to } = useSidewaysScroll(viewWidth);
 
@@ -53,7 +55,7 @@ export function ResultGrid(props: Props) {
   const frame: GridFrame = {
     columns: columnsBetween(placed, from, to),
     gutterWidth: numberWidth + (onRowMenu ? ROW_MENU_WIDTH : 0),
-    rowHeight: Math.ceil(TOUCH_TARGET * Math.max(1, fontScale)),
+    rowHeight,
     firstRowNumber: rowsBefore + 1,
     pinned,
   };

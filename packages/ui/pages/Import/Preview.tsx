@@ -6,19 +6,19 @@ import { Banner } from '@ui/components/Banner';
 import { Block } from '@ui/components/Block';
 import { Section } from '@ui/components/Section';
 import { ResultGrid } from '@ui/modules/ResultGrid';
-import { TOUCH_TARGET } from '@ui/theme/metrics';
+import { useRowHeight } from '@ui/modules/ResultGrid/useRowHeight';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 const PREVIEW_ROWS = 10;
 
 export function Preview({ reading, mapping }: { reading: Reading; mapping: Mapping }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const rowHeight = useRowHeight();
   const { columns, rows, refusals } = previewOf(reading, mapping, PREVIEW_ROWS);
   const count = reading.table.rows.length;
   // The whole grid is in sight, because the screen around it is what scrolls.
-  const height = (rows.length + 1) * TOUCH_TARGET * Math.max(1, fontScale);
+  const height = (rows.length + 1) * rowHeight;
   if (columns.length === 0) return null;
   return (
     <Section

@@ -10,12 +10,17 @@ import { keyWords } from '@ui/modules/RowForm/cellWords';
 import { SaveButton } from '@ui/modules/RowForm/SaveButton';
 import { useRowForm } from '@ui/modules/RowForm/useRowForm';
 import { StructureButton } from '@ui/modules/StructurePanel';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+
+/** More than a screen holds. The rest of a wide table's fields follow without holding up the first paint. */
+const FIRST_FIELDS = 12;
 
 export function Editor({ table, row }: { table: OpenTable; row?: Row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, hasChanges, isSaving, failure, save } = useRowForm(table, row);
+  const fieldCount = useDeferredValue(form.columns.length, FIRST_FIELDS);
   // What has been sent can no longer be discarded.
   const { allowLeaving } = useDiscardGuard(hasChanges && !isSaving);
 
@@ -33,7 +38,7 @@ export function Editor({ table, row }: { table: OpenTable; row?: Row }) {
     >
       <LinkNotice connectionId={table.connectionId} />
       <Block>
-        {form.columns.map(({ name }, index) => (
+        {form.columns.slice(0, fieldCount).map(({ name }, index) => (
           <ColumnField key={name} form={form} index={index} />
         ))}
       </Block>

@@ -5,13 +5,14 @@ import { Button } from '@ui/components/Button';
 import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Text } from '@ui/components/Text';
 import { ResultGrid } from '@ui/modules/ResultGrid';
+import { useRowHeight } from '@ui/modules/ResultGrid/useRowHeight';
 import { Results } from '@ui/modules/Results';
 import type { RoutineCall } from '@ui/service/routines';
-import { space, TOUCH_TARGET } from '@ui/theme/metrics';
+import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 export function CallOutcome({ call: { result, error, cancel } }: { call: RoutineCall }) {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ export function CallOutcome({ call: { result, error, cancel } }: { call: Routine
 /** The return value and the output parameters, as a grid of one row. */
 function Outputs({ result: { returnValue, outputs } }: { result: CallResult }) {
   const { t } = useTranslation();
-  const rowHeight = Math.ceil(TOUCH_TARGET * Math.max(1, useWindowDimensions().fontScale));
+  const rowHeight = useRowHeight();
   const status = { name: t('routines.returnValue'), type: { name: 'int' }, value: String(returnValue) } as const;
   const cells = returnValue === undefined ? outputs : [status, ...outputs];
   if (cells.length === 0) return null;
