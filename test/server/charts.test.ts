@@ -55,7 +55,6 @@ it.each([
 
 it.each([
   ['SET', 'SET ROWCOUNT 1; SELECT 1 AS n', `SELECT n FROM ${numbers} WHERE n <= 2 ORDER BY n`],
-  ['USE', 'USE master\nGO\nSELECT 1 AS n', `SELECT n FROM ${numbers} WHERE n <= 2 ORDER BY n`],
   [
     'temporary table',
     'SELECT 1 AS n INTO #t; SELECT n FROM #t',
@@ -63,6 +62,11 @@ it.each([
   ],
 ])('keeps one chart’s %s from the next', async (_name, first, second) => {
   expect((await refreshTogether(first, second)).map(valuesOf)).toEqual([['1'], ['1', '2']]);
+});
+
+itExceptOn({ Azure: 'has one database' })('keeps one chart’s USE from the next', async () => {
+  const charts = await refreshTogether('USE master\nGO\nSELECT 1 AS n', `SELECT n FROM ${numbers} WHERE n = 2`);
+  expect(charts.map(valuesOf)).toEqual([['1'], ['2']]);
 });
 
 it.each([

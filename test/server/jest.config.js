@@ -1,3 +1,4 @@
 const { suite } = require('../support/nodeProject');
 
-module.exports = suite('server', 120_000);
+// One file at a time, because some tests lock the catalog on purpose.
+module.exports = { ...suite('server', 120_000), maxWorkers: 1 };
