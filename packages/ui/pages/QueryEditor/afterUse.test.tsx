@@ -28,5 +28,5 @@ it('completes the names of the database that USE chose', async () => {
 
 it('shows the structure of the database that USE chose', async () => {
   await press('Browse the structure');
-  expect(await screen.findByText('retail')).toBeOnTheScreen();
+  expect(await screen.findByText('Refunds')).toBeOnTheScreen();
 });
