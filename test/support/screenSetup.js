@@ -32,7 +32,10 @@ globalThis.TextDecoder = require('node:util').TextDecoder;
 // A toast starts its timer once it has slid in, which can be after the test has ended. Here it appears at once.
 require('react-native-flash-message').default.defaultProps.animated = false;
 
-configure({ asyncUtilTimeout: 15_000 });
+// React records a stack for each element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;
+
+configure({ asyncUtilTimeout: 30_000 });
 
 // Screens talk to real sockets, whose replies arrive between a test's steps and so outside any act().
 beforeAll(() => {

@@ -40,8 +40,11 @@ export function installAndroid() {
   };
   jest.doMock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({ AndroidWidget }));
   jest.doMock('@widgets/createHomeScreen', () => jest.requireActual('@widgets/createHomeScreen.ts'));
-  jest.spyOn(require('react-native').AppRegistry, 'registerHeadlessTask').mockImplementation((_, provide) => {
-    phone.runTask = provide();
+  jest.spyOn(require('react-native'), 'AppRegistry', 'get').mockReturnValue({
+    registerComponent: jest.fn(),
+    registerHeadlessTask(_name: string, provide) {
+      phone.runTask = provide();
+    },
   });
   const send = (widgetAction: string, size = {}) => phone.runTask({ ...Object.assign(info, size), widgetAction });
 
