@@ -2,7 +2,7 @@ import { verbatim } from '@ui/components/Field/verbatim';
 import { space } from '@ui/theme/metrics';
 import { textStyles } from '@ui/theme/typography';
 import { useColors } from '@ui/theme/useColors';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyRow } from './KeyRow';
 import type { CodeText } from './useCodeText';
@@ -27,6 +27,13 @@ export function CodeInput({ code, label, placeholder, symbols, accessory, keyAct
   const input = useRef<TextInput>(null);
   const { isEditing, setIsEditing } = code;
   const { wantedCursor, onType, onSelect } = code.input;
+
+  // `insert` changes with the text, and would otherwise draw every key again on each keystroke.
+  const insert = useRef(code.insert);
+  const typeSymbol = (symbol: string) => insert.current(symbol);
+  useLayoutEffect(() => {
+    insert.current = code.insert;
+  });
 
   useEffect(() => {
     if (!isEditing) input.current?.blur();
@@ -53,7 +60,7 @@ export function CodeInput({ code, label, placeholder, symbols, accessory, keyAct
       />
       {isEditing && accessory}
       {isEditing && (
-        <KeyRow symbols={symbols} action={keyAction} onKey={code.insert} onHide={() => setIsEditing(false)} />
+        <KeyRow symbols={symbols} action={keyAction} onKey={typeSymbol} onHide={() => setIsEditing(false)} />
       )}
     </View>
   );
