@@ -5,6 +5,9 @@ import { saveChart } from '@test/support/saveChart';
 import { fill, openTab, press } from '@test/support/user';
 import { screen } from '@testing-library/react-native';
 
+// A module's exports are read only, so the spy needs a copy.
+jest.mock('@core/chart/buildModel', () => ({ __esModule: true, ...jest.requireActual('@core/chart/buildModel') }));
+
 const demo = setUpDemoServer();
 
 it('calls a procedure only after a tap on Run procedure', async () => {

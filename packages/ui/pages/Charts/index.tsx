@@ -24,19 +24,19 @@ export function ChartsPage() {
   const hasCharts = Boolean(charts.data?.records.length);
   const hasQueries = queries.length > 0;
 
+  const writeQuery = () => navigation.navigate('QueryEditor', {});
+
   async function chooseQuery() {
-    const queryId = await openSheet<string>((close) => <QuerySheet queries={queries} onChoose={close} />);
-    if (queryId) navigation.navigate('ChartBuilder', { queryId });
+    const answer = await openSheet<{ queryId: string } | 'write'>((close) => (
+      <QuerySheet queries={queries} onChoose={(queryId) => close({ queryId })} onWrite={() => close('write')} />
+    ));
+    if (answer === 'write') writeQuery();
+    else if (answer) navigation.navigate('ChartBuilder', answer);
   }
 
   const start = hasQueries
     ? { icon: Plus, label: t('charts.new'), onPress: chooseQuery }
-    : {
-        icon: Plus,
-        label: t('charts.empty.writeQuery'),
-        onPress: () => navigation.navigate('QueryEditor', {}),
-      };
-
+    : { icon: Plus, label: t('charts.empty.writeQuery'), onPress: writeQuery };
   const actions = hasCharts && (
     <>
       <IconButton
