@@ -8,3 +8,9 @@ export const DEFAULT_PORTS = { relay: 8082, sql: 14333, ssh: 2222 };
 export const BEHIND_BASTION = { host: 'db.shop.test', port: 1433 };
 
 export type DevPorts = typeof DEFAULT_PORTS;
+
+/** The preview's address, for servers on other ports than the usual ones. */
+export function previewUrl(ports: DevPorts) {
+  const query = new URLSearchParams(Object.entries(ports).map(([name, port]) => [name, String(port)]));
+  return `${PREVIEW_ORIGIN}/?${query}`;
+}

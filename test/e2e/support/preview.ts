@@ -1,11 +1,6 @@
-import { type DevPorts, PREVIEW_ORIGIN } from '@dev/addresses';
+import { type DevPorts, previewUrl } from '@dev/addresses';
 import { startDevServers } from '@dev/servers';
 import { test as base, expect } from '@playwright/test';
-
-export function previewUrl(ports: DevPorts) {
-  const query = new URLSearchParams(Object.entries(ports).map(([name, port]) => [name, String(port)]));
-  return `${PREVIEW_ORIGIN}/?${query}`;
-}
 
 /** Each test opens a freshly installed app with demo servers of its own, and fails on any uncaught error. */
 export const test = base.extend<{ ports: DevPorts }>({
