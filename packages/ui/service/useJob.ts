@@ -1,25 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
+import { useAbortableMutation } from './useAbortableMutation';
 
-/** Long work that a double tap starts only once, and that is cancelled when its caller goes. The caller shows `error`. */
+/** Long work that cannot be started again while it runs. */
 export function useJob<Input, Output>(work: (input: Input, signal: AbortSignal) => Promise<Output>) {
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
-
-  const { mutate, isIdle, isPending, variables, data, error } = useMutation({
-    mutationFn: ({ input, signal }: { input: Input; signal: AbortSignal }) => work(input, signal),
-    onSettled: () => {
-      running.current = undefined;
-    },
-    meta: { showsOwnError: true },
-  });
+  const { mutation, abort } = useAbortableMutation(work);
+  const { mutate, isIdle, isPending, variables, data, error } = mutation;
+  // `isPending` follows only with the next render.
+  const isRunning = useRef(false);
 
   function start(input: Input, onSuccess?: () => void) {
-    if (running.current) return;
-    running.current = new AbortController();
-    mutate({ input, signal: running.current.signal }, { onSuccess });
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutate(input, {
+      onSuccess,
+      onSettled() {
+        isRunning.current = false;
+      },
+    });
   }
 
-  const cancel = () => running.current?.abort();
-  return { start, cancel, isIdle, isPending, input: variables?.input, result: data, error };
+  return { start, cancel: abort, isIdle, isPending, input: variables, result: data, error };
 }

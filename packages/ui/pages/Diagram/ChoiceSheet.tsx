@@ -4,7 +4,7 @@ import { counted } from '@ui/assets/i18n/counted';
 import { Block } from '@ui/components/Block';
 import { Button } from '@ui/components/Button';
 import { Field } from '@ui/components/Field/Field';
-import { Sheet } from '@ui/components/Sheet/Sheet';
+import { FormSheet } from '@ui/components/Sheet/FormSheet';
 import { SwitchRow } from '@ui/components/SwitchRow';
 import { groups } from 'd3-array';
 import { useState } from 'react';
@@ -36,7 +36,7 @@ export function ChoiceSheet({ objects, initial, onChoose }: Props) {
   );
 
   return (
-    <Sheet title={t('diagram.choose.title')} footer={footer}>
+    <FormSheet title={t('diagram.choose.title')} hasChanges={nameContains !== initial.nameContains} footer={footer}>
       <Block>
         <Field label={t('diagram.choose.nameContains')} value={nameContains} onChangeText={setNameContains} />
       </Block>
@@ -56,6 +56,6 @@ export function ChoiceSheet({ objects, initial, onChoose }: Props) {
           }
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

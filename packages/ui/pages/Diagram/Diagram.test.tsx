@@ -8,6 +8,10 @@ import { fill, press } from '@test/support/user';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+// A module's exports are read only, so the spies need copies.
+jest.mock('@core/diagram/boxes', () => ({ __esModule: true, ...jest.requireActual('@core/diagram/boxes') }));
+jest.mock('@core/diagram/edgePath', () => ({ __esModule: true, ...jest.requireActual('@core/diagram/edgePath') }));
+
 const demo = setUpDemoServer();
 const SIZE = { width: 390, height: 600 };
 

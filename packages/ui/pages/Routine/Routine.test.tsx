@@ -26,6 +26,13 @@ it('shows a procedure’s output parameter and return value', async () => {
   expect(screen.getByRole('button', { name: 'Return value: 0' })).toBeOnTheScreen();
 });
 
+it('asks before it drops parameters that were never sent', async () => {
+  await openRoutine('GetCustomerOrders');
+  await fill('@CustomerId', '1');
+  await press('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('asks for a parameter that has no default', async () => {
   await openRoutine('GetCustomerOrders');
   await press('Run');
