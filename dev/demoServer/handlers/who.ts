@@ -1,4 +1,4 @@
-import { runStatements } from '../commands/batch';
+import { NVARCHAR_MAX } from '../values/types';
 import type { Handler } from './handler';
 
 const WHO = `
@@ -12,6 +12,6 @@ export const whoHandler: Handler = {
   takes: 'procedure',
   matches: ({ sql }) => /^sp_who2?$/i.test(sql),
   async run(request) {
-    await runStatements({ ...request, sql: WHO });
+    await request.callProcedure(request, ['sp_executesql'], [{ name: '', type: NVARCHAR_MAX, value: WHO }]);
   },
 };
