@@ -17,6 +17,12 @@ test.describe('a first direct connection', () => {
     await expect(page.getByText(VERSION)).toBeVisible();
   });
 
+  test('is saved once, and listed, after a double tap on Save', async ({ page }) => {
+    await page.getByRole('button', { name: 'Save' }).dblclick();
+
+    await expect(page.getByRole('button', { name: /^Shop/ })).toHaveCount(1);
+  });
+
   test('connects and queries', async ({ page }) => {
     await tap(page, 'Save');
     await tap(page, /^Shop/);

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TapShield } from '@ui/components/TapShield';
 import { AboutPage } from '@ui/pages/About';
 import { AiSettingsPage } from '@ui/pages/AiSettings';
 import { BlobPage } from '@ui/pages/Blob';
@@ -36,7 +37,15 @@ const takesSidewaysDrags = { fullScreenGestureEnabled: false };
 /** On the phone an import runs when it is first read, so `getComponent` loads a page only when it opens. */
 export function Router() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <TapShield scene={state.routes[state.index].key} />
+        </>
+      )}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ConnectionEditor" getComponent={() => ConnectionEditorPage} />
       <Stack.Screen name="QueryEditor" getComponent={() => QueryEditorPage} options={takesSidewaysDrags} />

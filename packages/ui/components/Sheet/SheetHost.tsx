@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
-import { TapShield } from './TapShield';
+import { TapShield } from '../TapShield';
 import { sheetsAtom } from './useOpenSheet';
 
 export const DismissSheetContext = createContext<() => void>(() => undefined);

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 const DOUBLE_TAP_MS = 300;
 
 /** Swallows taps for a moment after `scene` changes, so the second of a double tap misses what has taken its place. */
-export function TapShield({ scene }: { scene: object }) {
+export function TapShield({ scene }: { scene: object | string }) {
   const [settledScene, setSettledScene] = useState(scene);
 
   useEffect(() => {
