@@ -32,9 +32,9 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.control },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
