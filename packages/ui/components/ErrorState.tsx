@@ -7,12 +7,11 @@ import { EmptyState } from './EmptyState';
 /** Fills a screen whose content could not be loaded. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
+  const failure = { icon: TriangleAlert, message: [messageOf(error), hintOf(error)].filter(Boolean).join('\n\n') };
+  if (hasCode(error, 'tooLarge')) return <EmptyState failed {...failure} title={t('common.error.tooLarge')} />;
+
   const words = hasCode(error, 'offline')
     ? { icon: WifiOff, title: t('common.error.offline'), message: t('common.error.offlineHint') }
-    : {
-        icon: TriangleAlert,
-        title: t('common.error.title'),
-        message: [messageOf(error), hintOf(error)].filter(Boolean).join('\n\n'),
-      };
+    : { ...failure, title: t('common.error.title') };
   return <EmptyState failed {...words} action={{ label: t('common.tryAgain'), onPress: onRetry }} />;
 }
