@@ -14,6 +14,8 @@ import { decodeSpatial } from './decodeSpatial';
 import { outlineOf } from './outline';
 import { toWkt } from './toWkt';
 
+fc.configureGlobal({ seed: 1433 });
+
 const decode = (bytes: Uint8Array) => decodeSpatial({ name: 'geometry' }, bytes);
 const POINT = simple(SHAPE.point, '1 2');
 const HALF_DISC = {

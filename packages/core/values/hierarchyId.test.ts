@@ -2,6 +2,8 @@ import { fromHex } from '@exodus/bytes/hex.js';
 import fc from 'fast-check';
 import { hierarchyBytes, hierarchyPath } from './hierarchyId';
 
+fc.configureGlobal({ seed: 1433 });
+
 const anyNumber = fc.oneof(fc.integer({ min: -6000, max: 6000 }), fc.integer({ min: -(2 ** 47), max: 2 ** 47 }));
 
 it.each([
