@@ -11,6 +11,11 @@ jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(async () => ''),
 }));
 
+// A module's exports are read only, so a spy needs a copy.
+jest.mock('react-native/Libraries/Utilities/Appearance', () => ({
+  ...jest.requireActual('react-native/Libraries/Utilities/Appearance'),
+}));
+
 // Jest lays nothing out, so FlashList is told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
