@@ -104,6 +104,8 @@ test.describe('a chart on a small touch screen in Los Angeles', () => {
 
   /** A finger that lands near the chart's right edge. */
   async function swipe(page: Page, { right = 0, down = 0 }) {
+    // A screen takes no touches in its first moment.
+    await page.getByRole('button', { name: 'Pin', exact: true }).click({ trial: true });
     const { x, y, width, height } = await page.getByRole('img', { name: /^Line chart/ }).boundingBox();
     const fingerAt = (part: number) => [{ x: x + width - 10 + part * right, y: y + height - 40 + part * down }];
     const browser = await page.context().newCDPSession(page);
