@@ -36,10 +36,65 @@ it.each(GRID_FORMATS)('writes a page of every type as %s with its large values w
   const table = await app.open('ops', 'TypeSamples');
   const query = { filters: [{ column: 'SampleId', op: 'gt', value: '1' }] };
 
-  await app.exports.sharePage(table, { query, page: 0, ...(await app.rows.readPage(table, query)) }, { format });
+  await app.exports.sharePage(table, await app.rows.readPage(table, query), { format });
 
   const [names, ...rows] = await app.readShared(format);
   expect(rows.map((row) => row[names.indexOf('NText')])).toEqual(['Київ '.repeat(2000), '<&>', null]);
+});
+
+describe('a page with cut values', () => {
+  const long = (letter) => letter.repeat(600);
+
+  async function openNotes(name, key = 'PRIMARY KEY') {
+    const app = await connect();
+    const session = await app.links.open(app.connectionId);
+    await fetchReply(session, `CREATE TABLE dbo.${name} (Id int ${key}, Body nvarchar(max))`);
+    await fetchReply(session, `INSERT dbo.${name} VALUES (1, '${long('a')}'), (2, '${long('b')}')`);
+    const table = await app.open('dbo', name);
+    return { app, session, table, ...(await app.rows.readPage(table)) };
+  }
+
+  it('is written as the grid holds it after an edit and an insert', async () => {
+    const { app, session, table, rows } = await openNotes('Edited');
+    const edited = await app.rows.update(table, rows[0].ref, [{ column: 'Id', value: '5' }]);
+    const added = await app.rows.insert(table, [
+      { column: 'Id', value: '9' },
+      { column: 'Body', value: 'short' },
+    ]);
+    await fetchReply(session, "INSERT dbo.Edited VALUES (3, 'not on the screen')");
+
+    await app.exports.sharePage(table, { rows: [added, edited, rows[1]] }, { format: 'csv' });
+
+    expect(app.readShared('csv').slice(1)).toEqual([
+      ['9', 'short'],
+      ['5', long('a')],
+      ['2', long('b')],
+    ]);
+  });
+
+  it('is written whole from a table without a key', async () => {
+    const { app, table, rows } = await openNotes('Keyless', 'NULL');
+
+    await app.exports.sharePage(table, { rows }, { format: 'csv' });
+
+    expect(app.readShared('csv').slice(1)).toEqual([
+      ['1', long('a')],
+      ['2', long('b')],
+    ]);
+  });
+
+  it.each([
+    ['FirstGone', 'PRIMARY KEY', 1],
+    ['LastGone', 'PRIMARY KEY', 2],
+    ['KeylessGone', 'NULL', 1],
+  ])('leaves no file when a row has left the server: %s', async (name, key, id) => {
+    const { app, session, table, rows } = await openNotes(name, key);
+    await fetchReply(session, `UPDATE dbo.${name} SET Id = 7 WHERE Id = ${id}`);
+
+    await expect(app.exports.sharePage(table, { rows }, { format: 'csv' })).rejects.toMatchObject({ code: 'conflict' });
+
+    expect([app.files.shared, app.files.leftOver]).toEqual([[], 0]);
+  });
 });
 
 it('writes a page without large values while offline', async () => {
@@ -48,7 +103,7 @@ it('writes a page without large values while offline', async () => {
   const { rows } = await app.rows.readPage(table);
   app.networkId.set(null);
 
-  await app.exports.sharePage(table, { query: {}, page: 0, rows }, { format: 'csv' });
+  await app.exports.sharePage(table, { rows }, { format: 'csv' });
 
   expect(app.readShared('csv').slice(1)).toEqual(rows.map(({ cells }) => cells));
 });

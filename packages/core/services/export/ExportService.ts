@@ -2,22 +2,13 @@ import type { SqlClient, SqlRequest, SqlRow } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
 import { shownColumns } from '../rows/columns';
 import type { OpenTable } from '../rows/RowService';
-import { type Cell, isCut, type Row } from '../rows/row';
-import type { RowQuery } from '../rows/rowQuery';
-import { readCall } from '../rows/statements/calls';
-import { selectUncutPage } from '../rows/statements/reads';
+import { type Cell, isCut, type RowPage } from '../rows/row';
+import { copyCutPage } from './cutPage';
 import { ExportFile, type ExportOptions, type FilePorts } from './ExportFile';
 import { copyLoadedRows, copyReply, type LoadedRows } from './sources';
 
 interface Needs extends FilePorts {
   links: { open(connectionId: string, options: { signal?: AbortSignal }): Promise<SqlClient> };
-}
-
-/** A page as the table grid shows it. */
-export interface ShownPage {
-  query: RowQuery;
-  page: number;
-  rows: Row[];
 }
 
 const isUncut = (cells: Cell[]): cells is SqlRow => !cells.some(isCut);
@@ -30,11 +21,15 @@ export class ExportService {
     return this.share(name, options, (file) => copyLoadedRows(rows, file));
   }
 
-  /** A page that holds only the start of some value is read again, whole. */
-  sharePage(table: OpenTable, { query, page, rows }: ShownPage, options: ExportOptions): Promise<number> {
+  /** The page as the grid shows it. Where it holds only the start of a value, the whole value is read. */
+  sharePage(table: OpenTable, { rows }: RowPage, options: ExportOptions): Promise<number> {
     const cells = rows.map((row) => row.cells);
     if (cells.every(isUncut)) return this.shareRows(table.name, { columns: shownColumns(table), rows: cells }, options);
-    return this.shareQuery(table.connectionId, table.name, [readCall(selectUncutPage(table, query, page))], options);
+    return this.share(table.name, options, (file) =>
+      this.onOwnSession(table.connectionId, options, (session) =>
+        copyCutPage(session, { table, rows }, file, options.signal),
+      ),
+    );
   }
 
   /** The columns are named, because `*` would give a column set in place of its sparse columns. */
@@ -46,11 +41,18 @@ export class ExportService {
 
   /** Streams past the row limit, on a session of its own, so that no screen waits behind it. */
   shareQuery(connectionId: string, name: string, request: SqlRequest, options: ExportOptions): Promise<number> {
-    const { signal } = options;
-    return this.share(name, options, async (file) => {
-      const session = await this.needs.links.open(connectionId, { signal });
-      await copyReply(session, request, file, signal).finally(() => session.close());
-    });
+    return this.share(name, options, (file) =>
+      this.onOwnSession(connectionId, options, (session) => copyReply(session, request, file, options.signal)),
+    );
+  }
+
+  private async onOwnSession(
+    connectionId: string,
+    { signal }: ExportOptions,
+    copy: (session: SqlClient) => Promise<void>,
+  ) {
+    const session = await this.needs.links.open(connectionId, { signal });
+    await copy(session).finally(() => session.close());
   }
 
   private async share(name: string, options: ExportOptions, fill: (file: ExportFile) => Promise<void>) {

@@ -18,14 +18,19 @@ export async function copyLoadedRows({ columns, rows }: LoadedRows, file: Export
   }
 }
 
+interface RowSink {
+  start?: ExportFile['start'];
+  add: ExportFile['add'];
+}
+
 /** Rows go to the file as they arrive, and none is kept. It fails unless the server sent them all. */
-export async function copyReply(session: SqlClient, request: SqlRequest, file: ExportFile, signal?: AbortSignal) {
+export async function copyReply(session: SqlClient, request: SqlRequest, file: RowSink, signal?: AbortSignal) {
   // The server's reason for breaking off may come later, and is the better error.
   let isBrokenOff = false;
   await session.query(request, {
     signal,
     onEvent(event) {
-      if (event.kind === 'columns') return file.start(event.columns);
+      if (event.kind === 'columns') return file.start?.(event.columns);
       if (event.kind === 'rows') file.add(event.rows);
       if (event.kind === 'uncountedEnd' && !event.whole) isBrokenOff = true;
       if (event.kind === 'message' && event.message.kind === 'error') throw new ServerError([event.message]);

@@ -1,4 +1,3 @@
-import type { ShownPage } from '@core/services/export/ExportService';
 import { GRID_FORMATS, TABLE_FORMATS } from '@core/services/export/formats';
 import type { OpenTable } from '@core/services/rows/RowService';
 import type { RowPage } from '@core/services/rows/row';
@@ -9,7 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useExportSheet } from './ExportSheet';
 
-export type LoadedPage = ShownPage & RowPage;
+export type LoadedPage = RowPage & { page: number };
 
 /** The table menu's Export table, and Export grid once a page has loaded. */
 export function useExportActions(table: OpenTable, loaded?: LoadedPage): MenuAction[] {

@@ -61,7 +61,7 @@ export function TableScreen({ table, query, onQuery, describeAgain }: Props) {
         disabled={rowPage.isFetching}
         onPress={refresh}
       />
-      <TableMenu table={table} loaded={loaded && { ...loaded, query, page }} />
+      <TableMenu table={table} loaded={loaded && { ...loaded, page }} />
     </>
   );
   const footer = (

@@ -3,7 +3,7 @@ import { quoteName } from '@core/tsql/quoteName';
 import { valueText } from '@core/values/valueText';
 import type { TableColumn, TableDescription } from '../../catalog/tableDescription';
 import { shownColumns } from '../columns';
-import type { Cell, Row, RowPlace } from '../row';
+import type { Cell, Row, RowPlace, RowRef } from '../row';
 import { isLarge, PREFIX_LENGTH, prefixOf, sizeOf } from './expressions';
 import { readVariantBase, variantProperties } from './variantBase';
 
@@ -46,6 +46,12 @@ export class RowLayout {
   /** A row of a table that has none. */
   readAt(values: SqlRow, place: Omit<RowPlace, 'shown'>): Row {
     return { cells: this.cellsOf(values), ref: { place: { ...place, shown: shownText(values) } } };
+  }
+
+  /** Whether these values are those of the row that `ref` stands for. */
+  isRow(ref: RowRef, values: SqlRow): boolean {
+    if ('place' in ref) return shownText(values) === ref.place.shown;
+    return this.keySlots.every(({ start }, at) => asText(values[start]) === ref.key[at].value);
   }
 
   private cellsOf(values: SqlRow): Cell[] {

@@ -1,9 +1,9 @@
 import { quoteName } from '@core/tsql/quoteName';
 import type { Statement } from '../../catalog/nestedCall';
 import type { TableDescription } from '../../catalog/tableDescription';
-import { columnNamed, shownColumns } from '../columns';
+import { columnNamed } from '../columns';
 import { MAX_VALUE_BYTES } from '../columnValue';
-import type { RowRef } from '../row';
+import type { Row, RowRef } from '../row';
 import { PAGE_SIZE, type RowQuery } from '../rowQuery';
 import { isLarge, sizeOf, whereAll } from './expressions';
 import { filterCondition } from './filter';
@@ -17,10 +17,12 @@ export function selectPage(table: TableDescription, query: RowQuery, page: numbe
   return selectRange(table, new RowLayout(table).selectList, query, { skip: page * PAGE_SIZE, take: PAGE_SIZE + 1 });
 }
 
-/** The same page with every value whole. */
-export function selectUncutPage(table: TableDescription, query: RowQuery, page: number): Statement {
-  const names = shownColumns(table).map(({ name }) => quoteName(name));
-  return selectRange(table, names.join(', '), query, { skip: page * PAGE_SIZE, take: PAGE_SIZE });
+/** For each of a page's rows, these columns whole and then the row itself. Edits never move rows without a key. */
+export function selectWholeValues(table: TableDescription, rows: Row[], columnNames: string[]): Statement[] {
+  const selectList = [...columnNames.map((name) => quoteName(name)), new RowLayout(table).selectList].join(', ');
+  const first = rows[0].ref;
+  if ('key' in first) return rows.map(({ ref }) => selectByKey(table, selectList, ref));
+  return [selectRange(table, selectList, first.place, { skip: first.place.position, take: rows.length })];
 }
 
 /** A value's size, then the value unless it is over the limit. For a row without a key, the row itself follows. */
