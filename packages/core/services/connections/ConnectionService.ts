@@ -12,7 +12,7 @@ import type { UnlockedConnection } from './ConnectionKeychain';
 import { ConnectionStore } from './ConnectionStore';
 import { type Connection, type ConnectionSettings, checkSettings, haveSameDestination } from './connection';
 import { type HopRole, hopsOf, keyIdsOf } from './hops';
-import { mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
+import { arePasswordsAlike, mergePasswords, PASSWORD_KINDS, type PasswordKind, type Passwords } from './passwords';
 import { SyncedConnections } from './SyncedConnections';
 
 type Needs = Pick<Ports, 'storage' | 'secrets' | 'newId' | 'now'> & { sshKeys: SshKeyService };
@@ -178,10 +178,8 @@ export class ConnectionService {
     return this.tidyAfterChange(before, after);
   }
 
-  /** The old items go last, so the record never points at passwords that are gone. */
   private async tidyAfterChange(before: UnlockedConnection, after: UnlockedConnection): Promise<Connection> {
     if (!signInAlike(before, after)) this.announceOutdated(after.connection.id);
-    await this.store.keychain.keepOnly(after);
     await this.updateKeyAccess();
     return after.connection;
   }
@@ -204,6 +202,7 @@ export class ConnectionService {
 }
 
 function signInAlike(first: UnlockedConnection, second: UnlockedConnection): boolean {
-  const havePasswordsAlike = PASSWORD_KINDS.every((kind) => first.passwords[kind] === second.passwords[kind]);
-  return havePasswordsAlike && haveSameDestination(first.connection, second.connection);
+  return (
+    arePasswordsAlike(first.passwords, second.passwords) && haveSameDestination(first.connection, second.connection)
+  );
 }

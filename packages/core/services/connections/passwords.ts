@@ -28,6 +28,10 @@ export function mergePasswords(settings: ConnectionSettings, typed: Passwords, s
   return merged;
 }
 
+export function arePasswordsAlike(first: Passwords, second: Passwords): boolean {
+  return PASSWORD_KINDS.every((kind) => first[kind] === second[kind]);
+}
+
 /** Signing in with an empty password would only count towards locking the account, so a missing one is asked for. */
 export function requirePassword(passwords: Passwords, kind: PasswordKind): string {
   const password = passwords[kind];
