@@ -81,6 +81,15 @@ it('says so when its query is deleted', async () => {
   expect([data, failure.message]).toEqual([undefined, 'This chart’s query has been deleted.']);
 });
 
+it('removes the cached rows of a deleted query, and no others', async () => {
+  const { ports, charts, queries, chart, addChart } = await withRefreshedChart();
+  const other = await addChart();
+  await charts.refresh(other.id);
+  await queries.remove(chart.queryId);
+  const caches = [...ports.storage.items.keys()].filter((key) => key.startsWith('chartCache:'));
+  expect(caches).toEqual([`chartCache:${other.id}`]);
+});
+
 it('stores under 100 KB for a result of very many columns', async () => {
   const columns = Array.from({ length: 2000 }, (_, at) => ({
     name: at ? '東'.repeat(100) : 'n',

@@ -31,6 +31,7 @@ export class ChartStore {
     for (const { revision } of [this.records, this.cache, needs.queries, needs.connections]) {
       revision.subscribe(() => this.revision.set(this.revision.current() + 1));
     }
+    needs.queries.onDeleted((queryId) => this.turns.run(() => this.removeCachesOf(queryId)));
   }
 
   async list(): Promise<RecordList<Chart>> {
@@ -50,6 +51,12 @@ export class ChartStore {
     const { queries, connections } = this.needs;
     const record = await this.records.find(id);
     return record && this.toChart(record, await queries.find(record.queryId), (await connections.list()).records);
+  }
+
+  private async removeCachesOf(queryId: string): Promise<void> {
+    for (const chart of (await this.records.list()).records) {
+      if (chart.queryId === queryId) await this.cache.remove(chart.id);
+    }
   }
 
   private async toChart(stored: ChartRecord, query: Query | undefined, connections: Connection[]): Promise<Chart> {
