@@ -5,6 +5,7 @@ import { ActionRow } from '@ui/components/ActionRow';
 import { Tag } from '@ui/components/Tag';
 import { useConnect } from '@ui/modules/ConnectProgress/useConnect';
 import { useLinkStatus } from '@ui/service/links';
+import { useIsOnline } from '@ui/service/network';
 import { radius, space, TOUCH_TARGET } from '@ui/theme/metrics';
 import { useTagColors } from '@ui/theme/useTagColors';
 import Database from 'lucide-react-native/icons/database';
@@ -38,11 +39,18 @@ export function ConnectionRow({ connection }: { connection: Connection }) {
       {(connection.ssh || state !== 'disconnected') && (
         <View style={styles.tags}>
           {connection.ssh && <Tag icon={Route} label={t('connections.tunnel')} />}
-          {state !== 'disconnected' && <Tag tone={STATE_TONES[state]} label={t(`connections.state.${state}`)} />}
+          {state !== 'disconnected' && <StateTag state={state} />}
         </View>
       )}
     </ActionRow>
   );
+}
+
+function StateTag({ state }: { state: keyof typeof STATE_TONES }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) return <Tag tone="warning" label={t('common.error.offline')} />;
+  return <Tag tone={STATE_TONES[state]} label={t(`connections.state.${state}`)} />;
 }
 
 function ColorTile({ colorTag }: { colorTag: ColorTag }) {

@@ -22,6 +22,18 @@ it('shows a connection’s server, database and tunnel', async () => {
   expect(screen.getByText('SSH tunnel')).toBeOnTheScreen();
 });
 
+it('says No network in place of Connected when the network goes', async () => {
+  const { ports } = await openList();
+  await press(/^Shop/);
+  await press('Back');
+  await screen.findByText('Connected');
+
+  ports.networkId.set(null);
+
+  expect(await screen.findByText('No network')).toBeOnTheScreen();
+  expect(screen.queryByText('Connected')).toBeNull();
+});
+
 it('lists a duplicate', async () => {
   await openList();
 
