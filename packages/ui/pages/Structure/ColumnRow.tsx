@@ -1,10 +1,10 @@
 import { declarationOf, type TableColumn, type TableDescription } from '@core/services/catalog/tableDescription';
-import { ActionRow } from '@ui/components/ActionRow';
-import { Row } from '@ui/components/Row';
-import type { MenuAction } from '@ui/components/Sheet/useMenu';
+import { IconButton } from '@ui/components/IconButton';
+import { type MenuAction, useMenu } from '@ui/components/Sheet/useMenu';
 import { Tag } from '@ui/components/Tag';
 import { Text } from '@ui/components/Text';
 import { space } from '@ui/theme/metrics';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
@@ -15,26 +15,34 @@ interface Props {
   column: TableColumn;
 }
 
+/** Unlike a `Row`'s title, the name is never cut: long names often differ only at the end. */
 export function ColumnRow({ table, column, actions }: Props & { actions?: MenuAction[] }) {
   const { t } = useTranslation();
-  const details = (
-    <>
-      <Text variant="mono" color="textMuted">
-        {declarationOf(column)}
-      </Text>
-      {column.hasDefault && (
-        <Text variant="mono" color="textMuted">
-          DEFAULT {column.default ?? t('catalog.structure.hiddenDefault')}
-        </Text>
-      )}
-      <Marks table={table} column={column} />
-    </>
-  );
-  if (!actions) return <Row title={column.name}>{details}</Row>;
+  const showMenu = useMenu();
+  const { name } = column;
   return (
-    <ActionRow title={column.name} actions={actions}>
-      {details}
-    </ActionRow>
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Text>{name}</Text>
+        <Text variant="mono" color="textMuted">
+          {declarationOf(column)}
+        </Text>
+        {column.hasDefault && (
+          <Text variant="mono" color="textMuted">
+            DEFAULT {column.default ?? t('catalog.structure.hiddenDefault')}
+          </Text>
+        )}
+        <Marks table={table} column={column} />
+      </View>
+      {actions && (
+        <IconButton
+          icon={Ellipsis}
+          color="textMuted"
+          label={t('common.moreFor', { name })}
+          onPress={() => showMenu(name, actions)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -57,5 +65,7 @@ function Marks({ table, column }: Props) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
+  words: { flex: 1, gap: 2, paddingVertical: space.md },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });
