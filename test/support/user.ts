@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -27,5 +27,7 @@ export async function choose(label: Name, option: string) {
   const wheel = screen.UNSAFE_getByType(Picker);
   const item = wheel.props.children.find((child) => child.props.label === option);
   fireEvent(wheel, 'valueChange', item.props.value);
-  await press('Done');
+  const done = await screen.findByRole('button', { name: 'Done', disabled: false });
+  // The choice reaches its form through a promise, and must be drawn before the next tap.
+  await act(async () => fireEvent.press(done));
 }
