@@ -11,7 +11,7 @@ import { report } from '../support/report';
 const CSV = 'Preise\r\nGröße;Preis;Tag\r\n"groß;weiß";1.219,95;23.04.2026\n"";7,5;\r\n';
 
 async function rowsOf(bytes: Buffer) {
-  const reading = await interpret(await openCsv('sample.csv', new Uint8Array(bytes), 'de-DE').read('sample', {}));
+  const reading = await interpret(await openCsv('sample.csv', new Uint8Array(bytes)).read('sample', {}));
   return previewOf(reading, reading.columns.map(newColumn), 2).rows;
 }
 

@@ -52,7 +52,7 @@ async function openBytes(name: string, bytes: Uint8Array, sqlite: Sqlite): Promi
     );
   }
   checkSize({ name, size: bytes.length }, MAX_CSV_BYTES);
-  return loadCsv().openCsv(name, bytes, new Intl.DateTimeFormat().resolvedOptions().locale);
+  return loadCsv().openCsv(name, bytes);
 }
 
 function checkSize({ name, size }: { name: string; size: number }, limit: number): void {

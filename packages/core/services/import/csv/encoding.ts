@@ -15,10 +15,7 @@ const VALID_UTF8_CONFIDENCE = 80;
 const LEAST_CONFIDENCE = 20;
 const CLEAR_LEAD = 3;
 
-/** chardet scores these mostly by the ASCII words, which say nothing about the accents. */
-const LATIN: Encoding[] = ['windows-1250', 'windows-1252', 'windows-1254', 'windows-1257', 'windows-1258'];
-
-/** Too odd for the locale to settle: unused codes, the letters that Turkish replaces, or four accents in a row. */
+/** chardet calls most files with English headers Western. Text with any of these puts that in doubt. */
 const RARE_IN_WESTERN = /[\u0080-\u009fðýþ]|[\u0080-\uffff]{4}/i;
 
 /** chardet gives the ISO name unless the sample has a byte that only the Windows code page uses. */
@@ -28,42 +25,25 @@ const WINDOWS_NAMES: Record<string, Encoding> = {
   'ISO-8859-8': 'windows-1255',
 };
 
-/** What Windows saves text in, for the languages where that is not windows-1252. */
-const LOCAL_ENCODINGS: [RegExp, Encoding][] = [
-  [/^(bs|cs|hr|hu|pl|ro|sk|sl|sq|sr-Latn)\b/, 'windows-1250'],
-  [/^(be|bg|kk|mk|ru|sr|uk)\b/, 'windows-1251'],
-  [/^el\b/, 'windows-1253'],
-  [/^(az|tr)\b/, 'windows-1254'],
-  [/^he\b/, 'windows-1255'],
-  [/^(ar|fa|ur)\b/, 'windows-1256'],
-  [/^(et|lt|lv)\b/, 'windows-1257'],
-  [/^vi\b/, 'windows-1258'],
-  [/^th\b/, 'windows-874'],
-  [/^ja\b/, 'shift_jis'],
-  [/^ko\b/, 'euc-kr'],
-  [/^zh-(Hant|HK|MO|TW)\b/, 'big5'],
-  [/^zh\b/, 'gb18030'],
-];
-
-/** Where chardet is unsure and the locale does not settle it, this stays UTF-8, so that `decode` asks. */
-export function proposeEncoding(bytes: Uint8Array, locale: string): Encoding {
-  return getBOMEncoding(bytes) ?? sureEncoding(sampleOf(bytes), locale) ?? 'utf-8';
+/** The byte-order mark, or chardet's answer. Where that is in doubt this stays UTF-8, so that `decode` asks. */
+export function proposeEncoding(bytes: Uint8Array): Encoding {
+  return getBOMEncoding(bytes) ?? sureAnswer(sampleOf(bytes)) ?? 'utf-8';
 }
 
-function sureEncoding(sample: Uint8Array, locale: string): Encoding | undefined {
+function sureAnswer(sample: Uint8Array): Encoding | undefined {
   if (sample.length === 0) return undefined;
   const all = candidatesFor(sample);
-  if (all.some(({ encoding, confidence }) => encoding === 'utf-8' && confidence >= VALID_UTF8_CONFIDENCE))
-    return 'utf-8';
+  const isUtf8 = all.some(({ encoding, confidence }) => encoding === 'utf-8' && confidence >= VALID_UTF8_CONFIDENCE);
+  if (isUtf8) return 'utf-8';
+
   const [best, next] = all;
   if (!best || best.confidence < LEAST_CONFIDENCE) return undefined;
-  const isClear = best.confidence >= CLEAR_LEAD * (next?.confidence ?? 0);
-  if (isClear && best.encoding && !LATIN.includes(best.encoding)) return best.encoding;
-
-  const local = LOCAL_ENCODINGS.find(([languages]) => languages.test(locale))?.[1] ?? 'windows-1252';
-  if (local === 'windows-1252' && RARE_IN_WESTERN.test(new TextDecoder(local).decode(sample))) return undefined;
-  const least = Math.max(LEAST_CONFIDENCE, best.confidence / CLEAR_LEAD);
-  return all.find(({ encoding, confidence }) => encoding === local && confidence >= least)?.encoding;
+  const { encoding, confidence } = best;
+  const isSure =
+    encoding === 'windows-1252'
+      ? !RARE_IN_WESTERN.test(new TextDecoder(encoding).decode(sample))
+      : confidence >= CLEAR_LEAD * (next?.confidence ?? 0);
+  return isSure ? encoding : undefined;
 }
 
 export function decode(bytes: Uint8Array, encoding: Encoding): string {

@@ -12,8 +12,8 @@ import { type CsvRecord, readRecords, usedWidth } from './records';
 /** As our export writes it. A spreadsheet, whose blank rows look like rows of NULLs, quotes no plain name. */
 const LAST_NAME_QUOTED = /^[^\r\n]*,("[^"]*")+\r\n/;
 
-export function openCsv(fileName: string, bytes: Uint8Array, locale: string): Source {
-  const encoding = proposeEncoding(bytes, locale);
+export function openCsv(fileName: string, bytes: Uint8Array): Source {
+  const encoding = proposeEncoding(bytes);
   const layoutWith = (chosen: Partial<CsvLayout>) => proposeLayout(bytes, { encoding, ...chosen });
   return {
     fileName,
