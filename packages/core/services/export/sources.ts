@@ -1,4 +1,5 @@
 import { StagedError } from '@core/ports/errors';
+import { Pacer } from '@core/ports/pacer';
 import type { SqlClient, SqlRequest } from '@core/ports/sqlClient';
 import { ServerError } from '@core/results/fetchReply';
 import type { ResultSet } from '@core/results/resultSet';
@@ -11,10 +12,11 @@ export type LoadedRows = Pick<ResultSet, 'columns' | 'rows'>;
 
 export async function copyLoadedRows({ columns, rows }: LoadedRows, file: ExportFile): Promise<void> {
   await file.start(columns);
+  const pacer = new Pacer();
   const step = Math.ceil(CELLS_IN_A_SLICE / columns.length);
   for (let start = 0; start < rows.length; start += step) {
     file.add(rows.slice(start, start + step));
-    await new Promise((resolve) => setTimeout(resolve));
+    await pacer.pause();
   }
 }
 
