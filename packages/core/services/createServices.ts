@@ -18,6 +18,7 @@ import { ScriptService } from './scripts/ScriptService';
 import { SettingsService } from './settings/SettingsService';
 import { RecentConnections } from './shortcuts/RecentConnections';
 import { SshKeyService } from './sshKeys/SshKeyService';
+import { UnreadableService } from './storage/UnreadableService';
 import { StructureService } from './structure/StructureService';
 import { ConnectionSyncService } from './sync/ConnectionSyncService';
 import { QuerySyncService } from './sync/QuerySyncService';
@@ -35,7 +36,7 @@ export function createServices(ports: Ports) {
   const rows = new RowService({ links });
   const catalog = new CatalogService({ links });
 
-  return {
+  const services = {
     networkId: ports.networkId,
     files: ports.files,
     appLinks: ports.appLinks,
@@ -63,6 +64,25 @@ export function createServices(ports: Ports) {
     admin: new AdminService({ links }),
     imports: new ImportService({ ...ports, links, catalog }),
   };
+  const unreadable = new UnreadableService({
+    connections: [connections.unreadable],
+    sshKeys: [sshKeys.unreadable],
+    hostKeys: [hostKeys.unreadable],
+    queries: [queries.unreadable],
+    scripts: [services.scripts.unreadable],
+    charts: [charts.unreadable],
+    ai: [services.ai.unreadable],
+    settings: [
+      settings.unreadable,
+      links.unreadable,
+      charts.unreadableCaches,
+      services.editor.unreadable,
+      services.widgets.unreadable,
+      services.querySync.unreadable,
+      services.recentConnections.unreadable,
+    ],
+  });
+  return { ...services, unreadable };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -5,7 +5,7 @@ import type { SecretId } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
 import type { LinkService } from '../links/LinkService';
 import { noNetwork } from '../links/linkErrors';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import {
   AI_OFF,
   type AiForm,
@@ -26,11 +26,19 @@ const secretId = (keyRef: string): SecretId => ({ ownerId: keyRef, kind: 'aiKey'
 
 export class AiService {
   readonly revision: Watched<number>;
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<AiSettings>;
 
   constructor(private readonly needs: Needs) {
-    this.store = new RecordStore(needs.storage, { name: 'ai', version: 1, schema: aiSettingsSchema });
+    this.store = new RecordStore(needs.storage, {
+      name: 'ai',
+      version: 1,
+      schema: aiSettingsSchema,
+      secretNames: ({ keyRef }) => (keyRef ? [keyRef] : []),
+      release: (keyRef) => needs.secrets.delete(secretId(keyRef)),
+    });
     this.revision = this.store.revision;
+    this.unreadable = this.store;
   }
 
   /** Settings that cannot be read leave the assistant off. */

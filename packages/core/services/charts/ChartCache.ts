@@ -9,7 +9,7 @@ import type { ResultSet } from '@core/results/resultSet';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { digestOf } from '../storage/digestOf';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import { type Chart, type ChartFailure, chartFailureSchema } from './chart';
 
 /** Leaves room for a failure in a record of 100 KB. */
@@ -47,12 +47,14 @@ type Key = Pick<Chart, 'id' | 'origin' | 'design'>;
 /** What each chart last fetched. It gives out nothing that came from another query, server or design. */
 export class ChartCache {
   readonly revision = new WatchedValue(0);
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<Entry>;
   /** Models are large, so each is read from storage once. */
   private readonly entries = new Map<string, Entry | undefined>();
 
   constructor(storage: KeyValueStore) {
     this.store = new RecordStore(storage, { name: 'chartCache', version: 1, schema: entrySchema });
+    this.unreadable = this.store;
   }
 
   async read(chart: Key): Promise<Pick<Chart, 'data' | 'columns' | 'failure'>> {

@@ -6,7 +6,7 @@ import type { ConnectionService } from '../connections/ConnectionService';
 import type { LinkService } from '../links/LinkService';
 import type { QueryService } from '../queries/QueryService';
 import { nameForCopy } from '../storage/nameForCopy';
-import type { RecordList } from '../storage/RecordStore';
+import type { HoldsUnreadable, RecordList } from '../storage/RecordStore';
 import { BackgroundAccess } from './BackgroundAccess';
 import { ChartRefresher } from './ChartRefresher';
 import { ChartStore } from './ChartStore';
@@ -26,6 +26,8 @@ export class ChartService {
   readonly revision: Watched<number>;
   /** The ids of the charts that are being refreshed. */
   readonly refreshing: Watched<ReadonlySet<string>>;
+  readonly unreadable: HoldsUnreadable;
+  readonly unreadableCaches: HoldsUnreadable;
   private readonly store: ChartStore;
   private readonly refresher: ChartRefresher;
   private readonly access: BackgroundAccess;
@@ -38,6 +40,8 @@ export class ChartService {
     this.revision = this.store.revision;
     this.refreshing = this.refresher.refreshing;
     needs.queries.revision.subscribe(() => this.access.tidyQuietly());
+    this.unreadable = this.store.records;
+    this.unreadableCaches = this.store.cache.unreadable;
   }
 
   /** In the user's order. */

@@ -26,7 +26,12 @@ export class ChartStore {
   readonly turns = new TaskQueue();
 
   constructor(private readonly needs: Needs) {
-    this.records = new RecordStore(needs.storage, { name: 'chart', version: 1, schema: chartRecordSchema });
+    this.records = new RecordStore(needs.storage, {
+      name: 'chart',
+      version: 1,
+      schema: chartRecordSchema,
+      release: (id) => this.cache.remove(id),
+    });
     this.cache = new ChartCache(needs.storage);
     for (const { revision } of [this.records, this.cache, needs.queries, needs.connections]) {
       revision.subscribe(() => this.revision.set(this.revision.current() + 1));

@@ -14,7 +14,7 @@ export class ConnectionKeychain {
   async read(connection: Connection): Promise<UnlockedConnection> {
     const passwords: Passwords = {};
     for (const kind of passwordKindsOf(connection)) {
-      const password = await this.secrets.get(itemOf(connection, kind));
+      const password = await this.secrets.get(itemOf(connection.id, kind));
       if (password) passwords[kind] = password;
     }
     return { connection, passwords };
@@ -23,18 +23,22 @@ export class ConnectionKeychain {
   async write({ connection, passwords }: UnlockedConnection): Promise<void> {
     for (const kind of PASSWORD_KINDS) {
       const password = passwords[kind];
-      if (password) await this.secrets.set(itemOf(connection, kind), password, connection.secretAccess);
+      if (password) await this.secrets.set(itemOf(connection.id, kind), password, connection.secretAccess);
     }
   }
 
   /** Deletes every item of the connection but those that hold these passwords. */
   async keepOnly({ connection, passwords }: UnlockedConnection): Promise<void> {
     for (const kind of PASSWORD_KINDS) {
-      if (!(kind in passwords)) await this.secrets.delete(itemOf(connection, kind));
+      if (!(kind in passwords)) await this.secrets.delete(itemOf(connection.id, kind));
     }
+  }
+
+  async erase(id: string): Promise<void> {
+    for (const kind of PASSWORD_KINDS) await this.secrets.delete(itemOf(id, kind));
   }
 }
 
-function itemOf({ id }: Connection, kind: PasswordKind): SecretId {
+function itemOf(id: string, kind: PasswordKind): SecretId {
   return { ownerId: id, kind, scope: 'local' };
 }

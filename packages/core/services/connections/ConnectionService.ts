@@ -7,7 +7,7 @@ import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
 import type { SshKeyService } from '../sshKeys/SshKeyService';
 import { nameForCopy } from '../storage/nameForCopy';
-import type { RecordList } from '../storage/RecordStore';
+import type { HoldsUnreadable, RecordList } from '../storage/RecordStore';
 import type { UnlockedConnection } from './ConnectionKeychain';
 import { ConnectionStore } from './ConnectionStore';
 import { type Connection, type ConnectionSettings, checkSettings, haveSameDestination } from './connection';
@@ -34,6 +34,7 @@ export interface ConnectionDraft {
 export class ConnectionService {
   readonly revision: Watched<number>;
   readonly canSync: boolean;
+  readonly unreadable: HoldsUnreadable;
   private readonly store: ConnectionStore;
   private readonly synced: SyncedConnections;
   /** Keeps a record and its passwords in step, for readers too. */
@@ -42,10 +43,14 @@ export class ConnectionService {
   private readonly outdatedListeners: ((id: string) => void)[] = [];
 
   constructor(private readonly needs: Needs) {
-    this.store = new ConnectionStore(needs);
+    this.store = new ConnectionStore(needs, async (id) => {
+      this.announceOutdated(id);
+      await this.updateKeyAccess();
+    });
     this.synced = new SyncedConnections(needs);
     this.revision = this.store.records.revision;
     this.canSync = needs.secrets.canSync;
+    this.unreadable = this.store.records;
   }
 
   /** Sorted by name. */

@@ -15,8 +15,20 @@ export class ConnectionStore {
    */
   private readonly moves: RecordStore<{ id: string }>;
 
-  constructor({ storage, secrets }: Pick<Ports, 'storage' | 'secrets'>) {
-    this.records = new RecordStore(storage, { name: 'connection', version: 1, schema: storedConnectionSchema });
+  constructor(
+    { storage, secrets }: Pick<Ports, 'storage' | 'secrets'>,
+    onUnreadableRemoved: (id: string) => Promise<void>,
+  ) {
+    this.records = new RecordStore(storage, {
+      name: 'connection',
+      version: 1,
+      schema: storedConnectionSchema,
+      release: async (id) => {
+        await this.keychain.erase(id);
+        await this.endMove(id);
+        await onUnreadableRemoved(id);
+      },
+    });
     this.keychain = new ConnectionKeychain(secrets);
     this.moves = new RecordStore(storage, { name: 'connectionMove', version: 1, schema: z.object({ id: z.string() }) });
   }
@@ -40,7 +52,7 @@ export class ConnectionStore {
   async erase(before: UnlockedConnection): Promise<void> {
     const { id } = before.connection;
     await this.restoringOnFailure(before, async () => {
-      await this.keychain.keepOnly({ ...before, passwords: {} });
+      await this.keychain.erase(id);
       await this.records.remove(id);
     });
     await this.endMove(id);

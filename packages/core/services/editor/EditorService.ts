@@ -6,7 +6,7 @@ import type { QueryService } from '../queries/QueryService';
 import { noConnection } from '../queries/savedQuery';
 import type { SettingsService } from '../settings/SettingsService';
 import { digestOf } from '../storage/digestOf';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import { Draft, type DraftRecord, draftOf, draftSchema } from './Draft';
 import { EditorSession } from './EditorSession';
 
@@ -28,12 +28,14 @@ export interface DraftTarget {
 }
 
 export class EditorService {
+  readonly unreadable: HoldsUnreadable;
   private readonly drafts: RecordStore<DraftRecord>;
 
   constructor(private readonly needs: Needs) {
     this.drafts = new RecordStore(needs.storage, { name: 'draft', version: 1, schema: draftSchema });
     needs.connections.onOutdated((id) => Promise.allSettled([this.removeDraftIfOrphaned(id)]));
     needs.queries.onDeleted((id) => this.drafts.remove(id));
+    this.unreadable = this.drafts;
   }
 
   /** It connects with its first run. Close it when the editor closes. */

@@ -2,7 +2,7 @@ import { hasCode, StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { HostKey } from '@core/ports/tunnelClient';
 import type { Watched } from '@core/ports/watched';
-import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
 import {
   formatSshAddress,
   type HostKeyQuestion,
@@ -17,11 +17,13 @@ type AskToTrust = (question: HostKeyQuestion) => Promise<boolean | undefined>;
 /** The one key that the user trusts for each SSH server. Only the user's own answer adds or replaces one. */
 export class HostKeyService {
   readonly revision: Watched<number>;
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<TrustedHost>;
 
   constructor(private readonly ports: Pick<Ports, 'storage' | 'now'>) {
     this.store = new RecordStore(ports.storage, { name: 'trustedHost', version: 1, schema: trustedHostSchema });
     this.revision = this.store.revision;
+    this.unreadable = this.store;
   }
 
   /** Sorted by host. */

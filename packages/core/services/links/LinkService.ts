@@ -3,6 +3,7 @@ import type { Ports } from '@core/ports/ports';
 import type { ServerInfo } from '@core/ports/sqlClient';
 import type { Unsubscribe, Watched } from '@core/ports/watched';
 import type { ConnectionDraft, ConnectionService } from '../connections/ConnectionService';
+import type { HoldsUnreadable } from '../storage/RecordStore';
 import { type AttemptOptions, ConnectAttempt } from './ConnectAttempt';
 import { Dialler } from './Dialler';
 import { type Lane, Link } from './Link';
@@ -29,6 +30,7 @@ export interface OpenOptions {
 
 /** The one path from a connection to a session on its server. It rebuilds sessions, but never resends a statement. */
 export class LinkService {
+  readonly unreadable: HoldsUnreadable;
   private readonly links = new Map<string, Link>();
   private readonly tunnels: Tunnels;
   private readonly dialler: Dialler;
@@ -46,6 +48,7 @@ export class LinkService {
       this.disconnect(connectionId);
       this.refusals.forget(connectionId);
     });
+    this.unreadable = this.refusals.unreadable;
   }
 
   /** Says who answers a tunnel's questions. While nobody does, each fails with `needsUser`. */

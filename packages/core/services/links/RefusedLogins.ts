@@ -1,7 +1,7 @@
 import { StagedError } from '@core/ports/errors';
 import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { z } from 'zod';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import type { Requester } from './ConnectAttempt';
 
 const refusalSchema = z.object({
@@ -19,11 +19,13 @@ type Refusal = z.infer<typeof refusalSchema>;
  * and also held in memory, so that a full disk cannot bring a retry about.
  */
 export class RefusedLogins {
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<Refusal>;
   private readonly inMemory = new Map<string, Refusal>();
 
   constructor(storage: KeyValueStore) {
     this.store = new RecordStore(storage, { name: 'refusedLogin', version: 1, schema: refusalSchema });
+    this.unreadable = this.store;
   }
 
   async throwIfRefused(id: string, requester: Requester): Promise<void> {

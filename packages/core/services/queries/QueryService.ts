@@ -6,7 +6,7 @@ import { WatchedValue } from '@core/ports/watched';
 import { z } from 'zod';
 import { digestOf } from '../storage/digestOf';
 import { nameForCopy } from '../storage/nameForCopy';
-import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
 import { markOf, type Query, type QueryContent, type SavedQuery, savedQuerySchema } from './savedQuery';
 
 /** `seen` is the digest of the version that the user last saw. It never leaves this phone. */
@@ -18,6 +18,7 @@ export class QueryService {
   readonly revision = new WatchedValue(0);
   /** Rises with each change that has yet to reach the user's cloud. */
   readonly edits = new WatchedValue(0);
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<StoredQuery>;
   private readonly turns = new TaskQueue();
   private readonly saves = new RepeatGuard<Query>();
@@ -26,10 +27,16 @@ export class QueryService {
   private isHoldingRevision = false;
 
   constructor(private readonly ports: Pick<Ports, 'storage' | 'newId' | 'now'>) {
-    this.store = new RecordStore(ports.storage, { name: 'query', version: 1, schema: storedQuerySchema });
+    this.store = new RecordStore(ports.storage, {
+      name: 'query',
+      version: 1,
+      schema: storedQuerySchema,
+      release: (id) => this.announceDeleted(id),
+    });
     this.store.revision.subscribe((revision) => {
       if (!this.isHoldingRevision) this.revision.set(revision);
     });
+    this.unreadable = this.store;
   }
 
   /** Sorted by title, without the tombstones. */
@@ -141,9 +148,13 @@ export class QueryService {
     this.deletedIds.delete(written.id);
     if (written.deleted) {
       this.deletedIds.add(written.id);
-      for (const listener of this.deletionListeners) await listener(written.id);
+      await this.announceDeleted(written.id);
     }
     return toQuery(written);
+  }
+
+  private async announceDeleted(id: string): Promise<void> {
+    for (const listener of this.deletionListeners) await listener(id);
   }
 
   /** The latest stamp wins a sync, so an edit must be later than the version it changed, whatever the clock says. */

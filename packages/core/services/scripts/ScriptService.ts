@@ -3,7 +3,7 @@ import type { Ports } from '@core/ports/ports';
 import type { Watched } from '@core/ports/watched';
 import { z } from 'zod';
 import type { LinkService } from '../links/LinkService';
-import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
 import { ScriptRun } from './ScriptRun';
 
 const scriptSchema = z.object({
@@ -20,12 +20,14 @@ export type ScriptContent = Pick<Script, 'name' | 'code' | 'connectionId'>;
 
 export class ScriptService {
   readonly revision: Watched<number>;
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<Script>;
   private readonly creations = new RepeatGuard<Script>();
 
   constructor(private readonly needs: Pick<Ports, 'storage' | 'newId' | 'now'> & { links: LinkService }) {
     this.store = new RecordStore(needs.storage, { name: 'script', version: 1, schema: scriptSchema });
     this.revision = this.store.revision;
+    this.unreadable = this.store;
   }
 
   /** Sorted by name. */

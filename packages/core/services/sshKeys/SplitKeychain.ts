@@ -32,6 +32,13 @@ export class SplitKeychain {
   async remove(entry: KeychainEntry): Promise<void> {
     for (const item of itemsOf(entry)) await this.ports.secrets.delete(item);
   }
+
+  /** For an entry whose number of parts is lost. The first part goes last, so a second try finds the rest. */
+  async removeById(id: string): Promise<void> {
+    let parts = 0;
+    while ((await this.ports.secrets.get(itemOf(id, parts))) !== null) parts++;
+    for (const item of itemsOf({ id, parts }).reverse()) await this.ports.secrets.delete(item);
+  }
 }
 
 function encode(text: string): string {
@@ -47,5 +54,9 @@ function decode(encoded: string): string | undefined {
 }
 
 function itemsOf({ id, parts }: KeychainEntry): SecretId[] {
-  return Array.from({ length: parts }, (_, index) => ({ ownerId: `${id}-${index}`, kind: 'sshKey', scope: 'local' }));
+  return Array.from({ length: parts }, (_, index) => itemOf(id, index));
+}
+
+function itemOf(id: string, part: number): SecretId {
+  return { ownerId: `${id}-${part}`, kind: 'sshKey', scope: 'local' };
 }

@@ -13,7 +13,7 @@ import type { SshSigner } from '@core/ports/sshSigner';
 import type { Watched } from '@core/ports/watched';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import type { RecordList } from '../storage/RecordStore';
+import type { HoldsUnreadable, RecordList } from '../storage/RecordStore';
 import { SshKeyStore } from './SshKeyStore';
 import { authorizedKeysLine, type PassphraseAnswer, type PassphraseQuestion, type SshKey } from './sshKey';
 
@@ -36,6 +36,7 @@ export type CarriedKey = PublicKeyInfo & { name: string; text: string };
 /** The key library. To remember a passphrase is to keep the unlocked key: the passphrase itself is never stored. */
 export class SshKeyService {
   readonly revision: Watched<number>;
+  readonly unreadable: HoldsUnreadable;
   private readonly store: SshKeyStore;
   private readonly generations = new RepeatGuard<SshKey>();
 
@@ -44,6 +45,7 @@ export class SshKeyService {
   ) {
     this.store = new SshKeyStore(ports);
     this.revision = this.store.revision;
+    this.unreadable = this.store.unreadable;
   }
 
   /** Sorted by name. */

@@ -5,7 +5,7 @@ import type { Ports } from '@core/ports/ports';
 import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
 import { z } from 'zod';
-import { type RecordList, RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
 import { SplitKeychain } from './SplitKeychain';
 import { formatKeyType, idOfKey, type KeychainEntry, type KeyKind, type SshKey, sshKeySchema } from './sshKey';
 
@@ -18,6 +18,7 @@ type KeyEntries = Partial<Record<Form, KeychainEntry>>;
 /** Keeps each key's record in storage and its private half in the keychain or the secure chip, in step. */
 export class SshKeyStore {
   readonly revision: Watched<number>;
+  readonly unreadable: HoldsUnreadable;
   private readonly records: RecordStore<SshKey>;
   /** Apart from the records, so that it still holds for a key that is deleted and imported again. */
   private readonly backgroundKeys: RecordStore<{ id: string }>;
@@ -27,10 +28,21 @@ export class SshKeyStore {
   constructor(private readonly ports: Pick<Ports, 'storage' | 'secrets' | 'chipKeys' | 'newId' | 'now'>) {
     const { storage } = ports;
     const idOnly = z.object({ id: z.string() });
-    this.records = new RecordStore(storage, { name: 'sshKey', version: 1, schema: sshKeySchema });
+    this.records = new RecordStore(storage, {
+      name: 'sshKey',
+      version: 1,
+      schema: sshKeySchema,
+      secretNames: ({ plain, encrypted, chipAlias }) =>
+        [plain?.id, encrypted?.id, chipAlias].flatMap((name) => name ?? []),
+      release: async (name) => {
+        await ports.chipKeys.remove(name);
+        await this.keychain.removeById(name);
+      },
+    });
     this.backgroundKeys = new RecordStore(storage, { name: 'backgroundSshKey', version: 1, schema: idOnly });
     this.keychain = new SplitKeychain(ports);
     this.revision = this.records.revision;
+    this.unreadable = this.records;
   }
 
   list(): Promise<RecordList<SshKey>> {

@@ -40,6 +40,13 @@ it.each(unreadableTexts)('keeps a record that is %s when its id is written again
   expect([...storage.items.values()]).toContain(text);
 });
 
+it.each(unreadableTexts)('keeps and counts a record that is %s when its id is removed', async (_, text) => {
+  const { notes, storage } = setUp();
+  await storage.setItem('note:a', text);
+  await notes.remove('a');
+  expect([[...storage.items.values()], await notes.countUnreadable()]).toEqual([[text], 1]);
+});
+
 it('applies both of two updates that start together', async () => {
   const { notes } = setUp();
   await notes.put({ id: 'a', text: '' });

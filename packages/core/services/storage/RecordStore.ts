@@ -4,7 +4,8 @@ import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { WatchedValue } from '@core/ports/watched';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { digestOf } from './digestOf';
+import { explainFailedWrite } from './failedWrite';
+import { UnreadableRecords } from './UnreadableRecords';
 
 /** Android cannot read back a value much over 2 MB. */
 const MAX_RECORD_BYTES = 1_500_000;
@@ -14,6 +15,10 @@ export interface RecordFormat<Item> {
   name: string;
   version: number;
   schema: z.ZodType<Item>;
+  /** What the keychain calls a record's secrets, where that is not the record's id. */
+  secretNames?(record: Item): string[];
+  /** Deletes what belonged to an unreadable record that the user removes, given its id or each of its secret names. */
+  release?(name: string): Promise<void>;
 }
 
 export interface RecordList<Item> {
@@ -22,13 +27,19 @@ export interface RecordList<Item> {
   unreadable: number;
 }
 
-/** Records of one kind, one key each, with a format version. A record that cannot be read is never destroyed. */
-export class RecordStore<Item extends { id: string }> {
+export interface HoldsUnreadable {
+  countUnreadable(): Promise<number>;
+  removeUnreadable(): Promise<void>;
+}
+
+/** Records of one kind, one key each, with a format version. Only the user destroys one that cannot be read. */
+export class RecordStore<Item extends { id: string }> implements HoldsUnreadable {
   /** Rises with every write. */
   readonly revision = new WatchedValue(0);
   private readonly writes = new TaskQueue();
   private readonly prefix: string;
   private readonly envelope: z.ZodType<{ version: number; record: Item }>;
+  private readonly unreadable: UnreadableRecords;
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -36,6 +47,7 @@ export class RecordStore<Item extends { id: string }> {
   ) {
     this.prefix = `${format.name}:`;
     this.envelope = z.object({ version: z.literal(format.version), record: format.schema });
+    this.unreadable = new UnreadableRecords(storage, this.prefix, (text) => this.parse(text) !== undefined);
   }
 
   /** Those of unreadable records too. */
@@ -45,10 +57,12 @@ export class RecordStore<Item extends { id: string }> {
   }
 
   async list(): Promise<RecordList<Item>> {
-    const keys = (await this.ids()).map((id) => this.prefix + id);
+    const allKeys = await this.storage.getAllKeys();
+    const keys = allKeys.filter((key) => key.startsWith(this.prefix));
+    const setAside = allKeys.filter((key) => this.unreadable.isSetAside(key));
     const texts = (await this.storage.multiGet(keys)).flatMap(([, text]) => text ?? []);
     const records = texts.map((text) => this.parse(text)).filter((record) => record !== undefined);
-    return { records, unreadable: texts.length - records.length };
+    return { records, unreadable: texts.length - records.length + setAside.length };
   }
 
   /** Fails with `damaged` when the record is there but cannot be read. */
@@ -70,7 +84,7 @@ export class RecordStore<Item extends { id: string }> {
 
   put(record: Item): Promise<Item> {
     return this.writes.run(async () => {
-      await this.setAsideIfUnreadable(record.id);
+      await this.unreadable.setAside(this.prefix + record.id);
       return this.write(record);
     });
   }
@@ -82,8 +96,26 @@ export class RecordStore<Item extends { id: string }> {
 
   remove(id: string): Promise<void> {
     return this.writes.run(async () => {
-      await this.storage.removeItem(this.prefix + id).catch(explainFailedWrite);
-      this.announceChange();
+      await this.unreadable.setAside(this.prefix + id);
+      await this.erase(this.prefix + id);
+    });
+  }
+
+  async countUnreadable(): Promise<number> {
+    return (await this.list()).unreadable;
+  }
+
+  /** Each record goes last, so a secret is never left with nothing that points at it. */
+  removeUnreadable(): Promise<void> {
+    const { secretNames, release } = this.format;
+    return this.writes.run(async () => {
+      // A record that took the place of an unreadable one may go by the same names.
+      const inUse = new Set((await this.list()).records.flatMap((record) => secretNames?.(record) ?? record.id));
+      for (const record of await this.unreadable.list()) {
+        const names = secretNames ? await this.unreadable.secretNamesOf(record) : [record.id];
+        for (const name of names.filter((each) => !inUse.has(each))) await release?.(name);
+        await this.erase(record.key);
+      }
     });
   }
 
@@ -103,24 +135,20 @@ export class RecordStore<Item extends { id: string }> {
       throw new CulvertError('tooLarge', 'This is too large to save on the phone.', { hint: 'The limit is 1.5 MB.' });
     }
     await this.storage.setItem(this.prefix + record.id, text).catch(explainFailedWrite);
+    const names = this.format.secretNames?.(record);
+    // The record is saved by now, and a failure would have the caller take its secrets back.
+    if (names) await Promise.allSettled([this.unreadable.noteSecretNames(this.prefix + record.id, names)]);
     this.announceChange();
     return record;
   }
 
-  private async setAsideIfUnreadable(id: string): Promise<void> {
-    const text = await this.storage.getItem(this.prefix + id);
-    if (text === null || this.parse(text)) return;
-    await this.storage.setItem(`unreadable:${this.prefix}${id}:${digestOf(text)}`, text).catch(explainFailedWrite);
+  private async erase(key: string): Promise<void> {
+    if (this.format.secretNames) await this.unreadable.noteSecretNames(key, []);
+    await this.storage.removeItem(key).catch(explainFailedWrite);
+    this.announceChange();
   }
 
   private announceChange(): void {
     this.revision.set(this.revision.current() + 1);
   }
-}
-
-function explainFailedWrite(cause: unknown): never {
-  throw new CulvertError('storage', 'The phone could not save this.', {
-    hint: 'Free some storage and try again.',
-    cause,
-  });
 }

@@ -6,7 +6,7 @@ import { type Unsubscribe, type Watched, WatchedValue } from '@core/ports/watche
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import type { QueryService } from '../queries/QueryService';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import { exchangeQueries } from './exchangeQueries';
 import { onChanceToSync } from './onChanceToSync';
 import { formatSyncFile, parseSyncFile } from './syncFile';
@@ -28,6 +28,7 @@ export class QuerySyncService {
   readonly fileKind: CloudFile['kind'];
   /** Why the last sync failed, if it did. */
   readonly problem = new WatchedValue<unknown>(undefined);
+  readonly unreadable: HoldsUnreadable;
   private readonly store: RecordStore<SyncSetup>;
   private readonly turns = new TaskQueue();
   private waiting?: Promise<void>;
@@ -36,6 +37,7 @@ export class QuerySyncService {
     this.store = new RecordStore(needs.storage, { name: 'sync', version: 1, schema: setupSchema });
     this.revision = this.store.revision;
     this.fileKind = needs.cloudFile.kind;
+    this.unreadable = this.store;
   }
 
   /** Null while sync is off. */

@@ -5,7 +5,7 @@ import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
 import { z } from 'zod';
 import type { ChartService } from '../charts/ChartService';
-import { RecordStore } from '../storage/RecordStore';
+import { type HoldsUnreadable, RecordStore } from '../storage/RecordStore';
 import { widgetChartOf } from './widgetContent';
 
 /** Which chart a widget was given. */
@@ -33,6 +33,7 @@ export class WidgetService {
   /** Rises whenever a widget may show something else. */
   readonly revision = new WatchedValue(0);
   readonly arrangement: HomeScreen['arrangement'];
+  readonly unreadable: HoldsUnreadable;
   private readonly choices: RecordStore<z.infer<typeof choiceSchema>>;
   private readonly turns = new TaskQueue();
   /** What each widget was last shown, as JSON. */
@@ -45,6 +46,7 @@ export class WidgetService {
     for (const { revision } of [this.choices, needs.charts]) {
       revision.subscribe(() => this.revision.set(this.revision.current() + 1));
     }
+    this.unreadable = this.choices;
   }
 
   async list(): Promise<Widget[]> {

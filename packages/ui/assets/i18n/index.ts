@@ -22,6 +22,7 @@ import sshKeys from './en/sshKeys.json';
 import sync from './en/sync.json';
 import table from './en/table.json';
 import tunnel from './en/tunnel.json';
+import unreadable from './en/unreadable.json';
 import valueField from './en/valueField.json';
 import widgets from './en/widgets.json';
 
@@ -48,6 +49,7 @@ const english = {
   sync,
   table,
   tunnel,
+  unreadable,
   valueField,
   widgets,
 };

@@ -5,7 +5,6 @@ import type { ComponentProps, ReactNode } from 'react';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Loaded } from '../Loaded';
-import { UnreadableNotice } from '../UnreadableNotice';
 import { Screen } from './Screen';
 
 interface Props<Item> {
@@ -13,23 +12,21 @@ interface Props<Item> {
   query: UseQueryResult<RecordList<Item>>;
   add: { label: string; onPress(): void };
   empty: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
+  /** Above the list. */
+  notice: ReactNode;
   children(records: Item[]): ReactNode;
 }
 
 /** A screen of saved records. Its add button is in the header, or in the empty state while there are none. */
-export function ListScreen<Item>({ title, query, add, empty, children }: Props<Item>) {
+export function ListScreen<Item>({ title, query, add, empty, notice, children }: Props<Item>) {
   const hasAny = Boolean(query.data?.records.length);
   const addAction = { icon: Plus, ...add };
 
   return (
     <Screen title={title} actions={hasAny && <IconButton outlined {...addAction} />}>
+      {notice}
       <Loaded query={query}>
-        {({ records, unreadable }) => (
-          <>
-            <UnreadableNotice count={unreadable} />
-            {hasAny ? children(records) : <EmptyState {...empty} action={addAction} />}
-          </>
-        )}
+        {({ records }) => (hasAny ? children(records) : <EmptyState {...empty} action={addAction} />)}
       </Loaded>
     </Screen>
   );

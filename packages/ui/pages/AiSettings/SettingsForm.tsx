@@ -7,8 +7,8 @@ import { FormField } from '@ui/components/Field/FormField';
 import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { Segmented } from '@ui/components/Segmented';
 import { Text } from '@ui/components/Text';
-import { UnreadableNotice } from '@ui/components/UnreadableNotice';
 import { useDiscardGuard } from '@ui/hooks/useDiscardGuard';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useSaveAiSettings } from '@ui/service/ai';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,7 @@ export function SettingsForm({ saved }: { saved: AiSettings & { unreadable: numb
       title={t('ai.title')}
       footer={<Button grow kind="primary" label={t('common.save')} busy={save.isPending} onPress={submit} />}
     >
-      <UnreadableNotice count={saved.unreadable} />
+      <UnreadableNotice group="ai" count={saved.unreadable} />
       <Block>
         <Segmented
           label={t('ai.provider')}

@@ -4,7 +4,7 @@ import { IconButton } from '@ui/components/IconButton';
 import { Loaded } from '@ui/components/Loaded';
 import { Screen } from '@ui/components/Screen/Screen';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
-import { UnreadableNotice } from '@ui/components/UnreadableNotice';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useCharts, useRefreshAllCharts } from '@ui/service/charts';
 import { useSavedQueries } from '@ui/service/queries';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -55,7 +55,7 @@ export function ChartsPage() {
       <Loaded query={charts}>
         {({ records, unreadable }) => (
           <>
-            <UnreadableNotice count={unreadable} />
+            <UnreadableNotice group="charts" count={unreadable} />
             {hasCharts ? (
               <ChartList charts={records} />
             ) : (

@@ -94,3 +94,17 @@ it('closes the sessions on Disconnect', async () => {
 
   expect(server.clients).toMatchObject([{ isOpen: false }]);
 });
+
+it('deletes an unreadable connection with its password once the user agrees', async () => {
+  const { ports, id } = await setUpFakeLink();
+  ports.storage.items.set(`connection:${id}`, '{');
+  await renderApp({ ports });
+  await press('Delete it');
+  await screen.findByText(/with its saved passwords/);
+  expect(ports.secrets.items.size).toBe(1);
+
+  await press('Delete');
+
+  await waitFor(() => expect(screen.queryByText(/cannot be read/)).not.toBeOnTheScreen());
+  expect(ports.secrets.items.size).toBe(0);
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { List } from '@ui/components/List';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useConnections } from '@ui/service/connections';
 import Database from 'lucide-react-native/icons/database';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,13 @@ export function ConnectionsPage() {
   const empty = { icon: Database, title: t('connections.empty.title'), message: t('connections.empty.message') };
 
   return (
-    <ListScreen title={t('common.tabs.Connections')} query={connections} add={add} empty={empty}>
+    <ListScreen
+      title={t('common.tabs.Connections')}
+      query={connections}
+      notice={<UnreadableNotice group="connections" count={connections.data?.unreadable} />}
+      add={add}
+      empty={empty}
+    >
       {(records) => <List data={records} renderItem={({ item }) => <ConnectionRow connection={item} />} />}
     </ListScreen>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useSavedQueries } from '@ui/service/queries';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,13 @@ export function QueriesPage() {
   const empty = { icon: SquareTerminal, title: t('queries.empty.title'), message: t('queries.empty.message') };
 
   return (
-    <ListScreen title={t('common.tabs.Queries')} query={queries} add={add} empty={empty}>
+    <ListScreen
+      title={t('common.tabs.Queries')}
+      query={queries}
+      notice={<UnreadableNotice group="queries" count={queries.data?.unreadable} />}
+      add={add}
+      empty={empty}
+    >
       {(records) => <QueryList queries={records} />}
     </ListScreen>
   );

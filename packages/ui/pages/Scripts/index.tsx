@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { List } from '@ui/components/List';
 import { ListScreen } from '@ui/components/Screen/ListScreen';
 import { useRename } from '@ui/components/Sheet/useRename';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useCreateScript, useScripts } from '@ui/service/scripts';
 import Braces from 'lucide-react-native/icons/braces';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function ScriptsPage() {
     <ListScreen
       title={t('common.tabs.Scripts')}
       query={scripts}
+      notice={<UnreadableNotice group="scripts" count={scripts.data?.unreadable} />}
       add={{ label: t('scripts.add'), onPress: () => askForName('', createAndOpen, t('scripts.add')) }}
       empty={{ icon: Braces, title: t('scripts.empty.title'), message: t('scripts.empty.message') }}
     >

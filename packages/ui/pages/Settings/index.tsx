@@ -7,8 +7,9 @@ import { ScrollScreen } from '@ui/components/Screen/ScrollScreen';
 import { Section } from '@ui/components/Section';
 import { Segmented } from '@ui/components/Segmented';
 import { SwitchRow } from '@ui/components/SwitchRow';
-import { UnreadableNotice } from '@ui/components/UnreadableNotice';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useChangeSettings, useSettings } from '@ui/service/settings';
+import { useUnreadableCount } from '@ui/service/unreadable';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -22,13 +23,14 @@ export function SettingsPage() {
   const navigation = useNavigation();
   const stored = useSettings();
   const change = useChangeSettings();
+  const unreadable = useUnreadableCount('settings');
 
   return (
     <ScrollScreen title={t('common.tabs.Settings')}>
       <Loaded query={stored}>
         {(settings) => (
           <>
-            <UnreadableNotice count={settings.unreadable} />
+            <UnreadableNotice group="settings" count={unreadable} />
             <Section title={t('settings.appearance.title')}>
               <Block>
                 <Segmented

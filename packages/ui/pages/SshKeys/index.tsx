@@ -4,6 +4,7 @@ import { ListScreen } from '@ui/components/Screen/ListScreen';
 import { useMenu } from '@ui/components/Sheet/useMenu';
 import { KeyRow } from '@ui/modules/KeyPicker/KeyRow';
 import { useWaysToAddKey } from '@ui/modules/KeyPicker/useWaysToAddKey';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useSshKeys } from '@ui/service/sshKeys';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ export function SshKeysPage() {
     <ListScreen
       title={t('sshKeys.title')}
       query={keys}
+      notice={<UnreadableNotice group="sshKeys" count={keys.data?.unreadable} />}
       add={{ label: t('sshKeys.add'), onPress: () => openMenu(t('sshKeys.add'), ways) }}
       empty={{ icon: KeyRound, title: t('sshKeys.empty.title'), message: t('sshKeys.empty.message') }}
     >

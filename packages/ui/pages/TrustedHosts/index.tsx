@@ -2,7 +2,7 @@ import { EmptyState } from '@ui/components/EmptyState';
 import { List } from '@ui/components/List';
 import { Loaded } from '@ui/components/Loaded';
 import { Screen } from '@ui/components/Screen/Screen';
-import { UnreadableNotice } from '@ui/components/UnreadableNotice';
+import { UnreadableNotice } from '@ui/modules/UnreadableNotice';
 import { useTrustedHosts } from '@ui/service/hostKeys';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ export function TrustedHostsPage() {
       <Loaded query={hosts}>
         {({ records, unreadable }) => (
           <>
-            <UnreadableNotice count={unreadable} />
+            <UnreadableNotice group="hostKeys" count={unreadable} />
             {records.length > 0 ? (
               <List data={records} renderItem={({ item }) => <TrustedHostRow host={item} />} />
             ) : (
