@@ -29,3 +29,11 @@ it('fails where the wizard would ask', async () => {
     exitCode: 1,
   });
 });
+
+it('reads a Western file, and says that its encoding is a guess', async () => {
+  const { document } = await read(Buffer.from('id,name\n1,Søren', 'latin1'));
+  expect(document).toMatchObject({
+    tables: [{ rows: [['1', 'Søren']] }],
+    notes: [expect.stringContaining('a guess: “Søren” in windows-1252')],
+  });
+});

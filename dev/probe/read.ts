@@ -4,8 +4,8 @@ import { CulvertError } from '@core/ports/errors';
 import { openSource } from '@core/services/import/openSource';
 import { newColumn } from '@core/services/import/plan';
 import { previewOf } from '@core/services/import/preview';
-import { interpret } from '@core/services/import/reading';
-import type { SourceTable } from '@core/services/import/source';
+import { interpret, type Reading } from '@core/services/import/reading';
+import { likeliestSamples, type Source } from '@core/services/import/source';
 import { exactText } from '@core/values/exactText';
 import { sqlJsSqlite } from '../standIns/sqlJsSqlite';
 import type { Command } from './command';
@@ -16,15 +16,28 @@ export const read: Command = {
     const file = { name: basename(path), size: (await stat(path)).size, read: () => readFile(path) };
     const source = await openSource(file, sqlJsSqlite);
     const tables = [];
-    for (const name of source.tableNames) tables.push(await asNewTable(await source.read(name, {})));
-    return { tables };
+    const notes = notesOnEncoding(source);
+    for (const name of source.tableNames) {
+      const reading = await interpret(await source.read(name, {}));
+      tables.push(asNewTable(reading));
+      notes.push(...reading.notes);
+    }
+    return notes.length > 0 ? { tables, notes } : { tables };
   },
 };
 
-/** It fails where the wizard would ask a question or refuse a value. */
-async function asNewTable(table: SourceTable) {
-  const reading = await interpret(table);
-  const { decimalMark, dateOrder } = reading.doubts;
+/** Nobody is here to pick a spelling, so the likeliest is printed and the others are named. */
+function notesOnEncoding(source: Source): string[] {
+  const [taken, ...others] = likeliestSamples(source).map(({ words, encoding }) => `“${words}” in ${encoding}`);
+  return taken ? [`The encoding is a guess: ${taken}. It could also be ${others.join(' or ')}.`] : [];
+}
+
+/** It fails where the wizard would ask any other question, or refuse a value. */
+function asNewTable(reading: Reading) {
+  const { table } = reading;
+  const { units, totals, decimalMark, dateOrder } = reading.doubts;
+  const extraRows = units ?? totals;
+  if (extraRows) throw new CulvertError('needsUser', extraRows, { hint: 'The import wizard can leave that out.' });
   if (decimalMark) throw ambiguous(decimalMark, 'decimal mark');
   if (dateOrder) throw ambiguous(dateOrder, 'date order');
 

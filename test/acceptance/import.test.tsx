@@ -3,6 +3,7 @@ import { renderApp } from '@test/support/renderApp';
 import { rowsOf } from '@test/support/tds/events';
 import { choose, fill, press } from '@test/support/user';
 import { screen, waitFor } from '@testing-library/react-native';
+import iconv from 'iconv-lite';
 
 const demo = setUpDemoServer();
 
@@ -37,6 +38,17 @@ it('goes on from an ambiguous date only once the user has chosen its order', asy
   await choose('Date order', 'Month first');
 
   expect(await screen.findByLabelText('day: 2026-03-04')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Next')).toBeEnabled();
+});
+
+it('goes on from a code page only once the user has picked a spelling', async () => {
+  await pick('People.csv', iconv.encode('id,name\n1,Dvořák', 'windows-1250'));
+  await screen.findByText('Preview of 1 row');
+  expect(screen.getByLabelText('Next')).toBeDisabled();
+
+  await press(/^Dvořák/);
+
+  expect(await screen.findByLabelText('name: Dvořák')).toBeOnTheScreen();
   expect(screen.getByLabelText('Next')).toBeEnabled();
 });
 

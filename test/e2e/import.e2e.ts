@@ -14,6 +14,7 @@ test.beforeEach(async ({ page, ports }) => {
   await tap(page, 'Choose a file');
   const buffer = Buffer.from(SAVED_BY_EXCEL, 'latin1');
   await (await chooser).setFiles({ name: 'Preise.csv', mimeType: 'text/csv', buffer });
+  await tap(page, /^Größe Western/);
   await tap(page, 'Next');
 });
 

@@ -1,5 +1,5 @@
 import type { SqlColumn, SqlValue } from '@core/ports/sqlClient';
-import { formatSqlType, type SqlType } from '@core/ports/sqlType';
+import { familyOf, formatSqlType, type SqlType } from '@core/ports/sqlType';
 import { parseSqlType } from '@core/ports/values/parseSqlType';
 import type { ObjectName } from '../catalog/databaseObject';
 import type { TableColumn, TableDescription } from '../catalog/tableDescription';
@@ -7,6 +7,7 @@ import { ColumnError } from '../rows/rowErrors';
 import { checkNewName } from '../structure/checkNewName';
 import type { Reading } from './reading';
 import { respell } from './spelling/notation';
+import { explainShortened, explainUnread, SHORTENED } from './spelling/spreadsheet';
 
 /** For each source column, the column that it goes to. Undefined skips it. */
 export type Mapping = (TableColumn | undefined)[];
@@ -18,6 +19,7 @@ export interface ImportPlan {
   mapping: Mapping;
 }
 
+const isExactNumber = (type: SqlType) => ['integer', 'decimal'].includes(familyOf(type));
 const comparable = (name: string) => name.trim().toLowerCase();
 
 export function newColumn({ name, type }: SqlColumn): TableColumn {
@@ -58,14 +60,20 @@ export function mappedColumns(mapping: Mapping): { column: TableColumn; at: numb
 /** A source's value, spelled as the column takes it. Throws a `ColumnError` if there is no such spelling. */
 export function valueFor(column: TableColumn, given: SqlValue, { notation }: Reading): SqlValue {
   const value = respell(column.type, given, notation);
-  if (value === undefined) throw new ColumnError(column.name, `The value cannot be read as ${column.declaredType}.`);
+  if (value === undefined) {
+    const reason = explainUnread(column.type, String(given).trim()) ?? '';
+    throw new ColumnError(column.name, `The value cannot be read as ${column.declaredType}. ${reason}`.trim());
+  }
+  if (notation && typeof given === 'string' && SHORTENED.test(given) && isExactNumber(column.type)) {
+    throw new ColumnError(column.name, explainShortened(given));
+  }
   if (value === null && !column.isNullable) throw new ColumnError(column.name, 'This column cannot be NULL.');
   return value;
 }
 
 /** What keeps the plan from being run, as a sentence. */
 export function checkPlan({ reading: { doubts }, target, createsTable, mapping }: ImportPlan): string | undefined {
-  const doubt = doubts.decimalMark ?? doubts.dateOrder;
+  const doubt = Object.values(doubts).find(Boolean);
   if (doubt) return doubt;
   const names = mappedColumns(mapping).map(({ column }) => column.name);
   if (names.length === 0) return 'Choose at least one column to import.';

@@ -6,6 +6,7 @@ import { max } from 'd3-array';
 import { LONGEST_NVARCHAR } from '../rows/statements/Parameters';
 import { everyInSlices, type Pause } from './inSlices';
 import { type Notation, respell } from './spelling/notation';
+import { SHORTENED } from './spelling/spreadsheet';
 
 /** Sizes are rounded up, to leave room for the rows that come later. */
 const TEXT_LENGTHS = [50, 255, LONGEST_NVARCHAR];
@@ -42,6 +43,7 @@ const CANDIDATES: { name: SqlTypeName; fits(text: string): boolean }[] = [
 export async function proposeType(values: SqlValue[], notation: Notation | undefined, pause: Pause): Promise<SqlType> {
   if (values.some((value) => value instanceof Uint8Array)) return { name: 'varbinary', length: 'max' };
   if (values.every((value) => value === null || CODE.test(String(value)))) return textType(values);
+  if (notation && areShortenedIds(values)) return textType(values);
 
   for (const { name, fits } of CANDIDATES) {
     const digits = { whole: 0, fraction: 0 };
@@ -55,6 +57,15 @@ export async function proposeType(values: SqlValue[], notation: Notation | undef
     if (type) return type;
   }
   return textType(values);
+}
+
+/** A float would fill their lost digits with zeros. */
+function areShortenedIds(values: SqlValue[]): boolean {
+  const isShortened = (value: SqlValue) => SHORTENED.test(String(value));
+  return (
+    values.every((value) => !value || /^(\d+|NULL)$/.test(String(value)) || isShortened(value)) &&
+    values.some(isShortened)
+  );
 }
 
 function textType(values: SqlValue[]): SqlType {

@@ -1,4 +1,6 @@
 import { csvOf, readingOf, tableOf } from '@test/support/importing';
+import { newColumn, parseNewType } from './plan';
+import { previewOf } from './preview';
 
 const fileOf = (values) => ['key;value', ...values.map((value) => `k;${value}`)].join('\n');
 
@@ -22,6 +24,7 @@ it.each([
   [['192.168.100.200'], 'nvarchar(50)'],
   [['(212)'], 'nvarchar(50)'],
   [['12E3'], 'nvarchar(50)'],
+  [['1.23457E+15', '4711'], 'nvarchar(50)'],
   [['1.2.10'], 'nvarchar(50)'],
   [['1234567890'.repeat(4)], 'nvarchar(50)'],
   [['2026-02-30'], 'nvarchar(50)'],
@@ -41,6 +44,8 @@ it.each([
   [' −,5 ', '-0.5'],
   ['(42.10)', '-42.10'],
   ['42,10-', '-42.10'],
+  ['－１２．５', '-12.5'],
+  ['２０２６／４／３', '2026-04-03'],
   ['TRUE', '1'],
   ['4/23/2026', '2026-04-23'],
   ['23/04/26', '2026-04-23'],
@@ -65,10 +70,13 @@ it('proposes a type from the whole file', async () => {
 
 describe.each([
   ['decimalMark', '1,234', '1234 or 1.234', 'comma', '0,5', '1.234'],
+  ['decimalMark', '１，２３４', '1234 or 1.234', 'comma', '0,5', '1.234'],
   ['dateOrder', '03/04/2026', '2026-04-03 or 2026-03-04', 'monthFirst', '12/31/2026', '2026-03-04'],
 ])('the %s of %s', (setting, value, readings, choice, tellingValue, stored) => {
   it('is asked about', async () => {
-    expect((await readingOf(fileOf([value]))).doubts).toEqual({ [setting]: `Line 2: ${value} can be ${readings}.` });
+    expect((await readingOf(fileOf([value]))).doubts).toEqual({
+      [setting]: `Line 2: ${value.normalize('NFKC')} can be ${readings}.`,
+    });
   });
 
   it('follows the user’s choice', async () => {
@@ -84,4 +92,51 @@ describe.each([
 it('takes the point for the decimal mark in a file separated by commas', async () => {
   const { notation, doubts } = await readingOf('a,b\nx,1.234');
   expect([notation.decimalMark, doubts]).toEqual(['point', {}]);
+});
+
+it.each([
+  [['7', '8', '#DIV/0!'], /^Line 4, value: “#DIV\/0!” is not a plain number/],
+  [['$7.50', '$8.25'], /^Line 2, value: “\$7.50” is not a plain number/],
+  [['4711', '1.23457E+15'], /^Line 3, value: 1.23457E\+15 .* a spreadsheet dropped/],
+])('says why %j is read as text', async (values, note) => {
+  expect((await readingOf(fileOf(values))).notes).toEqual([expect.stringMatching(note)]);
+});
+
+it('says that a column of dates holds serial numbers', async () => {
+  const { notes } = await readingOf('OrderDate,Salary\n46115,46115');
+  expect(notes).toEqual([expect.stringMatching(/^Line 2, OrderDate: 46115 .* serial number/)]);
+});
+
+it.each([[['oak', 'elm', '7']], [['00420', '00421']], [['A17', 'B2']]])('has no note on %j', async (values) => {
+  expect((await readingOf(fileOf(values))).notes).toEqual([]);
+});
+
+describe('an existing column', () => {
+  async function previewIn(type, value) {
+    return previewOf(
+      await readingOf(fileOf([value])),
+      [undefined, newColumn({ name: 'v', type: parseNewType(type) })],
+      1,
+    );
+  }
+
+  it.each([
+    ['int', '1.0', '1'],
+    ['int', '1.2E+3', '1200'],
+    ['bigint', '1.234567890123E+12', '1234567890123'],
+    ['float', '1.23457E+15', '1234570000000000'],
+    ['nvarchar(9)', '１２', '１２'],
+  ])('of %s takes %s as %s', async (type, value, stored) => {
+    expect(await previewIn(type, value)).toMatchObject({ rows: [[stored]], refusals: [] });
+  });
+
+  it.each([
+    ['bigint', '1.23457E+15', 'a spreadsheet dropped'],
+    ['decimal(20,0)', '4,1E+15', 'a spreadsheet dropped'],
+    ['date', '46115', 'serial number'],
+    ['datetime', '46117.3854166667', 'serial number'],
+    ['money', '$7.50', 'currency sign'],
+  ])('of %s refuses %s, and names the cause', async (type, value, cause) => {
+    expect((await previewIn(type, value)).refusals).toMatchObject([{ message: expect.stringContaining(cause) }]);
+  });
 });

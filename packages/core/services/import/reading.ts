@@ -1,9 +1,10 @@
 import type { SqlColumn } from '@core/ports/sqlClient';
 import { pauseFor } from './inSlices';
+import { noteOnColumn } from './noteOnColumn';
 import { proposeType } from './proposeType';
-import type { SourceTable } from './source';
+import { type Doubts, placeOf, type SourceTable } from './source';
 import type { Notation } from './spelling/notation';
-import { type Doubts, proposeNotation } from './spelling/proposeNotation';
+import { proposeNotation } from './spelling/proposeNotation';
 
 /** A source table, and what its values are taken to mean. */
 export interface Reading {
@@ -13,6 +14,8 @@ export interface Reading {
   notation?: Notation;
   /** The user has to settle these before anything is imported. */
   doubts: Doubts;
+  /** What the user should know about the values, a sentence for a column. */
+  notes: string[];
 }
 
 export async function interpret(
@@ -23,9 +26,15 @@ export async function interpret(
   const pause = pauseFor(signal);
   const { notation, doubts = {} } = (table.csv && (await proposeNotation(table, chosen, pause))) ?? {};
   const distinctAt = (column: number) => [...new Set(table.rows.map((row) => row[column]))];
+  const rowWith = (value: string, column: number) => table.rows.findIndex((row) => row[column] === value);
   const columns: SqlColumn[] = [];
+  const notes: string[] = [];
   for (const [at, { name, type }] of table.columns.entries()) {
-    columns.push({ name, type: type ?? (await proposeType(distinctAt(at), notation, pause)) });
+    const values = type ? [] : distinctAt(at);
+    const column = { name, type: type ?? (await proposeType(values, notation, pause)) };
+    columns.push(column);
+    const note = table.csv && (await noteOnColumn(column, values, pause));
+    if (note) notes.push(`${placeOf(table, rowWith(note.value, at))}, ${name}: ${note.text}`);
   }
-  return { table, columns, notation, doubts };
+  return { table, columns, notation, doubts: { ...table.csv?.doubts, ...doubts }, notes };
 }

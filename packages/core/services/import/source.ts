@@ -1,7 +1,12 @@
 import type { SqlRow } from '@core/ports/sqlClient';
 import type { SqlType } from '@core/ports/sqlType';
 import { formatCount } from '@core/values/formatCount';
-import type { CsvLayout } from './csv/layout';
+import type { CsvLayout, ExtraRows } from './csv/layout';
+import type { WordSample } from './csv/wordSamples';
+import type { Notation } from './spelling/notation';
+
+/** For each setting that the file leaves open, a sentence that says why. */
+export type Doubts = Partial<Record<'encoding' | ExtraRows | keyof Notation, string>>;
 
 export interface SourceColumn {
   name: string;
@@ -21,6 +26,9 @@ export interface SourceTable {
     lines: number[];
     blankRows: number;
     hasGuards: boolean;
+    /** Where such rows were found, whatever the user chose for them. */
+    extraRows: Pick<Doubts, ExtraRows>;
+    doubts: Doubts;
   };
 }
 
@@ -30,7 +38,17 @@ export interface Source {
   tableNames: string[];
   /** For a CSV: what was chosen, with a proposal for the rest. It works even where the file cannot be read that way. */
   layout?(chosen: Partial<CsvLayout>): CsvLayout;
+  /** For a CSV that is not Unicode, with the likeliest first. */
+  wordSamples?: WordSample[];
   read(tableName: string, chosen: Partial<CsvLayout>, signal?: AbortSignal): Promise<SourceTable>;
+}
+
+const SAMPLES_SHOWN = 3;
+
+/** The first few that differ. */
+export function likeliestSamples({ wordSamples = [] }: Source): WordSample[] {
+  const isNew = ({ words }: WordSample, at: number) => wordSamples.findIndex((other) => other.words === words) === at;
+  return wordSamples.filter(isNew).slice(0, SAMPLES_SHOWN);
 }
 
 /** Where rows are in their file, such as `Line 7` or `Rows 1–500`. */

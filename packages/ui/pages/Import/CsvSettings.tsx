@@ -1,4 +1,12 @@
-import { type CsvLayout, ENCODINGS, LAST_HEADER_LINE, NO_HEADER, SEPARATORS } from '@core/services/import/csv/layout';
+import {
+  type CsvLayout,
+  EXTRA_ROW_CHOICES,
+  EXTRA_ROWS,
+  LAST_HEADER_LINE,
+  NO_HEADER,
+  NO_SEPARATOR,
+  SEPARATORS,
+} from '@core/services/import/csv/layout';
 import type { Reading } from '@core/services/import/reading';
 import { DATE_ORDERS } from '@core/services/import/spelling/dates';
 import type { Notation } from '@core/services/import/spelling/notation';
@@ -10,7 +18,7 @@ import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { SideBySide } from './SideBySide';
 
-const SEPARATOR_NAMES = ['comma', 'semicolon', 'tab', 'bar'] as const;
+const SEPARATOR_NAMES = ['comma', 'semicolon', 'tab', 'bar', 'none'] as const;
 
 interface Props {
   layout: CsvLayout;
@@ -23,6 +31,7 @@ interface Props {
 export function CsvSettings({ layout, notation, reading, onLayout, onNotation }: Props) {
   const { t } = useTranslation();
   const doubts = reading?.doubts ?? {};
+  const extraRows = reading?.table.csv?.extraRows ?? {};
   const { decimalMark, dateOrder } = reading?.notation ?? notation;
   const lineLabel = (line: number) =>
     line === NO_HEADER ? t('importing.source.noHeader') : t('importing.source.line', { line });
@@ -30,20 +39,23 @@ export function CsvSettings({ layout, notation, reading, onLayout, onNotation }:
     <>
       <Block>
         <SideBySide>
-          <Select
-            label={t('importing.source.encoding')}
-            options={ENCODINGS.map((value) => ({ value, label: value }))}
-            value={layout.encoding}
-            onChange={(encoding) => onLayout({ encoding })}
-          />
           <Select<string>
             label={t('importing.source.separator')}
             options={SEPARATOR_NAMES.map((name) => ({
-              value: SEPARATORS[name],
+              value: name === 'none' ? NO_SEPARATOR : SEPARATORS[name],
               label: t(`importing.source.separators.${name}`),
             }))}
             value={layout.separator}
             onChange={(separator) => onLayout({ separator })}
+          />
+          <Select
+            label={t('importing.source.header')}
+            options={range(NO_HEADER, LAST_HEADER_LINE + 1).map((line) => ({
+              value: String(line),
+              label: lineLabel(line),
+            }))}
+            value={String(layout.headerLine)}
+            onChange={(line) => onLayout({ headerLine: Number(line) })}
           />
           <Select
             label={t('importing.source.decimalMark')}
@@ -59,15 +71,17 @@ export function CsvSettings({ layout, notation, reading, onLayout, onNotation }:
             error={doubts.dateOrder}
             onChange={(chosen) => onNotation({ dateOrder: chosen })}
           />
-          <Select
-            label={t('importing.source.header')}
-            options={range(NO_HEADER, LAST_HEADER_LINE + 1).map((line) => ({
-              value: String(line),
-              label: lineLabel(line),
-            }))}
-            value={String(layout.headerLine)}
-            onChange={(line) => onLayout({ headerLine: Number(line) })}
-          />
+          {EXTRA_ROWS.filter((kind) => extraRows[kind] ?? layout[kind]).map((kind) => (
+            <Select
+              key={kind}
+              label={t(`importing.source.${kind}`)}
+              options={EXTRA_ROW_CHOICES.map((value) => ({ value, label: t(`importing.source.extraRows.${value}`) }))}
+              value={layout[kind]}
+              hint={extraRows[kind]}
+              error={doubts[kind]}
+              onChange={(chosen) => onLayout({ [kind]: chosen })}
+            />
+          ))}
         </SideBySide>
       </Block>
       {reading?.table.csv?.hasGuards && (

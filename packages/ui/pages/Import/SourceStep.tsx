@@ -1,3 +1,4 @@
+import type { CsvLayout } from '@core/services/import/csv/layout';
 import { newColumn } from '@core/services/import/plan';
 import type { Reading } from '@core/services/import/reading';
 import type { Source } from '@core/services/import/source';
@@ -12,6 +13,7 @@ import { Skeleton } from '@ui/components/Skeleton';
 import type { SourceChoices } from '@ui/service/import';
 import { useTranslation } from 'react-i18next';
 import { CsvSettings } from './CsvSettings';
+import { EncodingChoice } from './EncodingChoice';
 import { Preview } from './Preview';
 
 interface Props {
@@ -26,6 +28,8 @@ export function SourceStep({ source, choices, reading, onChange, onNext }: Props
   const { t } = useTranslation();
   const layout = source.layout?.(choices.layout);
   const isSettled = reading.isSuccess && !Object.values(reading.data.doubts).some(Boolean);
+  const changeLayout = (change: Partial<CsvLayout>) =>
+    onChange({ ...choices, layout: { ...choices.layout, ...change } });
   return (
     <ScrollScreen
       title={t('importing.title')}
@@ -33,13 +37,21 @@ export function SourceStep({ source, choices, reading, onChange, onNext }: Props
       footer={<Button grow kind="primary" label={t('importing.source.next')} disabled={!isSettled} onPress={onNext} />}
     >
       {layout ? (
-        <CsvSettings
-          layout={layout}
-          notation={choices.notation}
-          reading={reading.data}
-          onLayout={(change) => onChange({ ...choices, layout: { ...choices.layout, ...change } })}
-          onNotation={(change) => onChange({ ...choices, notation: { ...choices.notation, ...change } })}
-        />
+        <>
+          <EncodingChoice
+            source={source}
+            proposed={layout.encoding}
+            chosen={choices.layout.encoding}
+            onChange={(encoding) => changeLayout({ encoding })}
+          />
+          <CsvSettings
+            layout={layout}
+            notation={choices.notation}
+            reading={reading.data}
+            onLayout={changeLayout}
+            onNotation={(change) => onChange({ ...choices, notation: { ...choices.notation, ...change } })}
+          />
+        </>
       ) : (
         <Block>
           <Select
@@ -57,6 +69,11 @@ export function SourceStep({ source, choices, reading, onChange, onNext }: Props
         </Block>
       )}
       {reading.isSuccess && <LeftOut reading={reading.data} />}
+      {reading.isSuccess && reading.data.notes.length > 0 && (
+        <Block>
+          <Banner tone="warning" message={reading.data.notes.join('\n\n')} />
+        </Block>
+      )}
       {reading.isSuccess && <Preview reading={reading.data} mapping={reading.data.columns.map(newColumn)} />}
     </ScrollScreen>
   );

@@ -1,8 +1,5 @@
 /** By their names in the WHATWG Encoding Standard. */
-export const ENCODINGS = [
-  'utf-8',
-  'utf-16le',
-  'utf-16be',
+export const CODE_PAGES = [
   'windows-1252',
   'windows-1250',
   'windows-1251',
@@ -20,16 +17,25 @@ export const ENCODINGS = [
   'big5',
   'euc-kr',
 ] as const;
+export const ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', ...CODE_PAGES] as const;
+export type Encoding = (typeof ENCODINGS)[number];
 
 /** The first wins a tie, since commas are the likeliest to be part of the values. */
 export const SEPARATORS = { tab: '\t', semicolon: ';', bar: '|', comma: ',' } as const;
+/** For a file of one column. It is a control character, which no typed text holds. */
+export const NO_SEPARATOR = '\x1f';
 
 /** How far down the header is looked for. */
 export const LAST_HEADER_LINE = 30;
 export const NO_HEADER = 0;
 
-export interface CsvLayout {
-  encoding: (typeof ENCODINGS)[number];
+/** Rows that spreadsheets often have around their data. */
+export const EXTRA_ROWS = ['units', 'totals'] as const;
+export type ExtraRows = (typeof EXTRA_ROWS)[number];
+export const EXTRA_ROW_CHOICES = ['leaveOut', 'import'] as const;
+
+export interface CsvLayout extends Partial<Record<ExtraRows, (typeof EXTRA_ROW_CHOICES)[number]>> {
+  encoding: Encoding;
   separator: string;
   /** Counted from 1. The lines above it are left out. */
   headerLine: number;

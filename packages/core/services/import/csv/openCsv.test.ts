@@ -51,6 +51,13 @@ it.each([
   ],
   ['price\n19,95\n7,50', ['price'], [['19.95'], ['7.50']]],
   ['\ufeffid,name\r\n1,oak\r\n,\r\n', ['id', 'name'], [['1', 'oak']]],
+  ['name\nDoe, John\nRoe, Jane', ['name'], [['Doe, John'], ['Roe, Jane']]],
+  ['Full name\r\nCher\r\nDoe, John, Jr.', ['Full name'], [['Cher'], ['Doe, John, Jr.']]],
+  ['to\nAnn; Bo\n"Doe, J; Roe, K"', ['to'], [['Ann; Bo'], ['Doe, J; Roe, K']]],
+  ['address\nVia Roma, 12\nVia Po, 3', ['address'], [['Via Roma, 12'], ['Via Po, 3']]],
+  ['Stock\nname, count\noak, 3', ['name', 'count'], [['oak', '3']]],
+  ['People\n\nname, city\nAnn, Oslo', ['name', 'city'], [['Ann', 'Oslo']]],
+  ['People,\nname,city\nAnn,Oslo', ['name', 'city'], [['Ann', 'Oslo']]],
   ['id,name', ['id', 'name'], []],
 ])('reads %j', async (content, names, rows) => {
   expect(await tableOf(content)).toMatchObject({ names, rows });
@@ -84,6 +91,41 @@ it.each([
 ])('names the line of %s', async (_, content, message) => {
   await expect(tableOf(content)).rejects.toThrow(message);
 });
+
+it('says how to read a file that may be one column, or two below a title', async () => {
+  const hint = expect.stringContaining('choose None as the separator');
+  await expect(tableOf('name\nDoe,John\nRoe,Jane')).rejects.toMatchObject({ hint });
+});
+
+describe.each([
+  ['totals', 'oak,3,a\nelm,4,b\nTotal,7,', 'Line 4 looks like a row of totals.', 'oak,elm'],
+  ['totals', 'oak,0.1,a\nelm,0.2,b\nash,4,c\nSumme,4.3,', 'Line 5 looks like a row of totals.', 'oak,elm,ash'],
+  ['totals', 'oak,3,a\noak Total,3,\nGrand Total,3,', 'Lines 3 and 4 look like rows of totals.', 'oak'],
+  ['units', ',m3,\noak,3,a\nelm,4,b', 'Line 2 looks like a row of units.', 'oak,elm'],
+])('the %s in %j', (kind, lines, doubt, kept) => {
+  const file = `name,volume,note\n${lines}`;
+
+  it('are asked about', async () => {
+    expect((await readingOf(file)).doubts).toEqual({ [kind]: doubt });
+  });
+
+  it('can be left out', async () => {
+    const { rows } = await tableOf(file, { layout: { [kind]: 'leaveOut' } });
+    expect(rows.map(([name]) => name).join()).toBe(kept);
+  });
+
+  it('can be imported', async () => {
+    const { table, doubts } = await readingOf(file, { layout: { [kind]: 'import' } });
+    expect([table.rows.length, doubts]).toEqual([lines.split('\n').length, {}]);
+  });
+});
+
+it.each(['1,oak\n2,elm\n3,ash\n6,', 'oak,1\nelm,2\nash,3\nfir,6', 'oak,n/a\nelm,2\nash,3', 'Total,1\nShell,2\nBP,3'])(
+  'takes every row of %j for data',
+  async (lines) => {
+    expect((await readingOf(`a,b\n${lines}`)).doubts).toEqual({});
+  },
+);
 
 describe('a choice overrides the proposed', () => {
   it('encoding', async () => {

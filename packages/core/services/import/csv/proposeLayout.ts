@@ -1,18 +1,22 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import { isFigure } from '../spelling/notation';
-import { type CsvLayout, LAST_HEADER_LINE, NO_HEADER, SEPARATORS } from './layout';
+import { type CsvLayout, LAST_HEADER_LINE, NO_HEADER, NO_SEPARATOR, SEPARATORS } from './layout';
 import { type CsvRecord, SEPARATOR_LINE, sampleRecords, usedWidth } from './records';
 
 const SAMPLE_BYTES = 64 * 1024;
 const SAMPLE_RECORDS = 100;
+/** An empty second line, as below a title. */
+const SET_APART = /^.+(\r?\n\r?\n|\r\r)/;
+/** In a name or a sentence, a space follows. */
+const SEPARATING = /[|\t]|[,;](?! )/;
 const YEAR = /^(19|20)\d\d$/;
 
 export function proposeLayout(bytes: Uint8Array, chosen: Partial<CsvLayout> & Pick<CsvLayout, 'encoding'>): CsvLayout {
   const text = new TextDecoder(chosen.encoding).decode(bytes.subarray(0, SAMPLE_BYTES));
   const separator = chosen.separator ?? SEPARATOR_LINE.exec(text)?.[1] ?? proposeSeparator(text);
   return {
-    encoding: chosen.encoding,
+    ...chosen,
     separator,
     headerLine: chosen.headerLine ?? proposeHeaderLine(sampleRecords(text, separator, SAMPLE_RECORDS)),
     // Our own export writes the mark and the guards together.
@@ -23,7 +27,7 @@ export function proposeLayout(bytes: Uint8Array, chosen: Partial<CsvLayout> & Pi
 /** Papa Parse's answer for the first lines that make an even table, which leaves out any title above it. */
 function proposeSeparator(text: string): string {
   const lines = text.split(/[\r\n]+/, SAMPLE_RECORDS).filter((line) => line.trim() !== '');
-  if (isColumnOfDecimals(lines)) return SEPARATORS.semicolon;
+  if (isOneColumn(lines, SET_APART.test(text))) return NO_SEPARATOR;
   const guesses = lines.slice(0, LAST_HEADER_LINE).map((_, skipped) =>
     Papa.parse<string[]>(lines.slice(skipped).join('\n'), {
       delimitersToGuess: Object.values(SEPARATORS),
@@ -36,9 +40,13 @@ function proposeSeparator(text: string): string {
   return (even ?? guesses[0])?.meta.delimiter ?? SEPARATORS.comma;
 }
 
-/** A spreadsheet that separates with semicolons saves a single column with none, and its decimal commas unquoted. */
-function isColumnOfDecimals([name = '', ...values]: string[]): boolean {
-  return !name.includes(',') && values.some((value) => value.includes(',')) && values.every(isFigure);
+/** A program that separates with one mark saves a single column with none, and leaves the other mark unquoted. */
+function isOneColumn([name = '', ...values]: string[], isSetApart: boolean): boolean {
+  if (/[,;|\t]/.test(name) || !values.some((value) => /[,;]/.test(value))) return false;
+  if (values.every(isFigure)) return true;
+  const [first, ...rest] = values.map((value) => value.split(/[,;] /).some(isFigure));
+  const startsWithHeader = !first && rest.length > 0 && rest.every(Boolean);
+  return !isSetApart && !startsWithHeader && !values.some((value) => SEPARATING.test(value));
 }
 
 /** The first line that is as wide as the table, unless it already holds values. */
@@ -53,9 +61,13 @@ function proposeHeaderLine(sample: CsvRecord[]): number {
   if (first.line > LAST_HEADER_LINE) return records[0].line;
   if (!isLike(first, below ?? first)) return first.line;
   if (hasFigures(first)) return above?.line ?? NO_HEADER;
-  // A title is rarely as wide as this, and a header that lacks its last name often is.
-  const lacksOneName = at === 1 && above.line === first.line - 1 && usedWidth(above) === Math.max(2, usualWidth - 1);
-  return lacksOneName && !hasFigures(above) ? above.line : first.line;
+  return at === 1 && lacksOneName(above, first, usualWidth) ? above.line : first.line;
+}
+
+/** A title is rarely one field short of the table, unless a spreadsheet padded it to two columns. */
+function lacksOneName(record: CsvRecord, next: CsvRecord, width: number): boolean {
+  const isPaddedTitle = usedWidth(record) === 1 && record.fields.length > 1;
+  return record.line === next.line - 1 && usedWidth(record) === width - 1 && !isPaddedTitle && !hasFigures(record);
 }
 
 /** It has numbers or dates just where the other has them. */

@@ -9,13 +9,24 @@ export interface Notation {
   dateOrder: DateOrder;
 }
 
+/** East Asian keyboards type these in place of ASCII's digits and signs, which lie this far below them. */
+const FULL_WIDTH = /[\uff08-\uff1a]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+const narrow = (character: string) => String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
+
+/** The value without what makes no difference to a number or a date. */
+export function asFigure(value: string): string {
+  return value.trim().replace(FULL_WIDTH, narrow);
+}
+
 /** The value as a column of the type takes it. Undefined if the notation has no such number, date or time. */
 export function respell(type: SqlType, value: SqlValue, notation: Notation | undefined): SqlValue | undefined {
   const family = familyOf(type);
   if (typeof value !== 'string' || !notation || family === 'text' || family === 'xml' || family === 'variant') {
     return value;
   }
-  const text = value.trim();
+  const text = asFigure(value);
   // Management Studio saves NULL as the word, and a program that quotes every field saves it as empty text.
   if (text === '' || text === 'NULL') return null;
   switch (family) {
@@ -34,7 +45,7 @@ export function respell(type: SqlType, value: SqlValue, notation: Notation | und
 
 /** Whether the text is a number or a date in any notation. */
 export function isFigure(value: string): boolean {
-  const text = value.trim();
+  const text = asFigure(value);
   return (
     DECIMAL_MARKS.some((mark) => respellNumber(text, mark)) || DATE_ORDERS.some((order) => respellDate(text, order))
   );

@@ -1,12 +1,9 @@
 import { SEPARATORS } from '../csv/layout';
 import { forEachInSlices, type Pause } from '../inSlices';
-import { placeOf, type SourceTable } from '../source';
+import { type Doubts, placeOf, type SourceTable } from '../source';
 import { DATE_ORDERS, respellDate } from './dates';
-import type { Notation } from './notation';
+import { asFigure, type Notation } from './notation';
 import { DECIMAL_MARKS, respellNumber } from './numbers';
-
-/** For each setting that the file leaves open, a sentence with a value that reads both ways. */
-export type Doubts = Partial<Record<keyof Notation, string>>;
 
 interface Question<Option> {
   options: readonly [Option, Option];
@@ -61,7 +58,7 @@ async function survey<Option>(
   await forEachInSlices(table.rows, pause, (row) => {
     const cell = row[column];
     if (typeof cell !== 'string' || cell === '' || cell === 'NULL') return;
-    const value = cell.trim();
+    const value = asFigure(cell);
     figuresOverWords += /^\W{0,2}\d/.test(value) ? 1 : -1;
     if (!concerns.test(value)) return;
     const one = respell(value, options[0]);
