@@ -1,5 +1,3 @@
-import { encodeUtf16 } from '../text/utf16';
-
 const BLOCK_SIZE = 4096;
 
 /** Writes the basic types of [MS-TDS] 2.2.5.1. Numbers are little-endian unless the name says otherwise. */
@@ -10,7 +8,7 @@ export class ByteWriter {
   private used = 0;
 
   uint8(value: number): this {
-    this.view.setUint8(this.claim(1), value);
+    this.block[this.claim(1)] = value;
     return this;
   }
 
@@ -30,12 +28,11 @@ export class ByteWriter {
     return this;
   }
 
+  /** Writes eight bytes at a time, and gives back those that it does not need. */
   integer(value: bigint | number, length: number): this {
-    let rest = BigInt(value);
-    for (let written = 0; written < length; written++) {
-      this.uint8(Number(rest & 0xffn));
-      rest >>= 8n;
-    }
+    this.view.setBigUint64(this.claim(8), BigInt(value), true);
+    if (length > 8) return this.integer(BigInt(value) >> 64n, length - 8);
+    this.used -= 8 - length;
     return this;
   }
 
@@ -61,16 +58,21 @@ export class ByteWriter {
   }
 
   bVarchar(text: string): this {
-    return this.uint8(text.length).bytes(encodeUtf16(text));
+    return this.uint8(text.length).codeUnits(text);
   }
 
   usVarchar(text: string): this {
-    return this.uint16(text.length).bytes(encodeUtf16(text));
+    return this.uint16(text.length).codeUnits(text);
   }
 
   finish(): Uint8Array[] {
     this.flush();
     return this.parts;
+  }
+
+  private codeUnits(text: string): this {
+    for (let index = 0; index < text.length; index++) this.view.setUint16(this.claim(2), text.charCodeAt(index), true);
+    return this;
   }
 
   private claim(length: number): number {

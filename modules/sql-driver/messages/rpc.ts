@@ -1,6 +1,6 @@
 import { CulvertError, messageOf } from '@core/ports/errors';
 import type { SqlCall, SqlParameter } from '@core/ports/sqlClient';
-import { formatSqlType } from '@core/ports/sqlType';
+import { formatSqlType, type SqlType } from '@core/ports/sqlType';
 import { refuse } from '@core/ports/values/refuse';
 import type { ByteWriter } from '../bytes/byteWriter';
 import { type Message, PacketType } from '../packets/packet';
@@ -19,6 +19,19 @@ const MAX_PARAMETERS = 2100;
 const MAX_PROCEDURE_NAME = 523;
 /** A name becomes part of the declarations that sp_executesql parses, so it may hold nothing but a name. */
 const PARAMETER_NAME = /^@[\w@#$\u00c0-\uffff]{1,127}$/;
+const STATEMENT_TYPE: SqlType = { name: 'nvarchar', length: 'max' };
+
+/** An import sends thousands of values with each column's type, which is worked out once. */
+const sentTypes = new WeakMap<SqlType, { type: SqlType; text: string }>();
+
+function sentAs(given: SqlType): { type: SqlType; text: string } {
+  const known = sentTypes.get(given);
+  if (known) return known;
+  const type = parameterType(given);
+  const sent = { type, text: formatSqlType(type) };
+  sentTypes.set(given, sent);
+  return sent;
+}
 
 function checkParameters(parameters: SqlParameter[], most: number): void {
   if (parameters.length > most)
@@ -30,14 +43,14 @@ function checkParameters(parameters: SqlParameter[], most: number): void {
 function writeParameter(out: ByteWriter, { name, type, value, output }: SqlParameter, collation: Collation): void {
   out.bVarchar(name).uint8(output ? BY_REF_VALUE : 0);
   try {
-    writeValue(out, parameterType(type), value, collation);
+    writeValue(out, sentAs(type).type, value, collation);
   } catch (cause) {
     throw new CulvertError('invalid', `${name}: ${messageOf(cause)}`, { cause });
   }
 }
 
 function declaration({ name, type, output }: SqlParameter): string {
-  return `${name} ${formatSqlType(parameterType(type))}${output ? ' OUTPUT' : ''}`;
+  return `${name} ${sentAs(type).text}${output ? ' OUTPUT' : ''}`;
 }
 
 function writeStatement(out: ByteWriter, sql: string, parameters: SqlParameter[], collation: Collation): void {
@@ -45,7 +58,7 @@ function writeStatement(out: ByteWriter, sql: string, parameters: SqlParameter[]
   checkParameters(parameters, MAX_PARAMETERS - texts.length);
   out.uint16(PROC_ID_SWITCH).uint16(SP_EXECUTESQL).uint16(0); // OptionFlags
   for (const value of texts) {
-    writeParameter(out, { name: '', type: { name: 'nvarchar', length: 'max' }, value }, collation);
+    writeParameter(out, { name: '', type: STATEMENT_TYPE, value }, collation);
   }
 }
 

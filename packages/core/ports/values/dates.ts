@@ -15,6 +15,8 @@ export interface TimeOfDay {
   fraction: number;
 }
 
+const MIDNIGHT: TimeOfDay = { seconds: 0, fraction: 0 };
+
 export interface Moment extends TimeOfDay {
   /** Since 0001-01-01. */
   days: number;
@@ -51,15 +53,13 @@ export function parseTime(type: SqlType, text: string, scale = scaleOf(type)): T
 
 /** The date and time as written, and the offset in minutes. */
 export function parseMoment(type: SqlType, text: string, scale = scaleOf(type)): Moment & { offset: number } {
-  const [, year, month, day, time = '00:00', offset] =
+  const [, year, month, day, time, offset] =
     DATE_TIME_OFFSET.exec(text.trim()) ??
     refuse(type.name === 'date' ? 'Enter the date as YYYY-MM-DD.' : 'Enter the date and time as YYYY-MM-DD hh:mm:ss.');
   if (offset && type.name !== 'datetimeoffset') refuse(`The time zone would be lost: ${type.name} keeps none.`);
-  return {
-    days: parseDay(Number(year), Number(month), Number(day)),
-    ...parseTime(type, time, scale),
-    offset: offset ? parseOffset(offset) : 0,
-  };
+  const days = parseDay(Number(year), Number(month), Number(day));
+  const { seconds, fraction } = time ? parseTime(type, time, scale) : MIDNIGHT;
+  return { days, seconds, fraction, offset: offset ? parseOffset(offset) : 0 };
 }
 
 /** Days since 0001-01-01. */
