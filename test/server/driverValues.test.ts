@@ -11,11 +11,10 @@ let tables = 0;
 /** Inserts the value as a parameter into a new table's column `c`, and selects an expression from that table. */
 async function store(declaration: string, value, { select = 'c', column = declaration } = {}) {
   const table = `${scratch.quoted}.t${tables++}`;
-  const client = await scratch.connect();
   const parameters = [{ name: '@value', type: parseSqlType(declaration), value }];
-  await rowsOf(client, `CREATE TABLE ${table} (c ${column} NULL)`);
-  await rowsOf(client, [{ sql: `INSERT INTO ${table} VALUES (@value)`, parameters }]);
-  const [[stored]] = await rowsOf(client, `SELECT ${select} FROM ${table}`);
+  await scratch.run(`CREATE TABLE ${table} (c ${column} NULL)`);
+  await scratch.run([{ sql: `INSERT INTO ${table} VALUES (@value)`, parameters }]);
+  const [[stored]] = await scratch.run(`SELECT ${select} FROM ${table}`);
   return stored;
 }
 

@@ -29,10 +29,13 @@ it('deletes nothing when it plans a DELETE, whether or not the server honours SH
   expect((await editor.run(`SELECT COUNT(*) FROM ${table}`)).resultSets[0].rows).toEqual([['2']]);
 });
 
-itExceptOn({ Babelfish: 'has no XML plans' })('names the table that a plan reads', async () => {
-  const [{ root }] = await editor.plan(`SELECT n FROM ${table}`);
-  expect(root.inputs).toMatchObject([{ name: 'Clustered Index Scan', object: expect.stringContaining('planned') }]);
-});
+itExceptOn({ Babelfish: 'has no XML plans', Simulator: 'plans no operators' })(
+  'names the table that a plan reads',
+  async () => {
+    const [{ root }] = await editor.plan(`SELECT n FROM ${table}`);
+    expect(root.inputs).toMatchObject([{ name: 'Clustered Index Scan', object: expect.stringContaining('planned') }]);
+  },
+);
 
 it('reads a table’s names for the assistant', async () => {
   const client = await schema.connect();

@@ -1,16 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
-
-type Product = 'Babelfish' | 'Azure';
-
-let version: string | undefined;
-
-/** Jest has to know what to skip before any test runs, so another process asks the server meanwhile. */
-function serverVersion(): string {
-  const script = path.join(__dirname, 'printServerVersion.ts');
-  version ??= execFileSync(process.execPath, ['--import', 'tsx', script], { encoding: 'utf8', timeout: 60_000 });
-  return version;
-}
+/** As `@@VERSION` names it. */
+type Product = 'Babelfish' | 'Azure' | 'Server 2012' | 'Server 2014' | 'Simulator';
 
 /**
  * Gives an `it` that skips its test, with the reason, on the products that lack what it needs:
@@ -18,7 +7,7 @@ function serverVersion(): string {
  */
 export function itExceptOn(reasons: Partial<Record<Product, string>>) {
   return (name: string, test: () => Promise<void>) => {
-    const gap = Object.entries(reasons).find(([product]) => serverVersion().includes(product));
+    const gap = Object.entries(reasons).find(([product]) => process.env.CULVERT_TEST_SERVER_VERSION.includes(product));
     if (gap) it.skip(`${name} (${gap.join(' ')})`, test);
     else it(name, test);
   };

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { SqlClient, SqlConnectOptions } from '@core/ports/sqlClient';
+import type { SqlClient, SqlConnectOptions, SqlRequest } from '@core/ports/sqlClient';
 import { quoteName } from '@core/tsql/quoteName';
 import { rowsOf } from '@test/support/tds/events';
 import { connectToTestServer } from './testServer';
@@ -56,7 +56,7 @@ export function setUpScratchSchema(prefix = 'culvert') {
     name,
     quoted,
     /** Runs set-up or checking SQL on a connection of its own. An error from the server is thrown. */
-    run: (sql: string) => rowsOf(owner, sql),
+    run: (request: SqlRequest) => rowsOf(owner, request),
     /** A new connection, which is closed after the test. */
     async connect(overrides?: Partial<SqlConnectOptions>): Promise<SqlClient> {
       const client = await connectToTestServer(overrides);
