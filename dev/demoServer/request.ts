@@ -50,7 +50,7 @@ export function setOutput(request: Request, name: string, cell: Cell): void {
 /** Ends a statement that read or changed `count` rows. */
 export function sendRowCount({ session, reply }: Request, count: number, command: Command = 'update'): void {
   session.rowCount = count;
-  reply.statementDone(command, session.options.has('NOCOUNT') ? undefined : count);
+  reply.statementDone(command, count, !session.options.has('NOCOUNT'));
 }
 
 /** Sends a result set whose columns are a list such as `id int, name nvarchar(128)`. */

@@ -1,3 +1,4 @@
+import type { SqlRequest } from '@core/ports/sqlClient';
 import { columnsIn, eventsOf, messagesIn, rowsOf } from '@test/support/tds/events';
 import { itExceptOn } from './support/itExceptOn';
 import { setUpScratchSchema } from './support/scratchSchema';
@@ -56,10 +57,24 @@ describe('a batch', () => {
     expect(messagesIn(await eventsOf(await scratch.connect(), sql))).toEqual([]);
   });
 
-  it('tells that a caught error broke a result set off', async () => {
-    const sql = 'BEGIN TRY SELECT 6 / n FROM (VALUES (1), (0)) AS t (n) END TRY BEGIN CATCH PRINT 1 END CATCH';
-    expect(await eventsOf(await scratch.connect(), sql)).toContainEqual({ kind: 'uncountedEnd', whole: false });
+  const caught = (expression: string) =>
+    `BEGIN TRY SELECT ${expression} FROM (VALUES (1), (0)) AS t (n) END TRY BEGIN CATCH PRINT 1 END CATCH`;
+
+  it.each([
+    ['in a batch', caught('6 / n')],
+    ['under NOCOUNT', `SET NOCOUNT ON; ${caught('6 / n')}`],
+    ['under NOCOUNT in a call', [{ sql: `SET NOCOUNT ON; ${caught('6 / n')}`, parameters: [] }]],
+  ])('tells that a caught error broke a result set off %s', async (_, request) => {
+    expect(await eventsOf(await scratch.connect(), request)).toContainEqual({ kind: 'uncountedEnd', whole: false });
   });
+
+  itExceptOn({ Babelfish: 'does not announce a CATCH' })(
+    'tells that a caught error came before the first row',
+    async () => {
+      const events = await eventsOf(await scratch.connect(), `SET NOCOUNT ON; ${caught('SUM(6 / n)')}`);
+      expect(events).toContainEqual({ kind: 'uncountedEnd', whole: false });
+    },
+  );
 
   it('tells that a result set is whole under NOCOUNT', async () => {
     const events = await eventsOf(await scratch.connect(), 'SET NOCOUNT ON; SELECT 1');
@@ -127,16 +142,21 @@ describe('cancel', () => {
     expect(await rowsOf(client, 'SELECT 7')).toEqual([['7']]);
   });
 
-  it.each([
-    ['the server is busy', `SELECT SUM(many.n * f.n) FROM (${MANY_ROWS}) AS many CROSS JOIN ${DIGITS} AS f (n)`],
-    [
-      'a large value is going out',
-      [{ sql: 'SELECT 1', parameters: [{ name: '@b', type: { name: 'image' }, value: new Uint8Array(50_000_000) }] }],
-    ],
-  ])('leaves the connection usable when %s', async (_, request) => {
+  async function expectUsableAfterCancelling(request: SqlRequest) {
     const client = await scratch.connect();
     setImmediate(() => client.cancel());
     await expect(eventsOf(client, request)).rejects.toMatchObject({ code: 'cancelled' });
     expect(await rowsOf(client, 'SELECT 7')).toEqual([['7']]);
-  });
+  }
+
+  it('leaves the connection usable when the server is busy', () =>
+    expectUsableAfterCancelling(`SELECT SUM(many.n * f.n) FROM (${MANY_ROWS}) AS many CROSS JOIN ${DIGITS} AS f (n)`));
+
+  itExceptOn({ Simulator: 'does not answer a withdrawn request' })(
+    'leaves the connection usable when a large value is going out',
+    () =>
+      expectUsableAfterCancelling([
+        { sql: 'SELECT 1', parameters: [{ name: '@b', type: { name: 'image' }, value: new Uint8Array(50_000_000) }] },
+      ]),
+  );
 });

@@ -94,8 +94,9 @@ export class Reply {
     this.token(cells.length === columns.length ? u8(TOKEN.row) : join(u8(TOKEN.nbcRow), nulls), ...cells);
   }
 
-  statementDone(command?: Command, count?: number): void {
-    this.done(this.procedureDepth > 0 ? TOKEN.doneInProc : TOKEN.done, command, count);
+  /** NOCOUNT clears a bit, and leaves the count in the token. */
+  statementDone(command?: Command, count?: number, isCounted?: boolean): void {
+    this.done(this.procedureDepth > 0 ? TOKEN.doneInProc : TOKEN.done, command, count, isCounted);
   }
 
   returnStatus(status: number): void {
@@ -135,9 +136,9 @@ export class Reply {
     this.flush(true);
   }
 
-  private done(token: number, command?: Command, count?: number): void {
+  private done(token: number, command?: Command, count?: number, isCounted?: boolean): void {
     this.releaseDone(DONE.more);
-    const status = (this.failed ? DONE.error : 0) | (count === undefined ? 0 : DONE.count);
+    const status = (this.failed ? DONE.error : 0) | (isCounted ? DONE.count : 0);
     this.heldDone = { token, status, command, count };
     this.failed = false;
   }

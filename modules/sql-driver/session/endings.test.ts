@@ -11,17 +11,33 @@ const DESCRIPTOR = '0100000000000000';
 
 describe('the end of a result set', () => {
   const selectDone = (status: number, count = 0) => done(status, count, Command.SELECT);
+  const more = (command: number) => done(Done.MORE, 0, command);
+  const [NO_COUNT, CATCH] = [more(Command.SELECT), done(0, 0, Command.CATCH)];
+  const WHOLE = { kind: 'uncountedEnd', whole: true };
+  const BROKEN_OFF = { kind: 'uncountedEnd', whole: false };
 
   it.each([
     ['with a count', [ROW, selectDone(Done.COUNT, 1)], { kind: 'rowCount', count: 1 }],
     ['with no rows', [selectDone(Done.COUNT, 0)], { kind: 'rowCount', count: 0 }],
-    ['under NOCOUNT', [ROW, selectDone(0)], { kind: 'uncountedEnd', whole: true }],
-    ['at an error', [ROW, token.error(8134, 'Zero.'), selectDone(Done.ERROR)], { kind: 'uncountedEnd', whole: false }],
-    ['at an error that CATCH took', [ROW, selectDone(Done.COUNT, 0)], { kind: 'uncountedEnd', whole: false }],
+    ['under NOCOUNT', [ROW, selectDone(0, 1)], WHOLE],
+    ['at an error', [ROW, token.error(8134, 'Zero.'), selectDone(Done.ERROR)], BROKEN_OFF],
+    ['at an error that CATCH took', [ROW, selectDone(Done.COUNT, 0)], BROKEN_OFF],
+    ['at an error that CATCH took under NOCOUNT', [ROW, selectDone(0)], BROKEN_OFF],
+    ['at an error that CATCH took before the first row', [NO_COUNT, CATCH], BROKEN_OFF],
+    ['at an error that the caller’s CATCH took', [NO_COUNT, more(Command.EXECUTE), CATCH], BROKEN_OFF],
+    ['at an error that CATCH took from an OUTPUT clause', [ROW, more(Command.UPDATE), CATCH], BROKEN_OFF],
+    ['with no rows, when CATCH took a later error', [NO_COUNT, more(Command.THROW), CATCH], WHOLE],
+    ['with no rows, at the end of a procedure', [NO_COUNT, done(0, 0, Command.EXECUTE)], WHOLE],
   ])('is told %s', async (_, tokens, ending) => {
     const { client, server } = await connectInMemory();
     server.answer(COLUMNS, ...tokens);
     expect((await eventsOf(client, 'SELECT')).at(-1)).toEqual(ending);
+  });
+
+  it('is told before the next set starts', async () => {
+    const { client, server } = await connectInMemory();
+    server.answer(COLUMNS, NO_COUNT, COLUMNS, selectDone(0));
+    expect(await eventsOf(client, 'SELECT')).toMatchObject([{ kind: 'columns' }, WHOLE, { kind: 'columns' }, WHOLE]);
   });
 
   it.each(['d1', 'd2', 'd1 04 01'])('is not the end of the reply when the cut row %s follows', async (cutRow) => {

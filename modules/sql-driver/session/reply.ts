@@ -5,6 +5,7 @@ import type { Environment } from '../tokens/envChange';
 import type { LoginAck } from '../tokens/loginAck';
 import type { Token } from '../tokens/token';
 import { TokenParser } from '../tokens/tokenParser';
+import { StatementEndings } from './statementEndings';
 
 const UNEXPLAINED_FAILURE: SqlMessage = {
   kind: 'error',
@@ -26,14 +27,14 @@ export class Reply {
   /** The latest error, unless results followed it. If the link ends now, this is likely why. */
   lastError?: SqlMessage;
   private readonly parser = new TokenParser();
+  private readonly endings = new StatementEndings();
   private isAtFinalDone = false;
-  private openSet?: { hasRows: boolean };
   private hasError = false;
 
   constructor(private readonly environment: Environment) {}
 
   push(payload: Uint8Array[]): SqlEvent[] {
-    return this.parser.push(payload).flatMap((token) => this.eventsOf(token));
+    return this.parser.push(payload).flatMap((token) => [...this.endings.before(token), ...this.eventsOf(token)]);
   }
 
   /** Call it at the end of the message, so that part of a result never passes for all of it. */
@@ -54,11 +55,7 @@ export class Reply {
       case 'done':
         return this.finishStatement(token);
       case 'columns':
-        this.openSet = { hasRows: false };
         this.lastError = undefined;
-        return [token];
-      case 'rows':
-        this.openSet = { hasRows: true };
         return [token];
       case 'message':
         if (token.message.kind === 'error') this.noteError(token.message);
@@ -77,22 +74,10 @@ export class Reply {
   }
 
   private finishStatement(done: Done): SqlEvent[] {
-    const ending = this.openSet ? [endOfSet(done, this.openSet.hasRows)] : changedRows(done);
-    this.openSet = undefined;
+    const ending = this.endings.finish(done);
     this.acknowledgesAttention ||= done.acknowledgesAttention;
     if (!done.failed || this.hasError) return ending;
     this.hasError = true;
     return [{ kind: 'message', message: UNEXPLAINED_FAILURE }, ...ending];
   }
-}
-
-function endOfSet({ failed, isSelect, rowCount }: Done, hasRows: boolean): SqlEvent {
-  // An error that CATCH takes leaves no message and no error bit. Its only trace is a count of 0 after some rows.
-  const whole = !failed && !(isSelect && hasRows && rowCount === 0);
-  return whole && rowCount !== undefined ? { kind: 'rowCount', count: rowCount } : { kind: 'uncountedEnd', whole };
-}
-
-/** The server counts the assignment of a variable as a SELECT of one row, which changes none. */
-function changedRows({ isSelect, rowCount }: Done): SqlEvent[] {
-  return rowCount === undefined || isSelect ? [] : [{ kind: 'rowCount', count: rowCount }];
 }

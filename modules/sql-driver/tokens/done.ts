@@ -7,15 +7,19 @@ const DONE_ERROR = 0x02;
 const DONE_COUNT = 0x10;
 const DONE_ATTN = 0x20;
 const DONE_SRVERROR = 0x100;
-const COMMAND_SELECT = 0xc1;
+
+/** The specification leaves CurCmd to the server. `catch` is sent as a CATCH block is entered. */
+const COMMANDS: Record<number, Done['command']> = { 193: 'select', 224: 'execute', 350: 'catch' };
 
 export interface Done {
   kind: 'done';
   endsReply: boolean;
   failed: boolean;
   acknowledgesAttention: boolean;
-  isSelect: boolean;
-  rowCount?: number;
+  command?: 'select' | 'execute' | 'catch';
+  /** False under NOCOUNT, where the server still fills in a SELECT's `rowCount`. */
+  isCounted: boolean;
+  rowCount: number;
 }
 
 export function readDone(input: ByteReader, isInProcedure: boolean): Done {
@@ -27,7 +31,8 @@ export function readDone(input: ByteReader, isInProcedure: boolean): Done {
     endsReply: !isInProcedure && (status & DONE_MORE) === 0,
     failed: (status & (DONE_ERROR | DONE_SRVERROR)) !== 0,
     acknowledgesAttention: (status & DONE_ATTN) !== 0,
-    isSelect: command === COMMAND_SELECT,
-    rowCount: status & DONE_COUNT ? rowCount : undefined,
+    command: COMMANDS[command],
+    isCounted: (status & DONE_COUNT) !== 0,
+    rowCount,
   };
 }

@@ -6,7 +6,7 @@ export const LATIN1 = '0904d00034';
 export const INT_TYPE = '26 04';
 export const VARBINARY_MAX_TYPE = 'a5 ffff';
 export const Done = { MORE: 0x01, ERROR: 0x02, COUNT: 0x10, ATTN: 0x20, SRVERROR: 0x100 };
-export const Command = { SELECT: 0xc1, UPDATE: 0xc5 };
+export const Command = { SELECT: 0xc1, UPDATE: 0xc5, EXECUTE: 0xe0, THROW: 0xf6, CATCH: 0x15e };
 
 const USER_TYPE_AND_FLAGS = '00000000 0100';
 
