@@ -54,6 +54,29 @@ it.each([
 });
 
 it.each([
+  ['commits every transaction', `INSERT ${log} VALUES (1); WHILE @@TRANCOUNT > 0 COMMIT;`],
+  ['commits after a rollback', `ROLLBACK; INSERT ${log} VALUES (1); COMMIT;`],
+  ['turns implicit transactions off', `ROLLBACK; SET IMPLICIT_TRANSACTIONS OFF; INSERT ${log} VALUES (1);`],
+  ['commits and begins again', `INSERT ${log} VALUES (1); COMMIT; COMMIT; WHILE @@TRANCOUNT < 2 BEGIN TRAN;`],
+  [
+    'commits and sends too many rows',
+    `INSERT ${log} VALUES (1); COMMIT; COMMIT; SELECT a.n FROM ${numbers} a CROSS JOIN ${numbers} b;`,
+  ],
+])('tells of the write of a procedure that %s', async (name, body) => {
+  const [chart] = await refreshTogether(await callOf(name.replaceAll(' ', '_'), `${body} SELECT 1 AS n;`));
+  expect(await schema.run(`SELECT n FROM ${log}`)).toEqual([['1']]);
+  expect(chart.failure?.message).toContain('may have been kept');
+});
+
+it.each([
+  ['raises', "RAISERROR('no', 16, 1)"],
+  ['throws', "THROW 50000, 'no', 1"],
+])('gives only the error that a procedure %s inside the transaction', async (name, statement) => {
+  const [chart] = await refreshTogether(await callOf(name, `INSERT ${log} VALUES (1); ${statement};`));
+  expect(chart.failure.message).toBe('no');
+});
+
+it.each([
   ['SET', 'SET ROWCOUNT 1; SELECT 1 AS n', `SELECT n FROM ${numbers} WHERE n <= 2 ORDER BY n`],
   [
     'temporary table',

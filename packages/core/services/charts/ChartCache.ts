@@ -85,8 +85,11 @@ export class ChartCache {
     await this.write({ ...entry, data: [withRows, withColumns].find(fits) ?? bare, failure });
   }
 
+  /** Word of a possible write is not pushed out by a refresh that never began. */
   async keepFailure(chart: Key, failure: ChartFailure): Promise<void> {
-    await this.write({ ...(await this.entryOf(chart)), failure });
+    const entry = await this.entryOf(chart);
+    if (entry.failure?.mayHaveWritten && !failure.wasCostly) return;
+    await this.write({ ...entry, failure });
   }
 
   async copy(chart: Key, id: string): Promise<void> {

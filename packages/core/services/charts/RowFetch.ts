@@ -3,8 +3,8 @@ import { StagedError } from '@core/ports/errors';
 import type { SqlClient, SqlEvent } from '@core/ports/sqlClient';
 import { fetchReply, ServerError } from '@core/results/fetchReply';
 import type { ResultSet } from '@core/results/resultSet';
-import { noSuchSet, outOfTime } from './chartErrors';
-import { ROLL_BACK, rolledBackCall } from './rolledBackCall';
+import { noSuchSet, outOfTime, procedureEscaped, procedureUnchecked } from './chartErrors';
+import { ESCAPED, ROLL_BACK, rolledBackCall } from './rolledBackCall';
 import { SetCollector } from './SetCollector';
 
 export type Outcome = { set: ResultSet } | { error: unknown };
@@ -25,7 +25,8 @@ interface Needs {
 
 /**
  * Runs queries of one connection with one login and one request. When a query has to be cut short, for its time or its
- * rows, the ones after it are sent again. A procedure call goes alone, so that it is never sent twice.
+ * rows, the ones after it are sent again. A procedure call goes alone, so that it is never sent twice,
+ * and is read to its end, which tells whether it was rolled back.
  */
 export class RowFetch {
   private waiting: FetchJob[];
@@ -33,6 +34,7 @@ export class RowFetch {
   private deadline = 0;
   private goesOneByOne = false;
   private client?: SqlClient;
+  private latestStarted?: FetchJob;
   private settling: unknown;
 
   constructor(
@@ -50,7 +52,7 @@ export class RowFetch {
     try {
       await untilAborted(this.sendAll(), this.stop.signal, outOfTime);
     } catch (error) {
-      for (const job of this.waiting.splice(0)) await job.settle({ error });
+      for (const job of this.waiting.splice(0)) await job.settle(this.failureOf(job, error));
     } finally {
       clearTimeout(timer);
       stopListening();
@@ -74,7 +76,7 @@ export class RowFetch {
   private async send(client: SqlClient, database: string): Promise<void> {
     const cut = new AbortController();
     const jobs = this.waiting.filter((job, at) => at === 0 || !(job.callsProcedure || this.goesOneByOne));
-    const calls = jobs.map(({ sql }) => rolledBackCall(sql, database));
+    const calls = jobs.map((job) => rolledBackCall(job, database));
     let turn = this.startTurn(jobs.shift(), cut);
 
     const endTurn = async (outcome: Outcome) => {
@@ -90,10 +92,14 @@ export class RowFetch {
       if (event.kind === 'message' && event.message.kind === 'error') throw new ServerError([event.message]);
       const { collector, job } = turn;
       collector.record(event);
-      if (event.kind === 'output') {
-        await endTurn(outcomeOf(job, collector, event.value));
+      if (event.kind === 'output' && event.name === ESCAPED) {
+        turn.hasEscaped = event.value === '1';
+      } else if (event.kind === 'output') {
+        await endTurn(
+          turn.hasEscaped ? { error: procedureEscaped(event.value) } : outcomeOf(job, collector, event.value),
+        );
         turn = this.startTurn(jobs.shift(), cut);
-      } else if (collector.isFull) {
+      } else if (collector.isFull && !job.callsProcedure) {
         cut.abort();
         await endTurn(outcomeOf(job, collector));
       }
@@ -106,8 +112,12 @@ export class RowFetch {
       if (!turn) return;
       const ranOutOfTime = cut.signal.aborted;
       if (ranOutOfTime && jobs.length > 0) this.splitUp();
-      else await endTurn({ error: ranOutOfTime ? outOfTime() : error });
+      else await endTurn(this.failureOf(turn.job, ranOutOfTime ? outOfTime() : error));
     }
+  }
+
+  private failureOf(job: FetchJob, error: unknown): Outcome {
+    return { error: job === this.latestStarted && job.callsProcedure ? procedureUnchecked(error) : error };
   }
 
   /** The slow query may be a later one, with the server holding back the rows before it. Sent singly, each shows. */
@@ -120,9 +130,10 @@ export class RowFetch {
   /** A query with others behind it gets half the time that is left, so that a slow one cannot starve them. */
   private startTurn(job: FetchJob | undefined, cut: AbortController) {
     if (!job) return undefined;
+    this.latestStarted = job;
     const halfTimeMs = (this.deadline - this.needs.now().getTime()) / 2;
     const timer = this.waiting.length > 1 ? setTimeout(() => cut.abort(), halfTimeMs) : undefined;
-    return { job, timer, collector: new SetCollector(job.setIndex) };
+    return { job, timer, hasEscaped: false, collector: new SetCollector(job.setIndex) };
   }
 }
 

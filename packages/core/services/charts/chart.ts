@@ -28,6 +28,8 @@ export const chartFailureSchema = z.object({
   needsUser: z.boolean(),
   /** The server may have spent work on it, so the background waits before it tries again. */
   wasCostly: z.boolean(),
+  /** A procedure's writes are not known to have been rolled back. */
+  mayHaveWritten: z.boolean().optional(),
 });
 
 export type ChartRecord = z.infer<typeof chartRecordSchema>;

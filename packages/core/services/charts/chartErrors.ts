@@ -1,4 +1,5 @@
-import { hasCode, hintOf, messageOf, StagedError } from '@core/ports/errors';
+import { atStage, hasCode, hintOf, messageOf, StagedError } from '@core/ports/errors';
+import type { SqlValue } from '@core/ports/sqlClient';
 import { waitsForUser } from '../links/linkErrors';
 import type { ChartFailure } from './chart';
 
@@ -30,12 +31,33 @@ export function outOfTime(): StagedError {
   });
 }
 
+class MayHaveWritten extends StagedError {}
+
+export function procedureEscaped(serverFailure: SqlValue): StagedError {
+  const message = 'The procedure ended the chart’s transaction, so what it wrote may have been kept.';
+  return new MayHaveWritten('query', 'server', message, {
+    hint:
+      serverFailure === null
+        ? 'Look at its COMMIT and ROLLBACK before you run it again.'
+        : `It failed: ${serverFailure}`,
+  });
+}
+
+export function procedureUnchecked(cause: unknown): StagedError {
+  const { code, message } = atStage('query', cause);
+  return new MayHaveWritten('query', code, message, {
+    hint: 'The procedure did not finish, so Culvert could not check that its writes were rolled back.',
+    cause,
+  });
+}
+
 export function noSuchSet(setIndex: number): StagedError {
   const message = setIndex === 0 ? 'The query returned no result.' : `The query returned no result ${setIndex + 1}.`;
   return new StagedError('query', 'notFound', message, { hint: 'A chart needs a SELECT that returns columns.' });
 }
 
 export function toFailure(error: unknown, at: Date): ChartFailure {
+  const mayHaveWritten = error instanceof MayHaveWritten || undefined;
   const neverDialled = error instanceof StagedError && error.stage === 'validate';
   return {
     message: messageOf(error).slice(0, MAX_MESSAGE_LENGTH),
@@ -43,5 +65,6 @@ export function toFailure(error: unknown, at: Date): ChartFailure {
     at: at.toISOString(),
     needsUser: waitsForUser(error) || hasCode(error, 'deviceLocked'),
     wasCostly: !neverDialled && !hasCode(error, 'offline', 'deviceLocked'),
+    mayHaveWritten,
   };
 }

@@ -155,6 +155,22 @@ it('sends a procedure last and once, though a query before it is cut short', asy
   expect(calls.map(({ parameters }) => parameters[0].value)).toEqual(['SELECT 1', 'EXEC report']);
 });
 
+it('still tells of a procedure’s possible write after a refresh that could not run it', async () => {
+  const escaped: SqlEvent = { kind: 'output', name: '@escaped', type: { name: 'bit' }, value: '1' };
+  const { charts, addChart } = await setUpChartPhone({ 'EXEC report': [escaped] });
+  const { id } = await addChart('EXEC report');
+  await charts.refresh(id, 'tap');
+  await charts.refresh(id, 'background');
+  expect((await charts.list()).records[0].failure.mayHaveWritten).toBe(true);
+});
+
+it('says that a procedure was not checked when an error ends its reply', async () => {
+  const { charts, addChart } = await setUpChartPhone({ 'EXEC report': [serverError()] });
+  await addChart('EXEC report');
+  await charts.refreshAll();
+  expect((await charts.list()).records[0].failure.hint).toContain('could not check');
+});
+
 it('joins a refresh that is under way', async () => {
   const { charts, chart, ran, finish } = await startRefresh();
   const again = charts.refresh(chart.id);

@@ -1,5 +1,6 @@
 import type { Chart } from '@core/services/charts/chart';
 import { Banner } from '@ui/components/Banner';
+import { failureKey } from '@ui/modules/SavedChart/failureKey';
 import { OfflineNotice } from '@ui/modules/SavedChart/OfflineNotice';
 import { ReviewNotice } from '@ui/modules/SavedChart/ReviewNotice';
 import { useIsOnline } from '@ui/service/network';
@@ -15,7 +16,7 @@ export function RefreshNotice({ chart: { query, data, failure }, onRefresh }: { 
   return (
     <Banner
       tone={failure.needsUser ? 'warning' : 'danger'}
-      title={t(failure.needsUser ? 'charts.status.waiting' : 'charts.status.failed')}
+      title={t(failureKey(failure))}
       message={[failure.message, failure.hint].filter(Boolean).join('\n')}
     />
   );

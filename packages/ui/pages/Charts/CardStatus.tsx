@@ -1,6 +1,7 @@
 import type { Chart } from '@core/services/charts/chart';
 import { Tag } from '@ui/components/Tag';
 import { FetchTime } from '@ui/modules/SavedChart/FetchTime';
+import { failureKey } from '@ui/modules/SavedChart/failureKey';
 import { useIsRefreshing } from '@ui/service/charts';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
@@ -21,10 +22,7 @@ export function CardStatus({ chart }: { chart: Chart }) {
       <FetchTime fetchedAt={data.fetchedAt} />
       {isRefreshing && <ActivityIndicator aria-label={t('charts.status.refreshing')} color={colors.accent} />}
       {failure && !isRefreshing && (
-        <Tag
-          tone={failure.needsUser ? 'warning' : 'danger'}
-          label={t(failure.needsUser ? 'charts.status.waiting' : 'charts.status.failed')}
-        />
+        <Tag tone={failure.needsUser ? 'warning' : 'danger'} label={t(failureKey(failure))} />
       )}
       {[...new Set(badges)].map((badge) => (
         <Tag key={badge} tone="warning" label={badge} />
