@@ -1,5 +1,6 @@
 import { parseSqlType } from '@core/ports/values/parseSqlType';
 import { callScript } from '@core/services/routines/callScript';
+import { MODIFIED_AT_OF_O } from '@core/services/routines/describeRoutine';
 import { DEFAULT } from '@core/services/rows/row';
 import { quoteName } from '@core/tsql/quoteName';
 import { itExceptOn } from './support/itExceptOn';
@@ -13,8 +14,17 @@ const output = (name: string, type: string) => ({ ...input(name, type), isOutput
 
 /** The description is written out, so that calls are tested on a server without the catalog too. */
 async function create(kind: string, name: string, rest: string, parameters = []) {
-  await schema.run(`CREATE ${kind === 'procedure' ? 'PROCEDURE' : 'FUNCTION'} ${quoteName(schema.name, name)} ${rest}`);
-  return { kind, schema: schema.name, name, parameters };
+  const quoted = quoteName(schema.name, name);
+  await schema.run(`CREATE ${kind === 'procedure' ? 'PROCEDURE' : 'FUNCTION'} ${quoted} ${rest}`);
+  const id = `OBJECT_ID(N'${quoted.replaceAll("'", "''")}')`;
+  const [[modifiedAt]] = await schema.run(`SELECT ${MODIFIED_AT_OF_O} FROM sys.objects AS o WHERE object_id = ${id}`);
+  return { kind, schema: schema.name, name, modifiedAt, parameters };
+}
+
+/** It waits first, because the catalog times a change only to a few milliseconds. */
+async function alter(definition: string) {
+  await schema.run("WAITFOR DELAY '00:00:00.020'");
+  await schema.run(`ALTER ${definition}`);
 }
 
 async function withTableType(use: (quoted: string) => Promise<void>) {
@@ -93,6 +103,24 @@ itWithCatalog('describes parameters with their types, directions and defaults', 
     { name: '@a', type: { name: 'nvarchar', length: 9 }, isOutput: false, default: "N'x'" },
     { name: '@b', type: { name: 'money' }, isOutput: true, hasDefault: false },
   ]);
+});
+
+itWithCatalog('does not call a procedure whose parameter has since lost digits', async () => {
+  const { quoted } = await createTable('price decimal(9, 4)');
+  const taking = (type: string) => `@price ${type} AS INSERT INTO ${quoted} VALUES (@price)`;
+  const routine = await app.routines.describe(app.id, await create('procedure', 'prices', taking('decimal(9, 4)')));
+  await alter(`PROCEDURE ${schema.quoted}.prices ${taking('decimal(9, 2)')}`);
+  await expect(app.routines.call(app.id, routine, ['1.2345'])).rejects.toMatchObject({ code: 'conflict' });
+  expect(await schema.run(`SELECT price FROM ${quoted}`)).toEqual([]);
+});
+
+itWithCatalog('calls a function that was altered once it is described again', async () => {
+  const taking = (type: string) => `(@text ${type}) RETURNS nvarchar(9) AS BEGIN RETURN @text END`;
+  const stale = await app.routines.describe(app.id, await create('scalarFunction', 'echo', taking('nvarchar(9)')));
+  await alter(`FUNCTION ${schema.quoted}.echo ${taking('nvarchar(2)')}`);
+  await expect(app.routines.call(app.id, stale, ['abc'])).rejects.toMatchObject({ code: 'conflict' });
+  const { run } = await app.routines.call(app.id, await app.routines.describe(app.id, stale), ['ab']);
+  expect(run.resultSets[0].rows).toEqual([['ab']]);
 });
 
 itWithCatalog('says that a definition is encrypted', async () => {

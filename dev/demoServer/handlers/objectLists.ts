@@ -10,15 +10,27 @@ export const TYPE_CODES: Record<CatalogObject['kind'], string> = {
   tableFunction: 'IF',
 };
 
+/** Made up. An object that is dropped and created again has a new id, and so a later date. */
+export function modifyDateOf(objectId: number): Date {
+  return new Date(Date.UTC(2026, 0, 1, 0, 0, objectId));
+}
+
 function objectView(viewName: string, onlyKind?: CatalogObject['kind']): SystemView {
   return {
     schema: 'sys',
     name: viewName,
-    columns: 'name sysname, object_id int, schema_id int, type varchar(2), is_ms_shipped bit',
+    columns: 'name sysname, object_id int, schema_id int, type varchar(2), is_ms_shipped bit, modify_date datetime',
     rows: ({ database, server: { catalog } }) =>
       catalog.objects
         .filter(({ kind }) => database === SHOP && (!onlyKind || kind === onlyKind))
-        .map(({ name, id, schema, kind }) => [name, id, catalog.schemas.indexOf(schema) + 1, TYPE_CODES[kind], false]),
+        .map(({ name, id, schema, kind }) => [
+          name,
+          id,
+          catalog.schemas.indexOf(schema) + 1,
+          TYPE_CODES[kind],
+          false,
+          modifyDateOf(id),
+        ]),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog';
 import { parameterValue, sendRows } from '../request';
 import type { Handler, SystemView } from './handler';
-import { TYPE_CODES } from './objectLists';
+import { modifyDateOf, TYPE_CODES } from './objectLists';
 import { maxLengthOf, systemTypeIdOf, TYPE_IDS } from './systemTypes';
 import { sysView } from './sysView';
 
@@ -41,7 +41,7 @@ export const routineDefinitionHandler: Handler = {
   run(request) {
     const id = Number(parameterValue(request, '@id'));
     const found = request.session.server.catalog.routines.filter((routine) => routine.id === id);
-    const rows = found.map(({ kind, definition }) => [TYPE_CODES[kind], definition, 1]);
-    return sendRows(request, 'type varchar(2), definition nvarchar(max), may_view int', rows);
+    const rows = found.map(({ kind, definition }) => [TYPE_CODES[kind], modifyDateOf(id), definition, 1]);
+    return sendRows(request, 'type varchar(2), modify_date datetime, definition nvarchar(max), may_view int', rows);
   },
 };

@@ -11,7 +11,7 @@ async function setUp() {
   const browse = await services.links.client(id, 'browse');
   const lookUp = (name: string) => services.routines.describe(id, { schema: 'dbo', name });
   const call = async (name: string, values = []) => services.routines.call(id, await lookUp(name), values);
-  return { ...services, browse, lookUp, call };
+  return { ...services, id, browse, lookUp, call };
 }
 
 it('describes each parameter’s name, type, direction and default', async () => {
@@ -39,6 +39,28 @@ it('gives a procedure’s error with its return value', async () => {
 it('refuses a value that its parameter would round', async () => {
   const { call } = await setUp();
   await expect(call('PriceWithTax', ['1.005', '25'])).rejects.toMatchObject({ code: 'invalid', column: '@Price' });
+});
+
+it('refuses to call a routine that was replaced after it was described', async () => {
+  const { routines, id, lookUp, browse } = await setUp();
+  await rowsOf(browse, 'CREATE PROCEDURE dbo.Echo @text varchar(9) AS SELECT @text');
+  const stale = await lookUp('Echo');
+  await rowsOf(browse, 'DROP PROCEDURE dbo.Echo');
+  await rowsOf(browse, 'CREATE PROCEDURE dbo.Echo @text varchar(2) AS SELECT @text');
+  await expect(routines.call(id, stale, ['abc'])).rejects.toMatchObject({ code: 'conflict' });
+});
+
+it('takes parameters with the names of the call’s own variables', async () => {
+  const { call, browse } = await setUp();
+  const parameters = '@Routine int, @modified_at int, @return_value int OUTPUT';
+  await rowsOf(browse, `CREATE PROCEDURE dbo.Sums ${parameters} AS SET @return_value = @Routine + @modified_at`);
+  expect(await call('Sums', ['1', '2', null])).toMatchObject({ returnValue: 0, outputs: [{ value: '3' }] });
+});
+
+it('shows no output of a procedure that the server did not start', async () => {
+  const { call } = await setUp();
+  const { outputs, returnValue } = await call('GetCustomerOrders', [DEFAULT, DEFAULT, '1.00']);
+  expect([outputs, returnValue]).toEqual([[], undefined]);
 });
 
 it('cuts a table function off at the row limit', async () => {

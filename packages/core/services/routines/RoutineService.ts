@@ -1,4 +1,4 @@
-import { atStage, hasCode, type StagedError } from '@core/ports/errors';
+import { atStage, CulvertError, hasCode, type StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { SqlCall, SqlClient, SqlColumn, SqlEvent, SqlValue } from '@core/ports/sqlClient';
 import { RunRecorder } from '@core/results/RunRecorder';
@@ -9,10 +9,11 @@ import { fetchUnlessLocked } from '../catalog/lockTimeout';
 import { textParameter } from '../catalog/parameters';
 import type { LinkService } from '../links/LinkService';
 import { NotSentError } from '../links/linkErrors';
+import { ALTERED_ERROR } from '../rows/statements/unaltered';
 import type { SettingsService } from '../settings/SettingsService';
 import { type Argument, callOf } from './callOf';
 import { DESCRIBE_ROUTINE, readRoutine } from './describeRoutine';
-import type { Routine } from './routine';
+import { type Routine, statusVariable } from './routine';
 
 export interface CallResult {
   /** A function's value is its one result set. */
@@ -36,30 +37,32 @@ export class RoutineService {
 
   /**
    * Each call has a session of its own, so a transaction or SET that it leaves reaches nothing else.
-   * It rejects only when nothing was sent.
+   * It rejects only when the routine did not run: with `conflict` if it was altered after it was described.
    */
   async call(connectionId: string, routine: Routine, values: Argument[], signal?: AbortSignal): Promise<CallResult> {
     const call = callOf(routine, values);
     const session = await this.needs.links.open(connectionId, { signal });
     try {
-      return await this.record(session, call, signal);
+      const result = await this.record(session, routine, call, signal);
+      if (result.run.messages.some((each) => each.kind === 'error' && each.number === ALTERED_ERROR))
+        throw altered(routine);
+      return result;
     } finally {
       session.close();
     }
   }
 
-  private async record(session: SqlClient, call: SqlCall, signal?: AbortSignal): Promise<CallResult> {
+  private async record(session: SqlClient, routine: Routine, call: SqlCall, signal?: AbortSignal): Promise<CallResult> {
     const { now, settings } = this.needs;
     const recorder = new RunRecorder((await settings.get()).rowLimit);
-    const isProcedure = 'procedure' in call;
-    const result: Omit<CallResult, 'run'> = { outputs: [] };
+    const isProcedure = routine.kind === 'procedure';
+    const outputs: CallResult['outputs'] = [];
     const startedAt = now().getTime();
     let failure: StagedError | undefined;
 
     const onEvent = (event: SqlEvent) => {
       recorder.record(event);
-      if (event.kind === 'output') result.outputs.push({ name: event.name, type: event.type, value: event.value });
-      if (event.kind === 'returnStatus' && isProcedure) result.returnValue = event.value;
+      if (event.kind === 'output') outputs.push({ name: event.name, type: event.type, value: event.value });
       // A function only reads, so it can stop at the row limit. A procedure has to run to its end.
       if (recorder.isDroppingRows && !isProcedure) session.cancel();
     };
@@ -73,8 +76,22 @@ export class RoutineService {
       recorder.endReply(stoppedAtLimit ? 'skipped' : 'brokenOff');
       if (!stoppedAtLimit) failure = atStage('query', error);
     }
+    const result: Omit<CallResult, 'run'> = readOutputs(routine, outputs);
     if (session.inTransaction) result.changes = 'rolledBack';
     if (isProcedure && failure && !session.isOpen) result.changes = 'unknown';
     return { ...result, run: recorder.toRun({ durationMs: now().getTime() - startedAt, failure }) };
   }
+}
+
+/** A procedure that never returned has set no output, and the server sends back the values that went in. */
+function readOutputs(routine: Routine, outputs: CallResult['outputs']): Pick<CallResult, 'outputs' | 'returnValue'> {
+  const status = outputs.find(({ name }) => name === statusVariable(routine));
+  if (!status || status.value === null) return { outputs: [] };
+  return { outputs: outputs.filter((output) => output !== status), returnValue: Number(status.value) };
+}
+
+function altered({ name }: Routine): CulvertError {
+  return new CulvertError('conflict', `${name} was altered after it was opened, so it was not run.`, {
+    hint: 'Check its parameters, then run it again.',
+  });
 }

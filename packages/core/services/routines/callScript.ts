@@ -2,7 +2,7 @@ import { formatSqlType } from '@core/ports/sqlType';
 import { quoteName } from '@core/tsql/quoteName';
 import { variableType } from '../rows/statements/Parameters';
 import { selectFromFunction } from './callOf';
-import type { Routine, RoutineParameter } from './routine';
+import { type Routine, type RoutineParameter, statusVariable } from './routine';
 
 const keepsDefault = ({ hasDefault, isOutput }: RoutineParameter) => hasDefault && !isOutput;
 /** A table whose type the login may not see cannot be declared. DEFAULT passes an empty one. */
@@ -31,10 +31,9 @@ function declare({ name, takes, type, tableType }: RoutineParameter): string {
   ].join('\n');
 }
 
-function execute({ schema, name, parameters }: Routine): string {
-  let status = '@return_value';
-  while (parameters.some((parameter) => parameter.name.toLowerCase() === status)) status += '_';
-
+function execute(routine: Routine): string {
+  const { schema, name, parameters } = routine;
+  const status = statusVariable(routine);
   const inputs = parameters.map((each) => `  ${each.name} = ${inputOf(each)}${each.isOutput ? ' OUTPUT' : ''}`);
   const outputs = parameters
     .filter(({ takes, isOutput }) => isOutput && takes === 'value')

@@ -17,7 +17,7 @@ function column(name: string, changes = {}) {
 }
 
 function read(object: object, parameters = [], columns = []) {
-  const objects = [{ type: 'P ', definition: null, may_view: '1', ...object }];
+  const objects = [{ type: 'P ', modify_date: '2026-01-01 00:00:00.000', definition: null, may_view: '1', ...object }];
   return readRoutine({ schema: 'Old Sales', name: 'Add]' }, [objects, parameters, columns].map(resultSetOf));
 }
 

@@ -10,12 +10,14 @@ import type { Routine, RoutineParameter } from './routine';
 
 const CLR_TYPES = ['PC', 'FS', 'FT'];
 
+export const MODIFIED_AT_OF_O = 'CONVERT(varchar(23), o.modify_date, 121)';
+
 // A login may see a routine and not its parameters' types, hence the outer join to sys.types.
 export const DESCRIBE_ROUTINE = `
   ${LIMIT_LOCK_WAIT}
   DECLARE @id int = OBJECT_ID(@quotedName);
 
-  SELECT o.type, m.definition,
+  SELECT o.type, ${MODIFIED_AT_OF_O} AS modify_date, m.definition,
          HAS_PERMS_BY_NAME(@quotedName, 'OBJECT', 'VIEW DEFINITION') AS may_view
   FROM sys.objects AS o
   LEFT JOIN sys.sql_modules AS m ON m.object_id = o.object_id
@@ -52,6 +54,7 @@ export function readRoutine({ schema, name }: ObjectName, [objects, parameters, 
     schema,
     name,
     kind: KINDS[type],
+    modifiedAt: object.text('modify_date'),
     definition,
     parameters: readRecords(parameters, (fields) => readParameter(fields, tableColumns, defaults)),
   };

@@ -17,8 +17,22 @@ export interface RoutineParameter {
 }
 
 export interface Routine extends DatabaseObject {
+  /** By the server's clock. A call that finds another time knows that the parameters may have changed. */
+  modifiedAt: string;
   parameters: RoutineParameter[];
   definition: { text: string } | { hidden: 'encrypted' | 'noPermission' | 'clr' };
+}
+
+/** `wanted`, which is in lower case, or something like it that no parameter is called. */
+export function unusedVariable({ parameters }: Routine, wanted: string): string {
+  let variable = wanted;
+  while (parameters.some(({ name }) => name.toLowerCase() === variable)) variable += '_';
+  return variable;
+}
+
+/** Where a call puts a procedure's return value. */
+export function statusVariable(routine: Routine): string {
+  return unusedVariable(routine, '@return_value');
 }
 
 export function needsScript({ parameters }: Routine): boolean {

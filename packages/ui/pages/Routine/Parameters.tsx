@@ -28,8 +28,8 @@ export function Parameters({ routine, control }: { routine: Routine; control: Pa
   return (
     <Block>
       {parameters.length === 0 && <Text color="textMuted">{t('routines.noParameters')}</Text>}
-      {parameters.map((parameter, index) => (
-        <ParameterField key={parameter.name} control={control} parameter={parameter} index={index} />
+      {parameters.map((parameter) => (
+        <ParameterField key={parameter.name} control={control} parameter={parameter} />
       ))}
     </Block>
   );
@@ -45,13 +45,12 @@ function ParameterRow({ parameter: { name, takes, type, tableType, isOutput } }:
 interface FieldProps {
   control: ParameterControl;
   parameter: RoutineParameter;
-  index: number;
 }
 
-function ParameterField({ control, parameter, index }: FieldProps) {
+function ParameterField({ control, parameter }: FieldProps) {
   const { t } = useTranslation();
   const { name, type, isOutput, hasDefault } = parameter;
-  const field = useParameterEntry(control, parameter, index);
+  const field = useParameterEntry(control, parameter);
   const outputKey = field.entry.choice === 'default' ? 'routines.outputLeftOut' : 'routines.output';
   const direction = t(isOutput ? outputKey : 'routines.input');
   return (

@@ -1,5 +1,7 @@
+import { connectStranger } from '@test/support/admin/connectStranger';
 import { setUpDemoServer } from '@test/support/demoServer';
 import { renderApp } from '@test/support/renderApp';
+import { rowsOf } from '@test/support/tds/events';
 import { fill, press } from '@test/support/user';
 import { screen } from '@testing-library/react-native';
 
@@ -24,6 +26,23 @@ it('shows a procedure’s output parameter and return value', async () => {
   await press('Run');
   expect(await screen.findByRole('button', { name: '@Total: 0.00' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Return value: 0' })).toBeOnTheScreen();
+});
+
+it('keeps what was typed with its parameter when the procedure is altered', async () => {
+  await openRoutine('GetCustomerOrders');
+  await fill('@CustomerId', '7');
+  const colleague = await connectStranger(demo);
+  await rowsOf(colleague, 'DROP PROCEDURE dbo.GetCustomerOrders');
+  await rowsOf(
+    colleague,
+    'CREATE PROCEDURE dbo.GetCustomerOrders @Add int = 1, @CustomerId int AS RETURN @CustomerId + @Add',
+  );
+  colleague.close();
+  await press('Run');
+  expect(await screen.findByText(/was altered after it was opened/)).toBeOnTheScreen();
+  await press('Parameters', 'radio');
+  await press('Run');
+  expect(await screen.findByRole('button', { name: 'Return value: 8' })).toBeOnTheScreen();
 });
 
 it('asks before it drops parameters that were never sent', async () => {

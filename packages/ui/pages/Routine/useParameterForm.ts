@@ -9,7 +9,8 @@ import { type Control, type FieldErrors, useController, useForm } from 'react-ho
 import { useTranslation } from 'react-i18next';
 
 interface Fields {
-  entries: Entry[];
+  /** By name, so that what was typed stays with its parameter when the routine is altered. */
+  entries: Record<string, Entry>;
 }
 
 export type ParameterControl = Control<Fields>;
@@ -17,23 +18,24 @@ export type ParameterControl = Control<Fields>;
 export function useParameterForm(parameters: RoutineParameter[], onValid: (values: Argument[]) => void) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm<Fields>({
-    defaultValues: { entries: parameters.map(firstEntry) },
+    defaultValues: { entries: Object.fromEntries(parameters.map((each) => [each.name, firstEntry(each)])) },
   });
 
   /** A text box with an error takes the focus, which scrolls it into view. A bit's control cannot. */
   function reportBit({ entries }: FieldErrors<Fields>) {
-    const bit = parameters.find(({ type }, index) => type.name === 'bit' && entries?.[index]);
+    const bit = parameters.find(({ name, type }) => type.name === 'bit' && entries?.[name]);
     if (bit) showError(t('routines.check', { name: bit.name }));
   }
 
   return {
     control,
     isDirty: formState.isDirty,
-    submit: () => handleSubmit(({ entries }) => onValid(entries.map(argumentOf)), reportBit)(),
+    submit: () =>
+      handleSubmit(({ entries }) => onValid(parameters.map(({ name }) => argumentOf(entries[name]))), reportBit)(),
   };
 }
 
-export function useParameterEntry(control: ParameterControl, parameter: RoutineParameter, index: number) {
+export function useParameterEntry(control: ParameterControl, parameter: RoutineParameter) {
   const { t } = useTranslation();
 
   function validate(entry: Entry): string | undefined {
@@ -47,7 +49,12 @@ export function useParameterEntry(control: ParameterControl, parameter: RoutineP
     }
   }
 
-  const { field, fieldState } = useController({ control, name: `entries.${index}`, rules: { validate } });
+  const { field, fieldState } = useController({
+    control,
+    name: `entries.${parameter.name}`,
+    defaultValue: firstEntry(parameter),
+    rules: { validate },
+  });
   const { ref, value, onChange } = field;
   return { ref, entry: value, onChange, error: fieldState.error?.message };
 }
