@@ -9,6 +9,8 @@ import { textWriter } from './textWriter';
 const BYTE_ORDER_MARK = '\ufeff';
 /** Empty text is quoted to differ from NULL. Semicolons and tabs are separators to some readers. */
 const NEEDS_QUOTES = /[",;\t\r\n]|^$|^\s|\s$/;
+/** The formula guard would put its apostrophe before this number. */
+const NEGATIVE_FLOAT = /^-\d(\.\d+)?e[+-]\d+$/;
 
 function field(text: string): string {
   refusing(NOT_UTF8, text);
@@ -24,8 +26,9 @@ function fieldWriter(type: SqlType, raw: boolean): CellWriter<string> {
   switch (familyOf(type)) {
     case 'text':
     case 'xml':
-    case 'variant':
       return (value) => textField(valueText(value));
+    case 'variant':
+      return (value) => (typeof value === 'string' && NEGATIVE_FLOAT.test(value) ? value : textField(valueText(value)));
     case 'spatial':
       // WKT leaves the SRID out, so only the bytes can be loaded again unchanged.
       return raw ? valueText : (value) => field(exactText(type, value));

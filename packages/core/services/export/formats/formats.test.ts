@@ -46,6 +46,11 @@ describe.each(ALL)('%s', (format) => {
     expect(String(await readValue(format, type, value))).toBe(value);
   });
 
+  it('keeps each value of a sql_variant exact', async () => {
+    const set = oneColumn('sql_variant', '007', '1.50', '-1.5e-7', '9007199254740993', '2026-03-08 02:30:00.7654321');
+    expect((await readBack(format, set)).slice(1)).toEqual(set.rows);
+  });
+
   it('keeps every row of a grid that takes many writes', async () => {
     const values = Array.from({ length: 21_000 }, (_, at) => `row ${at}`);
     const rows = await readBack(format, { columns: [column('v')], rows: values.map((value) => [value]) });
@@ -131,6 +136,12 @@ describe('SQLite', () => {
   it('keeps the text after a U+0000', async () => {
     const bytes = await write('sqlite', oneColumn(TEXT, 'a\0b'));
     expect((await exportReaders.sqlite(bytes, 'SELECT typeof(v), hex(v) FROM Results'))[1]).toEqual(['text', '610062']);
+  });
+
+  it('tells the bytes in a sql_variant from text that spells them', async () => {
+    const bytes = await write('sqlite', oneColumn('sql_variant', Uint8Array.of(0x1f), new Uint8Array(), '0x1F', null));
+    const rows = await exportReaders.sqlite(bytes, 'SELECT quote(v) FROM Results');
+    expect(rows.slice(1).flat()).toEqual(["X'1F'", "X''", "'0x1F'", 'NULL']);
   });
 
   it('declares what each column was on the server', async () => {

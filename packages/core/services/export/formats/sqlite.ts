@@ -39,6 +39,12 @@ const REAL: Storage = {
   },
   nulls: [null, null],
 };
+const TEXT_OR_BLOB: Storage = {
+  name: TEXT.name,
+  placeholder: `COALESCE(${TEXT.placeholder}, ${BLOB.placeholder})`,
+  bind: (value) => (typeof value === 'string' ? [...TEXT.bind(value), null] : [null, ...BLOB.bind(value)]),
+  nulls: [null, null],
+};
 
 const STORAGES: Partial<Record<SqlTypeFamily, Storage>> = {
   bit: INTEGER,
@@ -47,6 +53,7 @@ const STORAGES: Partial<Record<SqlTypeFamily, Storage>> = {
   binary: BLOB,
   spatial: BLOB,
   clr: BLOB,
+  variant: TEXT_OR_BLOB,
 };
 
 const storageOf = ({ type }: SqlColumn) => STORAGES[familyOf(type)] ?? TEXT;
