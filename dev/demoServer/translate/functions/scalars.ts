@@ -5,7 +5,7 @@ import { COLLATION_NAME } from '../../product';
 import { joined, sql } from '../../storage/sqlite';
 import { type Cell, unwrapVariant } from '../../values/convert';
 import { Exact, fitNumber } from '../../values/numbers';
-import { decimalType, FLOAT, INT, isText, isUnicode, lengthOf, NVARCHAR, varyingType } from '../../values/types';
+import { decimalType, FLOAT, INT, isText, isUnicode, lengthOf, NVARCHAR } from '../../values/types';
 import { choose, compare } from '../operators';
 import { computed, converted, NULL, type Typed, unified } from '../typed';
 
@@ -42,7 +42,8 @@ function substring(value: Typed, start: Typed, length: Typed): Typed {
 
 function dataLength(value: Typed): Typed {
   if (isUnicode(value.type)) return computed(INT, [value], (text) => text.length * 2);
-  return native('length', INT, [isText(value.type) ? value : converted(value, varyingType('varbinary', Infinity))]);
+  // Other types than text and bytes get the length of their text, not SQL Server's size.
+  return native('length', INT, [value]);
 }
 
 function variantProperty(variant: Typed, property: Typed): Typed {

@@ -24,8 +24,15 @@ export interface RowPlace extends RowQuery {
   shown: string;
 }
 
+interface RowKey {
+  key: { name: string; value: string | null }[];
+  variants: VariantBase[];
+  /** The login read a stand-in for the key, which may be another row's. */
+  isMasked?: true;
+}
+
 /** How to find a row again. It is plain data, so a route can carry it. */
-export type RowRef = { key: { name: string; value: string | null }[]; variants: VariantBase[] } | { place: RowPlace };
+export type RowRef = RowKey | { place: RowPlace };
 
 export interface Row {
   /** In the order of `shownColumns`. */

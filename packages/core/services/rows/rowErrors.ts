@@ -24,6 +24,12 @@ export function readOnlyTable(): CulvertError {
   return new CulvertError('unsupported', 'These rows cannot be changed, because no key tells them apart.');
 }
 
+export function maskedKey(): CulvertError {
+  return new CulvertError('unsupported', 'This row’s key is masked for this login, so it could lead to another row.', {
+    hint: 'Use a login with the UNMASK permission.',
+  });
+}
+
 export function rowGone(): CulvertError {
   return new CulvertError('notFound', 'This row is no longer there.', {
     hint: 'It was deleted, or its key was changed. Refresh the table.',

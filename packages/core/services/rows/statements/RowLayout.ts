@@ -28,6 +28,7 @@ export class RowLayout {
     for (const column of shownColumns(table)) this.add(column, isLarge(column) && !key.includes(column.name));
     this.keySlots = this.slots.filter(({ column }) => key.includes(column.name));
     this.variantSlots = this.slots.filter(({ column }) => column.type.name === 'sql_variant');
+    if (table.key) this.expressions.push(zeroIfMasked(table.key));
   }
 
   get selectList(): string {
@@ -40,7 +41,8 @@ export class RowLayout {
     const variants = this.variantSlots.flatMap(
       ({ column, start, end }) => readVariantBase(column.name, values.slice(start + 1, end)) ?? [],
     );
-    return { cells: this.cellsOf(values), ref: { key, variants } };
+    const isMasked = values[this.expressions.length - 1] === '0';
+    return { cells: this.cellsOf(values), ref: isMasked ? { key, variants, isMasked } : { key, variants } };
   }
 
   /** A row of a table that has none. */
@@ -70,6 +72,14 @@ export class RowLayout {
     if (column.type.name === 'sql_variant') this.expressions.push(...variantProperties(column.name));
     this.slots.push({ column, mayBeCut, start, end: this.expressions.length });
   }
+}
+
+/**
+ * The catalog misses the mask behind a computed column, or behind a view whose table the login may not see. But the
+ * server masks every expression of a masked column, and a masked number is 0, which this one otherwise never is.
+ */
+function zeroIfMasked(key: string[]): string {
+  return `1 + ${key.map((name) => `ISNULL(DATALENGTH(${quoteName(name)}), 0)`).join(' + ')}`;
 }
 
 export function shownText(values: SqlRow): string {

@@ -2,7 +2,7 @@ import { quoteName } from '@core/tsql/quoteName';
 import type { TableColumn, TableDescription } from '../../catalog/tableDescription';
 import { columnNamed } from '../columns';
 import type { RowRef, VariantBase } from '../row';
-import { readOnlyTable, rowMoved } from '../rowErrors';
+import { maskedKey, readOnlyTable, rowMoved } from '../rowErrors';
 import type { Parameters } from './Parameters';
 
 /** One column of a row's key, and the condition that matches its value. */
@@ -18,6 +18,7 @@ export function keyColumns(table: TableDescription, variants?: VariantBase[]): T
 
 /** The whole key of a row. One that was read under another key is refused, since its values could match another row. */
 export function keyOf(table: TableDescription, ref: RowRef, parameters: Parameters): KeyPart[] {
+  if ('key' in ref && ref.isMasked) throw maskedKey();
   const known = 'key' in ref ? ref : { key: [], variants: [] };
   return keyColumns(table, known.variants).map((column) => {
     const part = known.key.find(({ name }) => name === column.name);
