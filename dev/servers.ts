@@ -1,3 +1,4 @@
+import { rootCertificates } from 'node:tls';
 import { BEHIND_BASTION, type DevPorts, PREVIEW_ORIGIN } from './addresses';
 import { startDemoBastion } from './demoBastion';
 import { startDemoServer } from './demoServer';
@@ -8,7 +9,7 @@ import { startRelay } from './network/relay';
 export async function startDevServers(wanted: Partial<DevPorts> = {}) {
   const sql = await startDemoServer({ port: wanted.sql });
   const bastion = await startDemoBastion({ port: wanted.ssh, routes: [{ ...BEHIND_BASTION, localPort: sql.port }] });
-  const network = createNodeNetwork({ trustedCertificates: [sql.certificate] });
+  const network = createNodeNetwork({ trustedCertificates: [...rootCertificates, sql.certificate] });
   const relay = await startRelay({ network, allowedOrigin: PREVIEW_ORIGIN, port: wanted.relay });
   const ports: DevPorts = { sql: sql.port, ssh: bastion.port, relay: Number(new URL(relay.url).port) };
 

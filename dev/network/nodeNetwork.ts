@@ -3,6 +3,7 @@ import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
 import net from 'node:net';
 import tls from 'node:tls';
+import { onAbort } from '@core/ports/abort';
 import type { Address, LoopbackListener, Network, Socket } from '@core/ports/network';
 import { connectCancelled, linkLost, platformCodeOf, reachFailed } from '@core/ports/networkErrors';
 import { plainBytes } from '@modules/ssh-tunnel/crypto/plainBytes';
@@ -21,7 +22,7 @@ const FAILURES: Record<string, string> = {
 };
 
 export interface NodeNetworkOptions {
-  /** PEM certificates to trust besides Node's own authorities. */
+  /** PEM certificates to trust in place of Node's own authorities. */
   trustedCertificates?: string[];
 }
 
@@ -33,7 +34,7 @@ export function createNodeNetwork({ trustedCertificates }: NodeNetworkOptions = 
     exchangeDatagram,
     async startTls(options) {
       secureContext ??= tls.createSecureContext({
-        ca: trustedCertificates && [...tls.rootCertificates, ...trustedCertificates],
+        ca: trustedCertificates,
         minVersion: 'TLSv1.2',
         maxVersion: 'TLSv1.2',
       });
@@ -49,15 +50,14 @@ function describeFailure(error: unknown, address: Address): Error {
 async function connect(address: Address, signal?: AbortSignal): Promise<Socket> {
   if (signal?.aborted) throw connectCancelled();
   const socket = new net.Socket().setNoDelay().setKeepAlive(true, KEEPALIVE_IDLE_MS);
-  const cancel = () => socket.destroy(connectCancelled());
-  signal?.addEventListener('abort', cancel);
+  const stopWatching = onAbort(signal, () => socket.destroy(connectCancelled()));
   try {
     await once(socket.connect(address.port, address.host), 'connect');
     return new NodeSocket(socket);
   } catch (error) {
     throw signal?.aborted ? connectCancelled() : describeFailure(error, address);
   } finally {
-    signal?.removeEventListener('abort', cancel);
+    stopWatching();
   }
 }
 
