@@ -57,6 +57,8 @@ export function CsvSettings({ layout, notation, reading, onLayout, onNotation }:
             value={String(layout.headerLine)}
             onChange={(line) => onLayout({ headerLine: Number(line) })}
           />
+        </SideBySide>
+        <SideBySide stacked={Boolean(doubts.decimalMark ?? doubts.dateOrder)}>
           <Select
             label={t('importing.source.decimalMark')}
             options={DECIMAL_MARKS.map((value) => ({ value, label: t(`importing.source.decimalMarks.${value}`) }))}
@@ -71,18 +73,18 @@ export function CsvSettings({ layout, notation, reading, onLayout, onNotation }:
             error={doubts.dateOrder}
             onChange={(chosen) => onNotation({ dateOrder: chosen })}
           />
-          {EXTRA_ROWS.filter((kind) => extraRows[kind] ?? layout[kind]).map((kind) => (
-            <Select
-              key={kind}
-              label={t(`importing.source.${kind}`)}
-              options={EXTRA_ROW_CHOICES.map((value) => ({ value, label: t(`importing.source.extraRows.${value}`) }))}
-              value={layout[kind]}
-              hint={extraRows[kind]}
-              error={doubts[kind]}
-              onChange={(chosen) => onLayout({ [kind]: chosen })}
-            />
-          ))}
         </SideBySide>
+        {EXTRA_ROWS.filter((kind) => extraRows[kind] ?? layout[kind]).map((kind) => (
+          <Select
+            key={kind}
+            label={t(`importing.source.${kind}`)}
+            options={EXTRA_ROW_CHOICES.map((value) => ({ value, label: t(`importing.source.extraRows.${value}`) }))}
+            value={layout[kind]}
+            hint={extraRows[kind]}
+            error={doubts[kind]}
+            onChange={(chosen) => onLayout({ [kind]: chosen })}
+          />
+        ))}
       </Block>
       {reading?.table.csv?.hasGuards && (
         <SwitchRow

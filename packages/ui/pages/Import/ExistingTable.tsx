@@ -8,7 +8,6 @@ import { Loaded } from '@ui/components/Loaded';
 import { Section } from '@ui/components/Section';
 import { useObjects } from '@ui/service/catalog';
 import { useTranslation } from 'react-i18next';
-import { SideBySide } from './SideBySide';
 import type { Target } from './useTarget';
 
 /** No column has an empty name. */
@@ -60,18 +59,16 @@ function Columns({ table, target, plan }: { table: TableDescription; target: Tar
   return (
     <Section title={t('importing.target.mapping')}>
       <Block>
-        <SideBySide>
-          {plan.reading.columns.map(({ name }, at) => (
-            <Select
-              key={name}
-              label={name}
-              hint={plan.mapping[at]?.declaredType}
-              options={[{ value: SKIP, label: t('importing.target.skip') }, ...options]}
-              value={plan.mapping[at]?.name ?? SKIP}
-              onChange={(chosen) => target.mapColumn(name, named(chosen))}
-            />
-          ))}
-        </SideBySide>
+        {plan.reading.columns.map(({ name }, at) => (
+          <Select
+            key={name}
+            label={name}
+            hint={plan.mapping[at]?.declaredType}
+            options={[{ value: SKIP, label: t('importing.target.skip') }, ...options]}
+            value={plan.mapping[at]?.name ?? SKIP}
+            onChange={(chosen) => target.mapColumn(name, named(chosen))}
+          />
+        ))}
       </Block>
     </Section>
   );

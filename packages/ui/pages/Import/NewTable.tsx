@@ -13,7 +13,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
-import { SideBySide } from './SideBySide';
 import type { Target } from './useTarget';
 
 export function NewTable({ target, plan: { reading, mapping } }: { target: Target; plan: ImportPlan }) {
@@ -24,18 +23,12 @@ export function NewTable({ target, plan: { reading, mapping } }: { target: Targe
   return (
     <>
       <Block>
-        <SideBySide>
-          <Field
-            label={t('importing.target.schema')}
-            value={schema}
-            onChangeText={(text) => target.rename({ schema: text })}
-          />
-          <Field
-            label={t('importing.target.name')}
-            value={name}
-            onChangeText={(text) => target.rename({ name: text })}
-          />
-        </SideBySide>
+        <Field
+          label={t('importing.target.schema')}
+          value={schema}
+          onChangeText={(text) => target.rename({ schema: text })}
+        />
+        <Field label={t('importing.target.name')} value={name} onChangeText={(text) => target.rename({ name: text })} />
       </Block>
       <Section title={t('importing.target.columns')}>
         {reading.columns.map((source, at) => (

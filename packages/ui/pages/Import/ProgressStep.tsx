@@ -20,7 +20,7 @@ export function ProgressStep({ plan: { reading, target }, rowsDone, onCancel }: 
     <Screen
       title={t('importing.title')}
       subtitle={`${target.schema}.${target.name}`}
-      footer={<Button grow label={t('common.cancel')} onPress={onCancel} />}
+      footer={<Button grow label={t('importing.progress.stop')} onPress={onCancel} />}
     >
       <Block>
         <ProgressBar

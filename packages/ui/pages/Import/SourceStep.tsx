@@ -69,7 +69,7 @@ export function SourceStep({ source, choices, reading, onChange, onNext }: Props
         </Block>
       )}
       {reading.isSuccess && <LeftOut reading={reading.data} />}
-      {reading.isSuccess && reading.data.notes.length > 0 && (
+      {isSettled && reading.data.notes.length > 0 && (
         <Block>
           <Banner tone="warning" message={reading.data.notes.join('\n\n')} />
         </Block>

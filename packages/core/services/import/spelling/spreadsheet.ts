@@ -22,6 +22,6 @@ export function explainUnread(type: SqlType, value: string): string | undefined 
   const isMoment = ['date', 'time'].includes(familyOf(type));
   if (isMoment && SERIAL_DATE.test(value)) return explainSerialDate(value);
   if (!isMoment && AMOUNT.test(value) && /[^\d.,\s-]/.test(value))
-    return `Take the unit or currency sign off ${value}.`;
+    return `${value} has more than a number, such as a unit or a currency sign.`;
   return undefined;
 }
