@@ -7,10 +7,8 @@ export class Pacer {
 
   /** Waits only if the event loop has not come round by itself for about a frame. */
   async pause(): Promise<void> {
-    if (this.nextTurn) {
-      if (Date.now() - this.busySince >= BUSY_LIMIT_MS) await this.nextTurn;
-      return;
-    }
+    if (this.nextTurn && Date.now() - this.busySince >= BUSY_LIMIT_MS) await this.nextTurn;
+    if (this.nextTurn) return;
     this.busySince = Date.now();
     this.nextTurn = new Promise((resolve) => {
       setTimeout(() => {

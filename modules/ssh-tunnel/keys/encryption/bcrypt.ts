@@ -1,4 +1,5 @@
 import { unlockCancelled } from '@core/ports/keyFiles';
+import { Pacer } from '@core/ports/pacer';
 import { sha512 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { HASHSIZE, hash } from 'bcrypt-pbkdf';
@@ -17,6 +18,7 @@ export function withBcrypt({ salt, rounds }: { salt: Uint8Array; rounds: number 
   if (rounds > MAX_ROUNDS) throw tooCostly('1,024 rounds');
 
   return async ({ passphrase, onProgress, signal }, length) => {
+    const pacer = new Pacer();
     const hashedPassphrase = sha512(passphrase);
     const blocks = Array.from({ length: Math.ceil(length / HASHSIZE) }, () => new Uint8Array(HASHSIZE));
 
@@ -24,7 +26,7 @@ export function withBcrypt({ salt, rounds }: { salt: Uint8Array; rounds: number 
       let previous = concatBytes(salt, uint32Bytes(blockIndex + 1));
       for (let round = 0; round < rounds; round++) {
         onProgress?.((blockIndex + round / rounds) / blocks.length);
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await pacer.pause();
         if (signal?.aborted) throw unlockCancelled();
 
         const output = new Uint8Array(HASHSIZE);
