@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { isFigure } from '../spelling/notation';
 import { DECIMAL_MARKS, respellNumber } from '../spelling/numbers';
 import type { ExtraRows } from './layout';
-import type { CsvRecord } from './records';
+import { type CsvRecord, usedWidth } from './records';
 
 const SAMPLE_ROWS = 100;
 const LINES_NAMED = 5;
@@ -16,7 +16,10 @@ const TOTAL = /^(.+ )?(sub-?)?totals?:?$/i;
 /** The rows that look like something other than data. Only the user can say whether they are. */
 export function findExtraRows(body: CsvRecord[]): Record<ExtraRows, CsvRecord[]> {
   if (body.length < 3) return { units: [], totals: [] };
-  return { units: isUnits(body[0], body.slice(1, SAMPLE_ROWS)) ? [body[0]] : [], totals: findTotals(body) };
+  const end = body.findLastIndex((record) => usedWidth(record) > 1) + 1;
+  const totals = end > 1 ? findTotals(body.slice(0, end)) : [];
+  const footnotes = totals.length > 0 ? body.slice(end) : [];
+  return { units: isUnits(body[0], body.slice(1, SAMPLE_ROWS)) ? [body[0]] : [], totals: totals.concat(footnotes) };
 }
 
 export function describeExtraRows(kind: ExtraRows, rows: CsvRecord[]): string {

@@ -101,6 +101,7 @@ describe.each([
   ['totals', 'oak,3,a\nelm,4,b\nTotal,7,', 'Line 4 looks like a row of totals.', 'oak,elm'],
   ['totals', 'oak,0.1,a\nelm,0.2,b\nash,4,c\nSumme,4.3,', 'Line 5 looks like a row of totals.', 'oak,elm,ash'],
   ['totals', 'oak,3,a\noak Total,3,\nGrand Total,3,', 'Lines 3 and 4 look like rows of totals.', 'oak'],
+  ['totals', 'oak,3,a\nTotal,3,\nSource: the yard,,', 'Lines 3 and 4 look like rows of totals.', 'oak'],
   ['units', ',m3,\noak,3,a\nelm,4,b', 'Line 2 looks like a row of units.', 'oak,elm'],
 ])('the %s in %j', (kind, lines, doubt, kept) => {
   const file = `name,volume,note\n${lines}`;
