@@ -9,8 +9,8 @@ export interface WordSample {
 }
 
 const LONGEST_WORD_BYTES = 48;
-/** What a decoder gives for bytes that its encoding does not use. */
-const NO_CHARACTER = /[\u0080-\u009f\ufffd]/;
+/** What a decoder gives for bytes that its encoding does not use, or leaves to private use. */
+const NO_CHARACTER = /[\u0080-\u009f\ue000-\uefff\ufffd]/;
 
 /** For each encoding that can read the words. Two that read the file's letters differently get different samples. */
 export function sampleWords(bytes: Uint8Array, encodings: Encoding[]): WordSample[] {
