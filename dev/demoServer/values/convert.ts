@@ -34,6 +34,8 @@ export function unwrapVariant(variant: string): { type: SqlType; value: Present 
 }
 
 export function fromCell(cell: Cell, type: SqlType): SqlValue {
+  // The catalog views hold thousands of ids and flags, which need no decimal arithmetic.
+  if (isWhole(type) && (Number.isInteger(cell) || typeof cell === 'boolean')) return `${Number(cell)}`;
   if (typeof cell === 'number' || typeof cell === 'boolean') return convertValue(`${Number(cell)}`, FLOAT, type);
   return convertValue(cell instanceof Date ? cell.toISOString() : (cell ?? null), NVARCHAR_MAX, type);
 }
