@@ -8,8 +8,8 @@ import { setUpDemoServer } from '@test/support/demoServer';
 import { renderApp } from '@test/support/renderApp';
 import { saveConnection } from '@test/support/saveConnection';
 import { createTestPorts } from '@test/support/testPorts';
-import { fill, press } from '@test/support/user';
-import { screen, waitFor } from '@testing-library/react-native';
+import { expectToGo, fill, press } from '@test/support/user';
+import { screen } from '@testing-library/react-native';
 
 const demo = setUpDemoServer();
 
@@ -40,7 +40,7 @@ describe('Sessions', () => {
     await press('Kill session');
     expect(await stranger.ended).toMatchObject({ code: 'linkLost' });
     await screen.findByText(/^Killed session/);
-    await waitFor(() => expect(screen.queryByText(row)).toBeNull());
+    await expectToGo(row);
   });
 
   it('names the session and the server before it kills', async () => {

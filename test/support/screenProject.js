@@ -15,8 +15,8 @@ const phoneLibraries = [
 ];
 
 /** SWC compiles React Native in seconds, where Babel takes minutes. As under Metro, a module loads on first use. */
-function swc(parser) {
-  const transform = { useDefineForClassFields: false, react: { runtime: 'automatic' } };
+function swc(parser, { reactCompiler = false } = {}) {
+  const transform = { useDefineForClassFields: false, react: { runtime: 'automatic' }, reactCompiler };
   const module = { type: 'commonjs', strictMode: false, lazy: { patterns: ['.'] } };
   return ['@swc/jest', { isModule: 'unknown', jsc: { parser, target: 'es2022', transform }, module }];
 }
@@ -31,6 +31,8 @@ const screenProject = {
   transform: {
     // Only Expo's Babel plugins can compile the iOS widget's layout and the grid's worklets.
     '/packages/(widgets/ios|ui/modules/ResultGrid)/': 'babel-jest',
+    // As on the phone, the React Compiler decides what is drawn again.
+    '/packages/ui/.+\\.tsx?$': swc({ syntax: 'typescript', tsx: true }, { reactCompiler: true }),
     '\\.ts$': swc({ syntax: 'typescript' }),
     '\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
     '\\.m?js$': swc({ syntax: 'flow', jsx: true, all: true, enums: true, components: true, patternMatching: true }),

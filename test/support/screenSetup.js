@@ -37,6 +37,12 @@ globalThis.TextDecoder = require('node:util').TextDecoder;
 // A toast starts its timer once it has slid in, which can be after the test has ended. Here it appears at once.
 require('react-native-flash-message').default.defaultProps.animated = false;
 
+// React reads the clock for each component that it draws, and the preset's mock of it would keep every call.
+performance.now = Date.now;
+
+// An icon holds no text or role, and its SVG costs more to draw than the control around it.
+jest.mock('@ui/components/Icon', () => ({ Icon: () => null }));
+
 // React records a stack for each element, and Jest's 100 frames make that slow.
 Error.stackTraceLimit = 10;
 

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -19,6 +19,11 @@ export async function fill(label: Name, text: string) {
 export async function toggle(name: Name) {
   const control = await screen.findByRole('switch', { name });
   fireEvent(control, 'valueChange', !control.props.value);
+}
+
+/** Waits until the text is nowhere. It compares a count, because Jest takes seconds to print an element for each try. */
+export function expectToGo(text: Name) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 /** Picks an option of a Select by its text. */

@@ -1,8 +1,8 @@
 import { renderApp } from '@test/support/renderApp';
 import { bastion, saveConnection } from '@test/support/saveConnection';
 import { createTestPorts } from '@test/support/testPorts';
-import { fill, press, toggle } from '@test/support/user';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { expectToGo, fill, press, toggle } from '@test/support/user';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 async function startNew(ports) {
   const app = await renderApp({ ports });
@@ -78,7 +78,7 @@ it('clears the dynamic-port error when the tunnel is turned off', async () => {
 
   await toggle('Use an SSH tunnel');
 
-  await waitFor(() => expect(screen.queryAllByText(/^Dynamic port/)).toHaveLength(0));
+  await expectToGo(/^Dynamic port/);
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import { setUpDemoServer } from '@test/support/demoServer';
 import { renderApp } from '@test/support/renderApp';
-import { fill, press } from '@test/support/user';
-import { screen, waitFor } from '@testing-library/react-native';
+import { expectToGo, fill, press } from '@test/support/user';
+import { screen } from '@testing-library/react-native';
 
 const demo = setUpDemoServer();
 
@@ -59,7 +59,7 @@ it('takes a dropped column off the list', async () => {
   await fill('Type CreditLimit to confirm', 'CreditLimit');
   await press('Drop column');
   await screen.findByText('Dropped CreditLimit');
-  await waitFor(() => expect(screen.queryByText('CreditLimit')).toBeNull());
+  await expectToGo('CreditLimit');
 });
 
 it.each([
