@@ -1,15 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetView } from '@gorhom/bottom-sheet';
 import { radius, space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Block } from '../Block';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { SheetHeader } from './SheetHeader';
 import { DismissSheetContext } from './SheetHost';
 
 /** Room for the handle, and for a strip of the screen behind. */
@@ -23,18 +20,21 @@ interface Props {
   footer?: ReactNode;
   /** Takes the whole height and leaves scrolling to a list among the children. */
   tall?: boolean;
+  /** Leaves scrolling to a list among the children, and is only as tall as they need. */
+  hasList?: boolean;
   /** A stray tap beside the sheet, or a drag, does not close it. */
   firm?: boolean;
 }
 
 /** The frame of a sheet that `useOpenSheet` shows. */
-export function Sheet({ title, children, footer, tall, firm }: Props) {
-  const { t } = useTranslation();
+export function Sheet({ title, children, footer, tall, hasList, firm }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const dismiss = use(DismissSheetContext);
   const [roomAboveKeyboard, setRoomAboveKeyboard] = useState(useSafeAreaFrame().height);
+  const [height, setHeight] = useState(0);
   const maxHeight = roomAboveKeyboard - insets.top - TOP_CLEARANCE;
+  const isFull = Math.ceil(height) >= Math.floor(maxHeight);
 
   // The newest listener is asked first, so each sheet subscribes only once and the top one hears the button.
   const onBack = useEffectEvent(dismiss);
@@ -58,29 +58,29 @@ export function Sheet({ title, children, footer, tall, firm }: Props) {
           overDragResistanceFactor={0}
           onClose={dismiss}
           backdropComponent={firm ? FirmBackdrop : Backdrop}
-          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
+          backgroundStyle={[styles.ground, { backgroundColor: colors.surface }]}
           handleIndicatorStyle={{ backgroundColor: colors.outlineMuted }}
         >
           <BottomSheetView>
             <View
               role="dialog"
               aria-label={title}
+              onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
               style={[{ maxHeight, paddingBottom: insets.bottom + space.sm }, tall && { height: maxHeight }]}
             >
-              <View style={styles.header}>
-                <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
-              </View>
-              {tall ? (
-                <View style={styles.fill}>{children}</View>
+              <SheetHeader title={title} onClose={dismiss} />
+              {tall || hasList ? (
+                <View style={tall ? styles.fill : styles.shrink}>{children}</View>
               ) : (
                 <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                   {children}
                 </ScrollView>
               )}
-              {footer ? <Block row>{footer}</Block> : null}
+              {footer ? (
+                <View style={[styles.footer, { borderTopColor: isFull ? colors.divider : colors.surface }]}>
+                  <Block row>{footer}</Block>
+                </View>
+              ) : null}
             </View>
           </BottomSheetView>
         </BottomSheet>
@@ -99,6 +99,7 @@ function FirmBackdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  title: { flex: 1, minWidth: 0 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  shrink: { flexShrink: 1 },
+  ground: { borderRadius: 0, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
 });
