@@ -167,7 +167,7 @@ it('returns to the tab after deleting the open chart', async () => {
 
   await press('More');
   await press('Delete');
-  await screen.findByText('Delete Sales?');
+  await screen.findByText('Delete “Sales”?');
   await press('Delete');
 
   expect(await screen.findByText('No charts yet')).toBeOnTheScreen();

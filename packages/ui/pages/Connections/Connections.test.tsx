@@ -45,7 +45,7 @@ it('lists a duplicate', async () => {
 it('deletes a connection once the user has agreed', async () => {
   await openList();
   await pickFromMenu('Delete');
-  await screen.findByRole('heading', { name: 'Delete Shop?' });
+  await screen.findByRole('heading', { name: 'Delete “Shop”?' });
 
   await press('Delete');
 

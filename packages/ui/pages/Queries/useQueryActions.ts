@@ -1,6 +1,7 @@
 import type { Chart } from '@core/services/charts/chart';
 import type { Query } from '@core/services/queries/savedQuery';
 import { useNavigation } from '@react-navigation/native';
+import { listNames } from '@ui/assets/i18n/listNames';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { useRename } from '@ui/components/Sheet/useRename';
 import { useCopyLinkAction } from '@ui/hooks/useCopyLinkAction';
@@ -33,7 +34,8 @@ export function useQueryActions({ id, title, connectionId }: Query, charts: Char
   }
 
   async function askAndDelete() {
-    const users = { count: charts.length, charts: charts.map((chart) => `“${chart.title}”`).join(', ') };
+    const titles = charts.map((chart) => chart.title);
+    const users = { count: charts.length, charts: listNames(t, titles) };
     const agreed = await confirm({
       title: t('queries.delete.title', { title }),
       message: charts.length > 0 ? t('queries.delete.usedBy', users) : t('queries.delete.message'),

@@ -1,5 +1,6 @@
 import type { SshKey } from '@core/services/sshKeys/sshKey';
 import { useNavigation } from '@react-navigation/native';
+import { listNames } from '@ui/assets/i18n/listNames';
 import { IconButton } from '@ui/components/IconButton';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
 import { useMenu } from '@ui/components/Sheet/useMenu';
@@ -22,10 +23,10 @@ export function KeyMenu({ sshKey: { id, name, kind } }: { sshKey: SshKey }) {
 
   async function askAndDelete() {
     const warnings =
-      users.length > 0 ? [t('sshKeys.delete.inUse', { count: users.length, names: users.join(', ') })] : [];
+      users.length > 0 ? [t('sshKeys.delete.inUse', { count: users.length, names: listNames(t, users) })] : [];
     const agreed = await confirm({
       title: t('sshKeys.delete.title', { name }),
-      message: [...warnings, t(`sshKeys.delete.message.${kind}`)].join('\n\n'),
+      message: [t(`sshKeys.delete.message.${kind}`), ...warnings].join('\n\n'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

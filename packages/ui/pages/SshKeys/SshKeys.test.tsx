@@ -89,7 +89,7 @@ it('names the connections that use a key before deleting it', async () => {
   await openKeyInUse();
   await press('More');
   await press('Delete');
-  await screen.findByText(/^Shop signs in with this key/);
+  await screen.findByText(/“Shop” signs in with this key/);
   await press('Delete');
   expect(await screen.findByText('No SSH keys yet')).toBeOnTheScreen();
 });
