@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
 /** Fills a screen whose content could not be loaded. */
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry?(): void }) {
   const { t } = useTranslation();
   const failure = { icon: TriangleAlert, message: [messageOf(error), hintOf(error)].filter(Boolean).join('\n\n') };
   if (hasCode(error, 'tooLarge')) return <EmptyState failed {...failure} title={t('common.error.tooLarge')} />;
@@ -13,5 +13,5 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
   const words = hasCode(error, 'offline')
     ? { icon: WifiOff, title: t('common.error.offline'), message: t('common.error.offlineHint') }
     : { ...failure, title: t('common.error.title') };
-  return <EmptyState failed {...words} action={{ label: t('common.tryAgain'), onPress: onRetry }} />;
+  return <EmptyState failed {...words} action={onRetry && { label: t('common.tryAgain'), onPress: onRetry }} />;
 }

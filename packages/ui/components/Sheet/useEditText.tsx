@@ -1,4 +1,4 @@
-import { messageOf } from '@core/ports/errors';
+import { hintOf, messageOf } from '@core/ports/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ function TextSheet({ title, initial, check, save, onSaved, ...field }: TextEdit 
   const saving = useMutation({
     mutationFn: () => save(text),
     onSuccess: onSaved,
-    onError: (failure) => setError(messageOf(failure)),
+    onError: (failure) => setError([messageOf(failure), hintOf(failure)].filter(Boolean).join('\n')),
     meta: { showsOwnError: true },
   });
 

@@ -1,7 +1,9 @@
 import { Button, type ButtonProps } from '@ui/components/Button';
+import { Icon } from '@ui/components/Icon';
 import { Text } from '@ui/components/Text';
 import { radius, space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 interface Props {
@@ -10,15 +12,17 @@ interface Props {
   message: string;
   hint?: string;
   busy?: boolean;
+  failed?: boolean;
   action?: ButtonProps;
 }
 
 /** Words in the place of a picture. */
-export function ChartMessage({ height, message, hint, busy, action }: Props) {
+export function ChartMessage({ height, message, hint, busy, failed, action }: Props) {
   const colors = useColors();
   return (
     <View style={[styles.box, { minHeight: height, backgroundColor: colors.background }]}>
-      {busy && <ActivityIndicator color={colors.accent} />}
+      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {failed && <Icon glyph={CircleAlert} color="danger" />}
       <View style={styles.words}>
         <Text variant="label" style={styles.centred}>
           {message}

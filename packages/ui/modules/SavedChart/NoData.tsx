@@ -9,6 +9,6 @@ export function NoData({ chart: { id, query, failure }, height }: { chart: Chart
   const isRefreshing = useIsRefreshing(id);
   if (isRefreshing) return <ChartMessage busy height={height} message={t('charts.noData.loading')} />;
   if (query && !query.isSeen) return <ChartMessage height={height} message={t('charts.review.waiting')} />;
-  if (failure) return <ChartMessage height={height} message={failure.message} hint={failure.hint} />;
+  if (failure) return <ChartMessage failed height={height} message={failure.message} hint={failure.hint} />;
   return <ChartMessage height={height} message={t('charts.noData.title')} hint={t('charts.noData.message')} />;
 }

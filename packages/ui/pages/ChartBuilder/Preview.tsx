@@ -58,7 +58,8 @@ function useHalt({ error, isFetching, run }: RowReading) {
     const action = { label: t('charts.builder.procedure.action'), onPress: run };
     return { message: t('charts.builder.procedure.title'), hint: t('charts.builder.procedure.message'), action };
   }
-  return { message: messageOf(error), hint: hintOf(error), action: { label: t('common.tryAgain'), onPress: run } };
+  const action = { label: t('common.tryAgain'), onPress: run };
+  return { failed: true, message: messageOf(error), hint: hintOf(error), action };
 }
 
 function Picture({ model, height, onChooseType }: Pick<Props, 'onChooseType'> & { model: ChartModel; height: number }) {

@@ -30,7 +30,7 @@ it('keeps the typing when the phone cannot save it', async () => {
   const { ports } = await renderApp();
   ports.storage.isFull = true;
   await saveRowLimit('500');
-  await screen.findByRole('alert', { name: 'The phone could not save this.' });
+  await screen.findByRole('alert', { name: 'The phone could not save this. Free some storage and try again.' });
   expect(screen.getByLabelText('Rows')).toHaveDisplayValue('500');
 });
 
