@@ -9,6 +9,9 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useIsTab } from './useIsTab';
 
+/** About what fits on a small phone, between the buttons. A longer title is set smaller. */
+const SHORT_TITLE_LENGTH = 16;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -21,15 +24,27 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
   const navigation = useNavigation();
   const isTab = useIsTab();
   const { top } = useSafeAreaInsets();
+  const variant = title.length > SHORT_TITLE_LENGTH ? 'strong' : 'title';
   return (
     <View style={[styles.header, { marginTop: top }]}>
       {!isTab && <IconButton outlined icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />}
       <View style={styles.titles}>
-        <Text role="heading" variant={isTab ? 'largeTitle' : 'title'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant={isTab ? 'largeTitle' : variant}
+          numberOfLines={isTab ? 1 : 2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={1.4}
+          >
             {subtitle}
           </Text>
         ) : null}

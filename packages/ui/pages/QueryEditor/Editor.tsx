@@ -20,7 +20,7 @@ import Minimize from 'lucide-react-native/icons/minimize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { AssistantButton } from './assistant/AssistantButton';
+import { useAssistantAction } from './assistant/useAssistantAction';
 import { ChartThisButton } from './ChartThisButton';
 import { DraftNotice, FirstError, LossNotice, TransactionMark } from './notices';
 import { Pane } from './Pane';
@@ -73,6 +73,7 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
     code.insert(code.isBlank ? sql : `\n\n${sql}`, { start: code.text.trimEnd().length, end: code.text.length });
   };
 
+  const assistantAction = useAssistantAction(connection?.id, appendSql);
   const resizeButton = (
     <IconButton
       icon={isSqlHidden ? Minimize : Maximize}
@@ -91,9 +92,13 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
 
   const actions = (
     <>
-      <AssistantButton connectionId={connection?.id} onSql={appendSql} />
       {connection && <StructureButton connectionId={connection.id} onPick={insertName} />}
-      <QueryMenu draft={draft} code={code} connectionAction={canLeaveSession ? connectionAction : undefined} />
+      <QueryMenu
+        draft={draft}
+        code={code}
+        assistantAction={assistantAction}
+        connectionAction={canLeaveSession ? connectionAction : undefined}
+      />
     </>
   );
 
@@ -108,7 +113,9 @@ export function Editor({ connection, draft }: { connection?: Connection; draft: 
   return (
     <CatalogDatabase value={state.database === connection?.database ? undefined : state.database}>
       <Screen title={title} subtitle={details.join(' · ')} actions={actions} footer={footer}>
-        {!isTyping && !state.loss && connection && <LinkNotice connectionId={connection.id} />}
+        {!isTyping && !state.loss && connection && (
+          <LinkNotice connectionId={connection.id} shownError={state.run?.failure} />
+        )}
         {!isTyping && state.loss && <LossNotice loss={state.loss} onAccept={() => session.acceptLoss()} />}
         <DraftNotice draft={draft} />
         {state.inTransaction && <TransactionMark />}

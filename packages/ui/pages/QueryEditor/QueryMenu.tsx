@@ -13,12 +13,13 @@ import { useTranslation } from 'react-i18next';
 interface Props {
   draft: Draft;
   code: CodeText;
+  assistantAction: MenuAction;
   /** Absent while the session cannot be left. */
   connectionAction?: MenuAction;
 }
 
-/** Shows only when it has something to offer. */
-export function QueryMenu({ draft, code, connectionAction }: Props) {
+/** With nothing else to offer, it is the assistant's own button. */
+export function QueryMenu({ draft, code, assistantAction, connectionAction }: Props) {
   const { t } = useTranslation();
   const showMenu = useMenu();
   const { query, isSaved, canChangeConnection } = useWatched(draft.state);
@@ -29,9 +30,16 @@ export function QueryMenu({ draft, code, connectionAction }: Props) {
     query && copyLinkAction,
     query && !isSaved && revertAction,
   ].flatMap((action) => action || []);
-  if (actions.length === 0) return null;
+  if (actions.length === 0) return <IconButton outlined {...assistantAction} />;
   const title = query?.title ?? t('queries.add');
-  return <IconButton outlined icon={Ellipsis} label={t('editor.menu')} onPress={() => showMenu(title, actions)} />;
+  return (
+    <IconButton
+      outlined
+      icon={Ellipsis}
+      label={t('editor.menu')}
+      onPress={() => showMenu(title, [assistantAction, ...actions])}
+    />
+  );
 }
 
 function useRevertAction(draft: Draft, code: CodeText): MenuAction {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '@ui/components/IconButton';
+import type { MenuAction } from '@ui/components/Sheet/useMenu';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssistantSheet } from './AssistantSheet';
 
-export function AssistantButton({ connectionId, onSql }: { connectionId?: string; onSql(sql: string): void }) {
+export function useAssistantAction(connectionId: string | undefined, onSql: (sql: string) => void): MenuAction {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -28,5 +28,5 @@ export function AssistantButton({ connectionId, onSql }: { connectionId?: string
     if (sql) onSql(sql);
   }
 
-  return <IconButton outlined icon={Sparkles} label={t('ai.title')} onPress={ask} />;
+  return { icon: Sparkles, label: t('ai.title'), onPress: ask };
 }
