@@ -37,7 +37,7 @@ export function Button({ label, onPress, kind = 'outlined', icon, disabled, busy
         <View
           style={[styles.face, { backgroundColor: colors[face], borderColor: colors[edge] }, pressed && styles.sunk]}
         >
-          {busy && <ActivityIndicator color={colors[ink]} />}
+          {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
           {icon && !busy && <Icon glyph={icon} color={ink} size={18} />}
           <Text variant="strong" color={ink} style={styles.label}>
             {label}

@@ -53,7 +53,7 @@ function Line({ hidden, filled }: { hidden: boolean; filled: boolean }) {
 
 function Mark({ state }: Pick<ConnectStep, 'state'>) {
   const colors = useColors();
-  if (state === 'running') return <ActivityIndicator color={colors.accent} style={styles.mark} />;
+  if (state === 'running') return <ActivityIndicator aria-hidden color={colors.accent} style={styles.mark} />;
   if (state === 'waiting') return <View style={[styles.mark, { borderWidth: 2, borderColor: colors.outlineMuted }]} />;
   return (
     <View style={[styles.mark, { backgroundColor: state === 'done' ? colors.accent : colors.danger }]}>

@@ -58,7 +58,7 @@ export function ValuePicker({ design, columns, onChange }: Props) {
               style={styles.tile}
             >
               <Icon glyph={chosen ? CircleCheck : Circle} color={chosen ? 'accent' : 'textMuted'} size={16} />
-              <Text variant="label" color={chosen ? 'accent' : 'text'} numberOfLines={1} style={styles.label}>
+              <Text variant="label" color={chosen ? 'accent' : 'text'} numberOfLines={2} style={styles.label}>
                 {label}
               </Text>
             </Tile>

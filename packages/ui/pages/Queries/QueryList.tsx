@@ -3,6 +3,7 @@ import { Block } from '@ui/components/Block';
 import { SearchField } from '@ui/components/Field/SearchField';
 import { List } from '@ui/components/List';
 import { NoMatches } from '@ui/components/NoMatches';
+import { Skeleton } from '@ui/components/Skeleton';
 import { useCharts } from '@ui/service/charts';
 import { useConnections } from '@ui/service/connections';
 import { useState } from 'react';
@@ -15,7 +16,7 @@ export function QueryList({ queries }: { queries: Query[] }) {
   const charts = useCharts();
   const [search, setSearch] = useState('');
   const matches = searchQueries(queries, search);
-  if (connections.isPending || charts.isPending) return null;
+  if (connections.isPending || charts.isPending) return <Skeleton />;
 
   const renderQuery = ({ item }: { item: Query }) => (
     <QueryRow

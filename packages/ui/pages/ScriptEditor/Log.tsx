@@ -8,7 +8,7 @@ import { ErrorBanner } from '@ui/components/ErrorBanner';
 import { Text } from '@ui/components/Text';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
@@ -27,13 +27,13 @@ export function Log({ state, onStop, onPressLine }: Props) {
   return (
     <View style={[styles.panel, { borderColor: colors.divider }]}>
       <Block row>
-        {activity !== 'over' && <ActivityIndicator color={colors.accent} />}
+        {activity !== 'over' && <ActivityIndicator aria-hidden color={colors.accent} />}
         <Text variant="strong" aria-live="polite" style={styles.status}>
           {activity !== 'over' && t(`scripts.activity.${activity}`)}
           {ending && t(`scripts.ending.${ending.kind}`, { seconds: TIME_LIMIT_SECONDS })}
         </Text>
         {activity !== 'over' && (
-          <Button icon={Square} label={t('scripts.stop')} disabled={activity === 'stopping'} onPress={onStop} />
+          <Button icon={CircleStop} label={t('scripts.stop')} disabled={activity === 'stopping'} onPress={onStop} />
         )}
       </Block>
       {/* An inverted list rests at its end, so the newest line is the one in sight. */}

@@ -12,6 +12,7 @@ import { useChangeSettings, useSettings } from '@ui/service/settings';
 import { useUnreadableCount } from '@ui/service/unreadable';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MapIcon from 'lucide-react-native/icons/map';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { AiRow } from './AiRow';
@@ -48,6 +49,7 @@ export function SettingsPage() {
             <SyncSection />
             <Section title={t('map.setting.section')}>
               <SwitchRow
+                icon={MapIcon}
                 title={t('map.setting.title')}
                 detail={t('map.setting.detail')}
                 value={settings.allowsMapTiles}
