@@ -12,7 +12,7 @@ export function Tag({ label, tone = 'neutral', icon }: { label: string; tone?: T
   return (
     <View style={[styles.tag, { backgroundColor: colors[ground] }]}>
       {icon && <Icon glyph={icon} color={ink} size={13} />}
-      <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={ink} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>

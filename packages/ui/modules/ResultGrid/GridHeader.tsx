@@ -1,5 +1,6 @@
 import { formatSqlType } from '@core/ports/sqlType';
 import { Icon } from '@ui/components/Icon';
+import { shortenName } from '@ui/components/shortenName';
 import { Text } from '@ui/components/Text';
 import { Touchable } from '@ui/components/Touchable';
 import { useColors } from '@ui/theme/useColors';
@@ -8,7 +9,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import type { PlacedColumn } from './columnLayout';
+import { MAX_HEADING_CHARACTERS, type PlacedColumn } from './columnLayout';
 import { type GridFrame, gridStyles } from './gridFrame';
 
 const SORT_MARKS = { ascending: ArrowUp, descending: ArrowDown };
@@ -49,7 +50,7 @@ function Heading({ placed, frame, sort, onPress }: Props & { placed: PlacedColum
     <>
       <View style={[styles.name, alignRight && styles.toTheRight]}>
         <Text variant="mono" color={column.name ? 'accent' : 'textMuted'} numberOfLines={1} style={styles.shrink}>
-          {name}
+          {shortenName(name, MAX_HEADING_CHARACTERS)}
         </Text>
         {direction && <Icon glyph={SORT_MARKS[direction]} color="accent" size={14} />}
       </View>

@@ -1,5 +1,6 @@
 import type { SqlColumn, SqlRow } from '@core/ports/sqlClient';
 import { familyOf, formatSqlType, isNumeric } from '@core/ports/sqlType';
+import { shortenName } from '@ui/components/shortenName';
 import { space, TOUCH_TARGET } from '@ui/theme/metrics';
 import { textStyles } from '@ui/theme/typography';
 import { cellText, MAX_CELL_CHARACTERS, type WordCell } from './cellText';
@@ -12,6 +13,8 @@ const letterWidth = (fontSize: number) => Math.ceil(0.6 * fontSize);
 /** Prose and bytes give way sooner than numbers and dates, so that the next column stays in sight. */
 const MAX_PROSE_CHARACTERS = 28;
 const PROSE_FAMILIES = ['text', 'xml', 'binary', 'spatial', 'clr'];
+/** A wider heading would push its right-aligned numbers off a small phone's screen. */
+export const MAX_HEADING_CHARACTERS = 26;
 const SORT_MARK_CHARACTERS = 2;
 const CELLS_TO_MEASURE = 10_000;
 /** Hangul, CJK and full-width forms, which take about two letters' room. */
@@ -58,7 +61,8 @@ export function smallTextWidth(text: string, fontScale: number): number {
 }
 
 function widthOf(column: SqlColumn, texts: string[], most: number, { fontScale, sortable, noName }: Options): number {
-  const heading = lettersIn(column.name || noName) + (sortable ? SORT_MARK_CHARACTERS : 0);
+  const heading =
+    lettersIn(shortenName(column.name || noName, MAX_HEADING_CHARACTERS)) + (sortable ? SORT_MARK_CHARACTERS : 0);
   const letters = texts.reduce((widest, text) => Math.max(widest, lettersIn(text)), heading);
   const content = Math.max(
     Math.min(letters, most) * letterWidth(textStyles.mono.fontSize * fontScale),

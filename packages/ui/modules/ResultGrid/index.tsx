@@ -1,5 +1,7 @@
 import type { SqlColumn, SqlRow } from '@core/ports/sqlClient';
 import { FlashList } from '@shopify/flash-list';
+import { Block } from '@ui/components/Block';
+import { Text } from '@ui/components/Text';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
 import { useMemo, useState } from 'react';
@@ -77,6 +79,13 @@ export function ResultGrid(props: Props) {
     >
       <View style={{ width: Math.max(fullWidth, viewWidth) }}>
         <GridHeader frame={frame} sort={sort} onPress={onPressHeader} />
+        {rows.length === 0 && (
+          <Block>
+            <Text variant="caption" color="textMuted">
+              {t('grid.noRows')}
+            </Text>
+          </Block>
+        )}
         <FlashList
           key={rowsKey}
           data={isHidden ? [] : rows}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 /** Room for two lines of text. */
-const LINE_HEIGHT = 48;
+const LINE_HEIGHT = 56;
 
 /** Every line has this height, so the list can place any of thousands without measuring. */
 export function useLineHeight(): number {

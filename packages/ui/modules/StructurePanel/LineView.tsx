@@ -7,6 +7,7 @@ import { formatCount } from '@core/values/formatCount';
 import { counted } from '@ui/assets/i18n/counted';
 import { type Glyph, Icon } from '@ui/components/Icon';
 import { IconButton } from '@ui/components/IconButton';
+import { shortenName } from '@ui/components/shortenName';
 import { Tag } from '@ui/components/Tag';
 import { Text } from '@ui/components/Text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -22,6 +23,9 @@ import { LineFrame } from './LineFrame';
 import type { Line } from './useTree';
 
 const DEPTHS = { schema: 0, folder: 1, object: 2.5, column: 4.25 };
+
+/** About what two lines hold on a small phone, with and without a button beside them. */
+const NAME_LENGTHS = { alone: 44, besideButton: 34 };
 
 const ICONS: Record<ObjectKind, Glyph> = {
   table: Table,
@@ -99,13 +103,14 @@ function ObjectView({ line: { key, object }, actions }: Props<'object'>) {
   const { onOpen, onPick } = actions;
   const frame = {
     depth: DEPTHS.object,
+    label: object.name,
     trailing: onPick && <PickButton name={object.name} onPress={() => onPick(key)} />,
   };
   const content = (
     <>
       <Icon glyph={ICONS[object.kind]} color="textMuted" />
       <Text numberOfLines={2} style={styles.fill}>
-        {object.name}
+        {shortenName(object.name, onPick ? NAME_LENGTHS.besideButton : NAME_LENGTHS.alone)}
       </Text>
     </>
   );

@@ -4,10 +4,12 @@ import { space, TOUCH_TARGET } from '@ui/theme/metrics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+const MIN_NAME_WIDTH = 120;
+
 interface Props {
   name: string;
   type: SqlType;
-  /** At the right of the name, or below it when they do not fit side by side. */
+  /** At the right of the name, or below it when they would leave it too little room. */
   choices?: ReactNode;
   hint?: string;
   error?: string;
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  names: { maxWidth: '100%' },
+  names: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH, minWidth: 0, paddingVertical: space.xs },
   type: { fontSize: 11, lineHeight: 16 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   note: { marginTop: space.xs },

@@ -4,9 +4,9 @@ import { Choices } from './Choices';
 import { Control, type ControlProps } from './Control';
 import { type Choice, shownText, takesEmptyText } from './entry';
 import { FieldFrame } from './FieldFrame';
-import { PATTERNS } from './typing';
+import { needsSeveralLines, PATTERNS } from './typing';
 
-/** In a small phone's box. A longer number, date or GUID is repeated below it, so that its end is never missed. */
+/** In a small phone's box. A longer value on one line is repeated below it, so that its end is never missed. */
 const CHARACTERS_IN_SIGHT = 28;
 
 interface Props extends ControlProps {
@@ -23,14 +23,14 @@ export function ValueField({ offers, hint, error, accessory, ...control }: Props
   const { name, type, entry, onChange } = control;
   const choices: Choice[] = takesEmptyText(type) ? ['empty', ...offers] : offers;
   const text = shownText(entry);
-  const isClipped = !takesEmptyText(type) && text.length > CHARACTERS_IN_SIGHT;
+  const isClipped = !needsSeveralLines(type, text) && text.length > CHARACTERS_IN_SIGHT;
 
   return (
     <FieldFrame
       name={name}
       type={type}
       choices={<Choices name={name} choices={choices} entry={entry} onChange={onChange} />}
-      hint={hint ?? (isClipped ? text : PATTERNS[type.name])}
+      hint={isClipped ? [text, hint].filter(Boolean).join('\n') : (hint ?? PATTERNS[type.name])}
       error={error}
     >
       <View style={styles.fill}>
