@@ -1,5 +1,6 @@
 import type { ColorName } from '@ui/theme/colors';
 import { space } from '@ui/theme/metrics';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,19 +20,21 @@ interface Props {
   leading?: ReactNode;
   /** A control of its own at the right, in place of the chevron. Null leaves the place empty. */
   trailing?: ReactNode;
+  /** For a row that is one of several choices. The chosen one ends in a tick, and none in a chevron. */
+  chosen?: boolean;
   /** Below the title and the detail. */
   children?: ReactNode;
   onPress?(): void;
 }
 
 /** A line of a list. It reaches the screen's edges and brings its own margins. */
-export function Row({ title, detail, value, icon, color, leading, trailing, children, onPress }: Props) {
+export function Row({ title, detail, value, icon, color, leading, trailing, chosen, children, onPress }: Props) {
   const press = useSinglePress(onPress);
   const content = (
     <>
       {icon ? <Icon glyph={icon} color={color ?? 'textMuted'} /> : leading}
       <View style={styles.words}>
-        <Text color={color} numberOfLines={2}>
+        <Text color={color} numberOfLines={4}>
           {title}
         </Text>
         {detail ? (
@@ -46,14 +49,15 @@ export function Row({ title, detail, value, icon, color, leading, trailing, chil
           {value}
         </Text>
       ) : null}
+      {chosen && <Icon glyph={Check} color="accent" />}
     </>
   );
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable {...press} style={styles.content}>
+        <Touchable {...press} aria-selected={chosen} style={styles.content}>
           {content}
-          {trailing === undefined && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
+          {trailing === undefined && chosen === undefined && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
         </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>

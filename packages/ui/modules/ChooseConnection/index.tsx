@@ -1,13 +1,16 @@
+import type { Connection } from '@core/services/connections/connection';
 import { formatServerName } from '@core/services/connections/serverName';
 import { useNavigation } from '@react-navigation/native';
 import { Block } from '@ui/components/Block';
+import { Button } from '@ui/components/Button';
+import { ColorTile } from '@ui/components/ColorTile';
+import { List } from '@ui/components/List';
 import { Loaded } from '@ui/components/Loaded';
 import { Row } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { useOpenSheet } from '@ui/components/Sheet/useOpenSheet';
 import { Text } from '@ui/components/Text';
 import { useConnections } from '@ui/service/connections';
-import Database from 'lucide-react-native/icons/database';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
@@ -28,30 +31,28 @@ export function useChooseConnection() {
 function ConnectionSheet({ chosenId, onAnswer }: { chosenId?: string; onAnswer(answer: Answer): void }) {
   const { t } = useTranslation();
   const connections = useConnections();
+
+  const renderConnection = ({ item }: { item: Connection }) => (
+    <Row
+      leading={<ColorTile colorTag={item.colorTag} />}
+      title={item.name}
+      detail={[formatServerName(item), item.database].filter(Boolean).join(' · ')}
+      chosen={item.id === chosenId}
+      onPress={() => onAnswer({ connectionId: item.id })}
+    />
+  );
+  const none = (
+    <Block>
+      <Text color="textMuted">{t('queries.connection.none')}</Text>
+    </Block>
+  );
+  const footer = <Button grow icon={Plus} label={t('connections.add')} onPress={() => onAnswer('add')} />;
+
   return (
-    <Sheet title={t('queries.connection.choose')}>
-      {connections.data?.records.length === 0 && (
-        <Block>
-          <Text color="textMuted">{t('queries.connection.none')}</Text>
-        </Block>
-      )}
+    <Sheet hasList title={t('queries.connection.choose')} footer={footer}>
       <Loaded query={connections}>
-        {({ records }) =>
-          records.map((connection) => (
-            <Row
-              key={connection.id}
-              icon={Database}
-              title={connection.name}
-              detail={[formatServerName(connection), connection.database].filter(Boolean).join(' · ')}
-              color={connection.id === chosenId ? 'accent' : undefined}
-              value={connection.id === chosenId ? t('queries.connection.chosen') : undefined}
-              trailing={null}
-              onPress={() => onAnswer({ connectionId: connection.id })}
-            />
-          ))
-        }
+        {({ records }) => <List data={records} renderItem={renderConnection} ListEmptyComponent={none} />}
       </Loaded>
-      <Row icon={Plus} title={t('connections.add')} onPress={() => onAnswer('add')} />
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 const ICONS = { keyFile: KeyRound, secureChip: Cpu, nfcKey: Nfc };
 
-interface Props extends Pick<ComponentProps<typeof Row>, 'trailing' | 'onPress'> {
+interface Props extends Pick<ComponentProps<typeof Row>, 'chosen' | 'onPress'> {
   sshKey: SshKey;
 }
 

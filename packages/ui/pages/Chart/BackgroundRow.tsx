@@ -1,6 +1,5 @@
 import { BACKGROUND_MINUTES, type Chart } from '@core/services/charts/chart';
 import { Block } from '@ui/components/Block';
-import { Icon } from '@ui/components/Icon';
 import { Row } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { useConfirm } from '@ui/components/Sheet/useConfirm';
@@ -9,7 +8,6 @@ import { Text } from '@ui/components/Text';
 import { useConnectionName } from '@ui/modules/SavedChart/useConnectionName';
 import { useSetBackground } from '@ui/service/charts';
 import type { TFunction } from 'i18next';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
@@ -53,8 +51,7 @@ function IntervalSheet({ current, onChoose }: { current: number; onChoose(minute
         <Row
           key={minutes}
           title={intervalText(minutes, t)}
-          color={minutes === current ? 'accent' : 'text'}
-          trailing={minutes === current ? <Icon glyph={Check} color="accent" /> : null}
+          chosen={minutes === current}
           onPress={() => onChoose(minutes)}
         />
       ))}

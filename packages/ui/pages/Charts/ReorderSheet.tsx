@@ -1,6 +1,7 @@
 import type { Chart } from '@core/services/charts/chart';
 import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
+import { List } from '@ui/components/List';
 import { Row } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet/Sheet';
 import { TYPE_ICONS } from '@ui/modules/ChartView/typeIcons';
@@ -42,17 +43,16 @@ export function ReorderSheet({ charts, onDone }: { charts: Chart[]; onDone(): vo
 
   return (
     <Sheet
+      hasList
       title={t('charts.reorder.title')}
       footer={<Button grow kind="primary" label={t('common.done')} onPress={onDone} />}
     >
-      {order.map((chart, index) => (
-        <Row
-          key={chart.id}
-          icon={TYPE_ICONS[chart.design.type]}
-          title={chart.title}
-          trailing={arrowsOf(chart, index)}
-        />
-      ))}
+      <List
+        data={order}
+        renderItem={({ item, index }) => (
+          <Row icon={TYPE_ICONS[item.design.type]} title={item.title} trailing={arrowsOf(item, index)} />
+        )}
+      />
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
-import type { ColorTag, Connection } from '@core/services/connections/connection';
+import type { Connection } from '@core/services/connections/connection';
 import { formatServerName } from '@core/services/connections/serverName';
 import { useNavigation } from '@react-navigation/native';
 import { ActionRow } from '@ui/components/ActionRow';
+import { ColorTile } from '@ui/components/ColorTile';
 import { Tag } from '@ui/components/Tag';
 import { useConnect } from '@ui/modules/ConnectProgress/useConnect';
 import { useLinkStatus } from '@ui/service/links';
 import { useIsOnline } from '@ui/service/network';
-import { radius, space, TOUCH_TARGET } from '@ui/theme/metrics';
-import { useTagColors } from '@ui/theme/useTagColors';
-import Database from 'lucide-react-native/icons/database';
+import { space } from '@ui/theme/metrics';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -53,23 +52,6 @@ function StateTag({ state }: { state: keyof typeof STATE_TONES }) {
   return <Tag tone={STATE_TONES[state]} label={t(`connections.state.${state}`)} />;
 }
 
-function ColorTile({ colorTag }: { colorTag: ColorTag }) {
-  const { ink, ground } = useTagColors()[colorTag];
-  return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: ground }]}>
-      <Database color={ink} size={22} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
-  tile: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignSelf: 'flex-start',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-  },
 });

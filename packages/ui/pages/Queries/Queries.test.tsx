@@ -47,6 +47,13 @@ it('asks for a connection when the query’s is not on this phone, and runs on i
   expect(await screen.findByLabelText('n: 2')).toBeOnTheScreen();
 });
 
+it('marks the query’s connection among the choices', async () => {
+  await openQueries(saveSales);
+  await press('More for Sales');
+  await press('Choose connection');
+  expect(await screen.findByRole('button', { selected: true })).toHaveTextContent(/^Shop/);
+});
+
 it('runs a new query on the only connection without asking for one', async () => {
   await openQueries(saveSales);
   await press('New query');
