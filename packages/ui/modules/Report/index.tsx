@@ -9,7 +9,7 @@ import { useConnection } from '@ui/service/connections';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 export interface ReportPart {
   title?: string;
@@ -27,10 +27,12 @@ interface Props<Data> {
   subtitle?: string;
   query: UseQueryResult<Data>;
   partsOf(data: Data): ReportPart[];
+  /** Fills the screen when no part has anything to show. */
+  empty?: ReactElement;
 }
 
 /** A screen that lists what the server said, and asks again on a pull or a tap. */
-export function Report<Data>({ connectionId, title, subtitle, query, partsOf }: Props<Data>) {
+export function Report<Data>({ connectionId, title, subtitle, query, partsOf, empty }: Props<Data>) {
   const { t } = useTranslation();
   const connection = useConnection(connectionId).data;
   const refreshing = useMutation({ mutationFn: () => query.refetch() });
@@ -48,6 +50,8 @@ export function Report<Data>({ connectionId, title, subtitle, query, partsOf }: 
         <FlatList
           data={partsOf(data).flatMap(linesOf)}
           renderItem={({ item }) => item.element}
+          ListEmptyComponent={empty}
+          contentContainerStyle={styles.content}
           initialNumToRender={20}
           refreshControl={refreshControl}
         />
@@ -68,3 +72,7 @@ function linesOf({ title, notice, rows = [], whenEmpty }: ReportPart, part: numb
   const head = title ? <Section title={title}>{notes}</Section> : notes;
   return (head ? [head, ...rows] : rows).map((element, line) => ({ key: `${part} ${line}`, element }));
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -78,7 +78,7 @@ function Message({ message, onPressLine }: { message: RunMessage } & LineLink) {
   const place = [t('grid.results.errorNumber', { number }), procedure, line > 0 && t('grid.results.line', { line })];
   return (
     <View style={[styles.message, styles.error, { backgroundColor: colors.dangerSoft }]}>
-      <View style={styles.fill}>
+      <View style={styles.errorWords}>
         <Text variant="label" color="danger">
           {place.filter(Boolean).join(' · ')}
         </Text>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingVertical: space.sm },
   message: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  errorWords: { flex: 1, paddingRight: space.md },
   error: {
     flexDirection: 'row',
     alignItems: 'center',

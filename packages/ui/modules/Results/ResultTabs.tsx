@@ -20,6 +20,7 @@ interface Props {
 /** The result sets' tabs scroll, and Messages stays in sight. */
 export function ResultTabs({ run, selected, hasErrors, onSelect }: Props) {
   const { t } = useTranslation();
+  const colors = useColors();
   const setCount = run.resultSets.length;
   const messageCount = run.messages.filter(({ kind }) => kind !== 'rowCount').length;
   return (
@@ -28,7 +29,7 @@ export function ResultTabs({ run, selected, hasErrors, onSelect }: Props) {
         horizontal
         data={run.resultSets}
         showsHorizontalScrollIndicator={false}
-        style={styles.sets}
+        style={[styles.sets, setCount > 1 && styles.ruled, { borderColor: colors.outlineMuted }]}
         renderItem={({ index }) => (
           <Tab
             label={setCount === 1 ? t('grid.results.only') : t('grid.results.numbered', { number: index + 1 })}
@@ -71,6 +72,7 @@ function Tab({ label, selected, onPress, children }: TabProps) {
 const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row', paddingLeft: space.xs },
   sets: { flexGrow: 0, flexShrink: 1 },
+  ruled: { borderRightWidth: StyleSheet.hairlineWidth },
   tab: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -18,8 +18,8 @@ export function BlobPage({ route: { params: cell }, navigation }: PageProps<'Blo
   const exportable = blob.data?.length ? blob.data : undefined;
   const footer = (
     <>
-      {exportable && <ExportButton cell={cell} bytes={exportable} />}
       {isReplaceable && <ReplaceButton cell={cell} onReplaced={navigation.setParams} />}
+      {exportable && <ExportButton cell={cell} bytes={exportable} />}
     </>
   );
 

@@ -3,6 +3,7 @@ import { MAX_HISTORY_LINES } from '@core/services/admin/jobs/statements';
 import { formatCount } from '@core/values/formatCount';
 import { formatSeconds } from '@core/values/formatSeconds';
 import { Banner } from '@ui/components/Banner';
+import { EmptyState } from '@ui/components/EmptyState';
 import { Row } from '@ui/components/Row';
 import { Text } from '@ui/components/Text';
 import { Report, type ReportPart } from '@ui/modules/Report';
@@ -11,6 +12,7 @@ import { OutcomeTag } from '@ui/modules/Report/OutcomeTag';
 import { dotted } from '@ui/modules/Report/words';
 import type { PageProps } from '@ui/router/routes';
 import { useJobHistory } from '@ui/service/admin';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 export function JobPage({ route }: PageProps<'Job'>) {
@@ -23,12 +25,22 @@ export function JobPage({ route }: PageProps<'Job'>) {
     rows: (summary ? [summary, ...steps] : steps).map((line) => <LineRow key={line.id} line={line} />),
   });
   const partsOf = ({ runs, isCut, gap }: JobHistory): ReportPart[] => [
-    { notice: gap && <GapBanner gap={gap} />, whenEmpty: gap || runs.length > 0 ? undefined : t('noHistory') },
+    { notice: gap && <GapBanner gap={gap} /> },
     ...runs.map(runPart),
     { notice: isCut && <Banner tone="neutral" title={t('historyCut', { amount: formatCount(MAX_HISTORY_LINES) })} /> },
   ];
 
-  return <Report connectionId={connectionId} title={name} subtitle={t('history')} query={query} partsOf={partsOf} />;
+  const empty = <EmptyState icon={CalendarClock} title={t('noHistory.title')} message={t('noHistory.message')} />;
+  return (
+    <Report
+      connectionId={connectionId}
+      title={name}
+      subtitle={t('history')}
+      query={query}
+      partsOf={partsOf}
+      empty={empty}
+    />
+  );
 }
 
 function LineRow({ line: { step, stepName, outcome, startedAt, seconds, message } }: { line: HistoryLine }) {

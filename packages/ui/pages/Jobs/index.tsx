@@ -1,4 +1,5 @@
 import type { Job, JobList } from '@core/services/admin/jobs/readJobs';
+import { EmptyState } from '@ui/components/EmptyState';
 import { Row } from '@ui/components/Row';
 import { Tag } from '@ui/components/Tag';
 import { Report, type ReportPart } from '@ui/modules/Report';
@@ -8,6 +9,7 @@ import { Tags } from '@ui/modules/Report/Tags';
 import { toTheSecond } from '@ui/modules/Report/words';
 import type { PageProps } from '@ui/router/routes';
 import { useJobs } from '@ui/service/admin';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 export function JobsPage({ route, navigation }: PageProps<'Jobs'>) {
@@ -20,12 +22,12 @@ export function JobsPage({ route, navigation }: PageProps<'Jobs'>) {
     { notice: gap && <GapBanner gap={gap} /> },
     {
       title: t('list'),
-      whenEmpty: gap ? undefined : t('none'),
       rows: jobs.map((job) => <JobRow key={job.id} job={job} onPress={() => open(job)} />),
     },
   ];
 
-  return <Report connectionId={connectionId} title={t('title')} query={query} partsOf={partsOf} />;
+  const empty = <EmptyState icon={CalendarClock} title={t('none.title')} message={t('none.message')} />;
+  return <Report connectionId={connectionId} title={t('title')} query={query} partsOf={partsOf} empty={empty} />;
 }
 
 function JobRow({ job, onPress }: { job: Job; onPress(): void }) {

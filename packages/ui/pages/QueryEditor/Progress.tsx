@@ -6,7 +6,7 @@ import { Button } from '@ui/components/Button';
 import { Text } from '@ui/components/Text';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function Progress({ session, activity }: Props) {
   return (
     <ScrollView style={[styles.panel, { borderColor: colors.divider }]} contentContainerStyle={styles.content}>
       <View style={styles.row}>
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <View style={styles.words}>
           <Text variant="strong" aria-live="polite">
             {t(`editor.activity.${activity}`)}
@@ -44,7 +44,7 @@ export function Progress({ session, activity }: Props) {
           </Text>
         </View>
         <Button
-          icon={Square}
+          icon={CircleStop}
           label={t('common.cancel')}
           disabled={activity === 'cancelling'}
           onPress={() => session.cancel()}

@@ -10,7 +10,7 @@ import { Results } from '@ui/modules/Results';
 import type { RoutineCall } from '@ui/service/routines';
 import { space } from '@ui/theme/metrics';
 import { useColors } from '@ui/theme/useColors';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -28,11 +28,11 @@ export function CallOutcome({ call: { result, error, cancel } }: { call: Routine
   if (!result) {
     return (
       <Block row>
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <Text variant="strong" aria-live="polite" style={styles.status}>
           {t('editor.activity.running')}
         </Text>
-        <Button icon={Square} label={t('common.cancel')} onPress={cancel} />
+        <Button icon={CircleStop} label={t('common.cancel')} onPress={cancel} />
       </Block>
     );
   }

@@ -48,7 +48,7 @@ export function RoutineScreen({ header, connectionId, routine }: Props) {
   const options = parts.map((value) => ({ value, label: t(`routines.part.${value}`) }));
   const top = (
     <>
-      <LinkNotice connectionId={connectionId} />
+      <LinkNotice connectionId={connectionId} shownError={part === 'result' ? call.error : undefined} />
       <Block>
         <Segmented<Part> label={t('routines.show')} options={options} value={part} onChange={setPart} />
       </Block>
