@@ -62,7 +62,8 @@ describe('importing', () => {
 
   it('keeps only public facts outside the keychain', async () => {
     await keys.importText(encrypted, { passphrase, remember: true });
-    const [{ record }] = [...ports.storage.items.values()].map((text) => JSON.parse(text));
+    const [names, { record }] = [...ports.storage.items.values()].map((text) => JSON.parse(text));
+    expect(names).toEqual([record.plain.id, record.encrypted.id]);
     const entry = { id: expect.any(String), parts: 1 };
     expect(record).toEqual({
       id: expect.any(String),

@@ -134,10 +134,10 @@ export class RecordStore<Item extends { id: string }> implements HoldsUnreadable
     if (utf8ToBytes(text).length > MAX_RECORD_BYTES) {
       throw new CulvertError('tooLarge', 'This is too large to save on the phone.', { hint: 'The limit is 1.5 MB.' });
     }
-    await this.storage.setItem(this.prefix + record.id, text).catch(explainFailedWrite);
+    const key = this.prefix + record.id;
+    const save = () => this.storage.setItem(key, text).catch(explainFailedWrite);
     const names = this.format.secretNames?.(record);
-    // The record is saved by now, and a failure would have the caller take its secrets back.
-    if (names) await Promise.allSettled([this.unreadable.noteSecretNames(this.prefix + record.id, names)]);
+    await (names ? this.unreadable.saveWithSecretNames(key, names, save) : save());
     this.announceChange();
     return record;
   }

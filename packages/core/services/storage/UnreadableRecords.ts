@@ -52,6 +52,18 @@ export class UnreadableRecords {
     await writing.catch(explainFailedWrite);
   }
 
+  /** Notes the names first, so that no record is saved without them, and takes them back if `save` fails. */
+  async saveWithSecretNames(key: string, names: string[], save: () => Promise<void>): Promise<void> {
+    const before = await this.notedNames(key);
+    await this.noteSecretNames(key, names);
+    try {
+      await save();
+    } catch (error) {
+      await Promise.allSettled([this.noteSecretNames(key, before)]);
+      throw error;
+    }
+  }
+
   /** Every name that the record's secrets may have. */
   async secretNamesOf({ key, text }: UnreadableRecord): Promise<string[]> {
     return [...new Set([...(await this.notedNames(key)), ...(text.match(QUOTED_NAME) ?? [])])];
