@@ -37,3 +37,8 @@ it('reads a Western file, and says that its encoding is a guess', async () => {
     notes: [expect.stringContaining('a guess: “Søren” in windows-1252')],
   });
 });
+
+it('prints no Cyrillic name as Western letters', async () => {
+  const { document } = await read(Buffer.from('id,name\n1,Èâàí Ïåòðîâ', 'latin1'));
+  expect(document).toHaveProperty('error.message', expect.stringContaining('The encoding is ambiguous'));
+});

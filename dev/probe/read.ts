@@ -10,6 +10,9 @@ import { exactText } from '@core/values/exactText';
 import { sqlJsSqlite } from '../standIns/sqlJsSqlite';
 import type { Command } from './command';
 
+/** chardet calls most short files with English headers Western. Words with any of these are seldom that. */
+const RARE_IN_WESTERN = /[\u0080-\u009fðýþ]|[\u00a1-\u00ff]{3}|[\u0080-\uffff]{4}/i;
+
 export const read: Command = {
   parameters: ['FILE'],
   async run(path) {
@@ -28,8 +31,13 @@ export const read: Command = {
 
 /** Nobody is here to pick a spelling, so the likeliest is printed and the others are named. */
 function notesOnEncoding(source: Source): string[] {
-  const [taken, ...others] = likeliestSamples(source).map(({ words, encoding }) => `“${words}” in ${encoding}`);
-  return taken ? [`The encoding is a guess: ${taken}. It could also be ${others.join(' or ')}.`] : [];
+  const samples = likeliestSamples(source);
+  if (samples.length === 0) return [];
+  const [taken, ...others] = samples.map(({ words, encoding }) => `“${words}” in ${encoding}`);
+  const note = `The encoding is a guess: ${taken}. It could also be ${others.join(' or ')}.`;
+  const [{ encoding, words }] = samples;
+  if (encoding === 'windows-1252' && RARE_IN_WESTERN.test(words)) throw ambiguous(note, 'encoding');
+  return [note];
 }
 
 /** It fails where the wizard would ask any other question, or refuse a value. */
