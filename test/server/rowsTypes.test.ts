@@ -7,6 +7,12 @@ import { setUpScratchTables } from './support/scratchTables';
 
 const { create, open, schema, workspace } = setUpScratchTables();
 
+it('reads one row again by its key', async () => {
+  const { rows, table, refs, quoted } = await create('id int PRIMARY KEY, n int', '(1, 10), (2, 20)');
+  await schema.run(`UPDATE ${quoted} SET n = n + 1`);
+  expect((await rows.readRow(table, refs[1])).cells).toEqual(['2', '21']);
+});
+
 describe('a key that the server makes', () => {
   it('with a default is found again', async () => {
     const { insert, cells } = await create('id uniqueidentifier PRIMARY KEY DEFAULT NEWID(), n int');
