@@ -10,22 +10,23 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/**
- * Nothing is retried or held for the network, since a statement must never be sent unasked. Nothing outlives the
- * screen that shows it, since rows are large and a mutation's arguments may hold a password.
- */
-const sendOnceAndForget = { retry: false, networkMode: 'always', gcTime: 0 } as const;
+/** Nothing is retried or held for the network, since a statement must never be sent unasked. */
+const sendOnce = { retry: false, networkMode: 'always' } as const;
 
+/** Nothing outlives the screen that shows it, since rows are large and a mutation's arguments may hold a password. */
 export function createQueryClient(): QueryClient {
+  const mutationCache: MutationCache = new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.showsOwnError) showError(error);
+    },
+    onSettled: (_data, _error, _variables, _result, mutation) => mutationCache.remove(mutation),
+  });
   return new QueryClient({
     defaultOptions: {
-      queries: { ...sendOnceAndForget, refetchOnWindowFocus: false, refetchOnReconnect: false },
-      mutations: sendOnceAndForget,
+      queries: { ...sendOnce, gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false },
+      // With a `gcTime` of 0, the library would poll a running mutation without pause once its screen has closed.
+      mutations: { ...sendOnce, gcTime: Infinity },
     },
-    mutationCache: new MutationCache({
-      onError(error, _variables, _result, mutation) {
-        if (!mutation.meta?.showsOwnError) showError(error);
-      },
-    }),
+    mutationCache,
   });
 }
