@@ -120,6 +120,31 @@ describe('a new record', () => {
     return table;
   }
 
+  const SPARE_COLUMNS = Array.from({ length: 16 }, (_, at) => `Spare${at} int`).join(', ');
+
+  it('marks a required field that had not been drawn yet', async () => {
+    await addTo('Wide', `${SPARE_COLUMNS}, Last int NOT NULL`);
+    await screen.findByLabelText('Spare0');
+    expect(screen.queryByLabelText('Last')).toBeNull();
+
+    await tap('Save');
+
+    expect(await screen.findByText('Enter a value.')).toBeOnTheScreen();
+  });
+
+  it('saves the part of a picked key that had not been drawn yet', async () => {
+    const key = 'FOREIGN KEY (StoreId, ProductId) REFERENCES retail.Stock';
+    const { select } = await addTo('Apart', `StoreId int, ${SPARE_COLUMNS}, ProductId int NOT NULL, ${key}`);
+    await tap('Choose StoreId from Stock');
+    fireEvent.press(await screen.findByText('StoreId = 1, ProductId = 2'));
+    await screen.findByDisplayValue('1');
+
+    await tap('Save');
+
+    await findCell('StoreId: 1');
+    expect(await select('SELECT StoreId, ProductId FROM dbo.Apart')).toEqual([['1', '2']]);
+  });
+
   it('is inserted once when Save is tapped twice', async () => {
     const { select } = await addTo('Twice', '[a.b[0]]] nvarchar(9) NOT NULL');
     await fill('a.b[0]', 'once');

@@ -3,13 +3,13 @@ import { columnNamed, shownColumns } from '@core/services/rows/columns';
 import type { OpenTable } from '@core/services/rows/RowService';
 import type { Row } from '@core/services/rows/row';
 import { showError, showSuccess } from '@ui/components/Toast';
-import { type Entry, isSameEntry } from '@ui/modules/ValueField/entry';
+import { type Entry, isSameEntry, MISSING_ENTRY } from '@ui/modules/ValueField/entry';
 import { useSaveRow } from '@ui/service/rows';
 import { useEffect, useRef } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { changeOf } from './edits';
+import { changeOf, newEntry } from './edits';
 
 export interface Edit {
   original: Entry;
@@ -49,9 +49,11 @@ export function useRowForm(table: OpenTable, row?: Row) {
 
   function fillKey(foreignKey: ForeignKey, values: string[]) {
     for (const [at, text] of values.entries()) {
-      const name = `edits.${columns.findIndex((column) => column.name === foreignKey.columns[at])}` as const;
-      const edit = getValues(name);
-      if (edit) setValue(name, { ...edit, entry: { choice: 'text', text } }, { shouldValidate: true });
+      const index = columns.findIndex(({ name, generated }) => name === foreignKey.columns[at] && !generated);
+      if (index < 0) continue;
+      // A field that has not been drawn yet has no original, and is always sent.
+      const original = getValues(`edits.${index}`)?.original ?? MISSING_ENTRY;
+      setValue(`edits.${index}`, { original, entry: { choice: 'text', text } }, { shouldValidate: true });
     }
   }
 
@@ -78,13 +80,24 @@ export function useRowForm(table: OpenTable, row?: Row) {
     if (column) showError(t('table.record.bitRequired', { name: column.name }));
   }
 
+  /** Only a field that is drawn can show an error, so `onUndrawn` gets the first required one that is not. */
+  function save(onSaved: () => void, onUndrawn?: (index: number) => void) {
+    const isRequired = (column: TableColumn) =>
+      !row && !column.generated && newEntry(table, column).choice === 'missing';
+    return handleSubmit((fields) => {
+      const undrawn = columns.findIndex((column, index) => !fields.edits[index] && isRequired(column));
+      if (undrawn < 0) send(fields, onSaved);
+      else onUndrawn?.(undrawn);
+    }, reportMissingBit)();
+  }
+
   const form: RowForm = { table, row, columns, control, fillKey };
   return {
     form,
     hasChanges,
     isSaving: saving.isPending,
     failure: saving.error,
-    save: (onSaved: () => void) => handleSubmit((fields) => send(fields, onSaved), reportMissingBit)(),
+    save,
   };
 }
 
