@@ -85,6 +85,15 @@ export function boxAt(diagram: Diagram, point: Point): Box | undefined {
   return stacked(diagram).findLast((box) => overlap(box, { ...point, width: 0, height: 0 }));
 }
 
+/** Puts the tables that were moved in an earlier diagram in the same places. Their columns may have changed since. */
+export function withMovesOf(earlier: Diagram, diagram: Diagram): Diagram {
+  const moved = stacked(earlier).filter(({ id, level }) => level !== undefined && id in diagram.boxes);
+  return moved.reduce(
+    (last, { id, x, y }) => moveBox(last, id, { x: x - last.boxes[id].x, y: y - last.boxes[id].y }),
+    diagram,
+  );
+}
+
 /** Every other table and edge stays the same object, so that it is not drawn again. */
 export function moveBox({ boxes, edges }: Diagram, id: string, by: Point): Diagram {
   const box = boxes[id];

@@ -9,6 +9,7 @@ export function useDiagram(connectionId: string, tables: ObjectName[]) {
   return useQuery({
     queryKey: ['diagram', connectionId, tables],
     queryFn: ({ signal }) => diagrams.load(connectionId, tables, signal),
+    enabled: tables.length > 0,
   });
 }
 

@@ -30,20 +30,42 @@ async function openDiagram(extraTables = []) {
   return { ports, load };
 }
 
-it('redraws only a dragged table and its edges', async () => {
+/** Gives a function that drags the table retail.Stock a little to the right. */
+async function openToDragStock() {
   const { load } = await openDiagram();
   layOut(await screen.findByLabelText(/^Diagram of/));
   const diagram = await load.mock.results[0].value;
   const stock = Object.values(diagram.boxes).find(({ title }) => title === 'retail.Stock');
   const { x, y, scale } = fitCamera(boundsOf(diagram), SIZE);
   const touch = { x: x + (stock.x + 20) * scale, y: y + (stock.y + 20) * scale };
+  return () =>
+    act(() => fireGestureHandler(getByGestureTestId('diagram pan'), [touch, touch, { ...touch, translationX: 10 }]));
+}
+
+it('redraws only a dragged table and its edges', async () => {
+  const dragStock = await openToDragStock();
   const drawTitle = jest.spyOn(boxes, 'titleLabel');
   const drawEdge = jest.spyOn(edges, 'edgePath');
 
-  act(() => fireGestureHandler(getByGestureTestId('diagram pan'), [touch, touch, { ...touch, translationX: 10 }]));
+  dragStock();
 
   expect(drawTitle.mock.calls.map(([box]) => box.title)).toEqual(['retail.Stock']);
   expect(drawEdge.mock.calls.map(([, , to]) => to.title).sort()).toEqual(['dbo.Products', 'retail.Stores']);
+});
+
+it('keeps a dragged table in its place after going back', async () => {
+  const dragStock = await openToDragStock();
+  const drawTitle = jest.spyOn(boxes, 'titleLabel');
+  dragStock();
+  const [{ title, x }] = drawTitle.mock.lastCall;
+
+  await press('Back');
+  drawTitle.mockClear();
+  await press('Database menu');
+  await press('ER diagram');
+  layOut(await screen.findByLabelText(/^Diagram of/));
+
+  expect(drawTitle).toHaveBeenCalledWith(expect.objectContaining({ title, x: expect.closeTo(x) }));
 });
 
 it('asks for a narrower choice past 300 tables', async () => {

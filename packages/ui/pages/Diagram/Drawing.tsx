@@ -13,6 +13,9 @@ const SPARE = 160;
 /** Further out no column can be read, and there would be thousands to draw. */
 const COLUMNS_FROM_SCALE = 0.2;
 
+/** At any zoom, since a line that thinned would vanish from a diagram that fits the screen. */
+const LINE_WIDTH = 1;
+
 interface Props {
   diagram: Diagram;
   size: Size;
@@ -28,7 +31,7 @@ export const Drawing = memo(function Drawing({ diagram, size, camera }: Props) {
   const inSight = { ...toDiagram(camera, { x: -SPARE, y: -SPARE }), width: width / scale, height: height / scale };
   return (
     <Svg width={width} height={height} style={styles.svg}>
-      <G transform={`translate(${x + SPARE} ${y + SPARE}) scale(${scale})`}>
+      <G transform={`translate(${x + SPARE} ${y + SPARE}) scale(${scale})`} strokeWidth={LINE_WIDTH / scale}>
         {edges.map((edge) => (
           <EdgeLine key={edge.id} edge={edge} from={boxes[edge.from.table]} to={boxes[edge.to.table]} />
         ))}
@@ -43,7 +46,7 @@ export const Drawing = memo(function Drawing({ diagram, size, camera }: Props) {
 });
 
 const EdgeLine = memo(function EdgeLine({ edge, from, to }: { edge: Edge; from: Box; to: Box }) {
-  return <Path d={edgePath(edge, from, to)} fill="none" stroke={useColors().textMuted} strokeWidth={1.5} />;
+  return <Path d={edgePath(edge, from, to)} fill="none" stroke={useColors().textMuted} />;
 });
 
 const TableBox = memo(function TableBox({ box, showsColumns }: { box: Box; showsColumns: boolean }) {
