@@ -14,6 +14,12 @@ const unreadableTexts = [
   ['from a newer release', '{"version":2,"record":{"id":"a","text":"x"}}'],
 ];
 
+it('says what to do when storage cannot be read', async () => {
+  const { notes, storage } = setUp();
+  jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('SQLITE_FULL'));
+  await expect(notes.list()).rejects.toMatchObject({ code: 'storage', hint: expect.stringContaining('try again') });
+});
+
 it('reads back what it stored', async () => {
   const { notes } = setUp();
   await notes.put({ id: 'a', text: 'first' });

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { WatchedValue } from '@core/ports/watched';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { explainFailedWrite } from './failedWrite';
+import { explainFailures } from './explainFailures';
 import { UnreadableRecords } from './UnreadableRecords';
 
 /** Android cannot read back a value much over 2 MB. */
@@ -37,17 +37,19 @@ export class RecordStore<Item extends { id: string }> implements HoldsUnreadable
   /** Rises with every write. */
   readonly revision = new WatchedValue(0);
   private readonly writes = new TaskQueue();
+  private readonly storage: KeyValueStore;
   private readonly prefix: string;
   private readonly envelope: z.ZodType<{ version: number; record: Item }>;
   private readonly unreadable: UnreadableRecords;
 
   constructor(
-    private readonly storage: KeyValueStore,
+    storage: KeyValueStore,
     private readonly format: RecordFormat<Item>,
   ) {
+    this.storage = explainFailures(storage);
     this.prefix = `${format.name}:`;
     this.envelope = z.object({ version: z.literal(format.version), record: format.schema });
-    this.unreadable = new UnreadableRecords(storage, this.prefix, (text) => this.parse(text) !== undefined);
+    this.unreadable = new UnreadableRecords(this.storage, this.prefix, (text) => this.parse(text) !== undefined);
   }
 
   /** Those of unreadable records too. */
@@ -135,7 +137,7 @@ export class RecordStore<Item extends { id: string }> implements HoldsUnreadable
       throw new CulvertError('tooLarge', 'This is too large to save on the phone.', { hint: 'The limit is 1.5 MB.' });
     }
     const key = this.prefix + record.id;
-    const save = () => this.storage.setItem(key, text).catch(explainFailedWrite);
+    const save = () => this.storage.setItem(key, text);
     const names = this.format.secretNames?.(record);
     await (names ? this.unreadable.saveWithSecretNames(key, names, save) : save());
     this.announceChange();
@@ -144,7 +146,7 @@ export class RecordStore<Item extends { id: string }> implements HoldsUnreadable
 
   private async erase(key: string): Promise<void> {
     if (this.format.secretNames) await this.unreadable.noteSecretNames(key, []);
-    await this.storage.removeItem(key).catch(explainFailedWrite);
+    await this.storage.removeItem(key);
     this.announceChange();
   }
 

@@ -1,6 +1,5 @@
 import type { KeyValueStore } from '@core/ports/keyValueStore';
 import { digestOf } from './digestOf';
-import { explainFailedWrite } from './failedWrite';
 
 const ASIDE = 'unreadable:';
 const SECRET_NAMES = 'secretNames:';
@@ -40,16 +39,14 @@ export class UnreadableRecords {
     const text = await this.storage.getItem(key);
     if (text === null || this.canRead(text)) return;
     const asideKey = `${ASIDE}${key}:${digestOf(text)}`;
-    await this.storage.setItem(asideKey, text).catch(explainFailedWrite);
+    await this.storage.setItem(asideKey, text);
     await this.noteSecretNames(asideKey, await this.notedNames(key));
   }
 
   /** The keychain cannot be listed, so a record's secrets are also named beside it, where its damage does not reach. */
   async noteSecretNames(key: string, names: string[]): Promise<void> {
     const noteKey = SECRET_NAMES + key;
-    const writing =
-      names.length > 0 ? this.storage.setItem(noteKey, JSON.stringify(names)) : this.storage.removeItem(noteKey);
-    await writing.catch(explainFailedWrite);
+    await (names.length > 0 ? this.storage.setItem(noteKey, JSON.stringify(names)) : this.storage.removeItem(noteKey));
   }
 
   /** Notes the names first, so that no record is saved without them, and takes them back if `save` fails. */
