@@ -36,6 +36,15 @@ it.each([
   expect(worded(withType(proposeDesign(result), type, result))).toBe(expected);
 });
 
+it('goes by the category again once a scatter becomes bars', () => {
+  const result = {
+    columns: columnsOf({ city: 'char', sales: 'int', costs: 'int' }),
+    rows: rowsFrom('a, 9, 7; b, 8, 6'),
+  };
+  const scatter = withType(proposeDesign(result), 'scatter', result);
+  expect(worded(withType(scatter, 'bar', result))).toBe('bar of sales by city');
+});
+
 it.each([
   ['April, 1; February, 2; March, 3', 'label'],
   ['November, 1; December, 2; January, 3', 'query'],

@@ -45,12 +45,15 @@ export function proposeDesign({ columns, rows }: Result): ChartDesign {
   return split ? { ...design, type, ys: ys.slice(0, 1), split: split.ref } : { ...design, type };
 }
 
-/** The design as another type, keeping each column that the new type can use. */
+/** The design as another type, keeping each column that suits it. Only a scatter sets one measure against another. */
 export function withType(design: ChartDesign, type: ChartType, result: Result): ChartDesign {
   if (type === design.type) return design;
   const choices = columnChoices(result.columns);
   const x = choices.find(({ ref }) => isSameColumn(ref, design.x));
   const changed = takesSeveralSeries(type) ? { ...design, type } : { ...design, type, ys: design.ys.slice(0, 1) };
+  if (design.type === 'scatter' && !design.split && x && measuresAmong(choices).includes(x)) {
+    return { ...changed, x: proposeDesign(result).x ?? x.ref };
+  }
   if (type !== 'scatter' || (x && canBeX(type, x))) return changed;
 
   const free = choices.filter(({ ref }) => !isSameColumn(ref, design.ys.at(0) ?? null));
