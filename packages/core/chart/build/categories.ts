@@ -1,5 +1,6 @@
 import type { SqlValue } from '@core/ports/sqlClient';
 import { familyOf, isNumeric, type SqlType } from '@core/ports/sqlType';
+import { compareNames } from '@core/values/compareNames';
 import { formatCount } from '@core/values/formatCount';
 import { valueText } from '@core/values/valueText';
 import { Exact } from '../exact';
@@ -8,7 +9,6 @@ import { dateLabel, momentOf } from './timeAxis';
 
 /** Text that reads like one of our own labels goes in quotes. */
 const OUR_LABELS = /^(NULL|\(blank\)|Other \([\d,]+\))$/;
-const collator = new Intl.Collator('en', { numeric: true });
 
 export function otherLabel(count: number): string {
   return `Other (${formatCount(count)})`;
@@ -40,7 +40,7 @@ export function compareCategories(first: SqlValue, second: SqlValue, type: SqlTy
   if (first === null || second === null) return Number(first === null) - Number(second === null);
   const [a, b] = [valueText(first), valueText(second)];
   if (type.name === 'datetimeoffset') return momentOf(a)[0] - momentOf(b)[0];
-  return isNumeric(type) ? Number(a) - Number(b) || new Exact(a).comparedTo(b) : collator.compare(a, b);
+  return isNumeric(type) ? Number(a) - Number(b) || new Exact(a).comparedTo(b) : compareNames(a, b);
 }
 
 /** The indexes that keep a place of their own, in order: all if they fit, or else the largest, with room for Other. */

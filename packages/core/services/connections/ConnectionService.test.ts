@@ -63,6 +63,12 @@ describe('saving', () => {
     expect(keychainKeys()).toEqual([`local/${id}/dbPassword`]);
   });
 
+  it('lists db2 before db10', async () => {
+    const { connections } = await setUp({ name: 'db10' });
+    await connections.save(draftConnection({ name: 'db2' }));
+    expect((await connections.list()).records).toMatchObject([{ name: 'db2' }, { name: 'db10' }]);
+  });
+
   it('lists connections by name', async () => {
     const { connections } = await setUp();
 

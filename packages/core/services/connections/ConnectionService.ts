@@ -5,6 +5,7 @@ import type { UnlockOptions } from '@core/ports/keyFiles';
 import type { Ports } from '@core/ports/ports';
 import type { SecretAccess } from '@core/ports/secretStore';
 import type { Watched } from '@core/ports/watched';
+import { compareNames } from '@core/values/compareNames';
 import type { SshKeyService } from '../sshKeys/SshKeyService';
 import { nameForCopy } from '../storage/nameForCopy';
 import type { HoldsUnreadable, RecordList } from '../storage/RecordStore';
@@ -56,7 +57,7 @@ export class ConnectionService {
   /** Sorted by name. */
   async list(): Promise<RecordList<Connection>> {
     const { records, unreadable } = await this.store.records.list();
-    return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
+    return { records: records.sort((first, second) => compareNames(first.name, second.name)), unreadable };
   }
 
   get(id: string): Promise<Connection> {

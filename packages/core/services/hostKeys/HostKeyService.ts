@@ -2,6 +2,7 @@ import { hasCode, StagedError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import type { HostKey } from '@core/ports/tunnelClient';
 import type { Watched } from '@core/ports/watched';
+import { compareNames } from '@core/values/compareNames';
 import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
 import {
   formatSshAddress,
@@ -29,7 +30,7 @@ export class HostKeyService {
   /** Sorted by host. */
   async list(): Promise<RecordList<TrustedHost>> {
     const { records, unreadable } = await this.store.list();
-    return { records: records.sort((first, second) => first.host.localeCompare(second.host)), unreadable };
+    return { records: records.sort((first, second) => compareNames(first.host, second.host)), unreadable };
   }
 
   forget(id: string): Promise<void> {

@@ -3,6 +3,7 @@ import { TaskQueue } from '@core/async/TaskQueue';
 import { CulvertError } from '@core/ports/errors';
 import type { Ports } from '@core/ports/ports';
 import { WatchedValue } from '@core/ports/watched';
+import { compareNames } from '@core/values/compareNames';
 import { z } from 'zod';
 import { digestOf } from '../storage/digestOf';
 import { nameForCopy } from '../storage/nameForCopy';
@@ -43,7 +44,7 @@ export class QueryService {
   async list(): Promise<RecordList<Query>> {
     const { records, unreadable } = await this.store.list();
     const queries = records.filter(({ deleted }) => !deleted).map(toQuery);
-    return { records: queries.sort((first, second) => first.title.localeCompare(second.title)), unreadable };
+    return { records: queries.sort((first, second) => compareNames(first.title, second.title)), unreadable };
   }
 
   /** All that sync has to carry, tombstones too. */

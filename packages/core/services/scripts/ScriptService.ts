@@ -1,6 +1,7 @@
 import { RepeatGuard } from '@core/async/RepeatGuard';
 import type { Ports } from '@core/ports/ports';
 import type { Watched } from '@core/ports/watched';
+import { compareNames } from '@core/values/compareNames';
 import { z } from 'zod';
 import type { LinkService } from '../links/LinkService';
 import { type HoldsUnreadable, type RecordList, RecordStore } from '../storage/RecordStore';
@@ -33,7 +34,7 @@ export class ScriptService {
   /** Sorted by name. */
   async list(): Promise<RecordList<Script>> {
     const { records, unreadable } = await this.store.list();
-    return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
+    return { records: records.sort((first, second) => compareNames(first.name, second.name)), unreadable };
   }
 
   get(id: string): Promise<Script> {

@@ -11,6 +11,7 @@ import {
 import type { Ports } from '@core/ports/ports';
 import type { SshSigner } from '@core/ports/sshSigner';
 import type { Watched } from '@core/ports/watched';
+import { compareNames } from '@core/values/compareNames';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { HoldsUnreadable, RecordList } from '../storage/RecordStore';
@@ -51,7 +52,7 @@ export class SshKeyService {
   /** Sorted by name. */
   async list(): Promise<RecordList<SshKey>> {
     const { records, unreadable } = await this.store.list();
-    return { records: records.sort((first, second) => first.name.localeCompare(second.name)), unreadable };
+    return { records: records.sort((first, second) => compareNames(first.name, second.name)), unreadable };
   }
 
   get(id: string): Promise<SshKey> {
