@@ -12,7 +12,7 @@ export function Tag({ label, tone = 'neutral', icon }: { label: string; tone?: T
   return (
     <View style={[styles.tag, { backgroundColor: colors[ground] }]}>
       {icon && <Icon glyph={icon} color={ink} size={13} />}
-      <Text variant="label" color={ink} numberOfLines={2} style={styles.label}>
+      <Text variant="label" color={ink} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: space.xs,
   },
-  label: { flexShrink: 1, fontSize: 12 },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 12 },
 });
