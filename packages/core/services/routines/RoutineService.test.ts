@@ -77,6 +77,12 @@ it('runs a procedure to its end past the row limit', async () => {
   expect((await call('Many')).returnValue).toBe(7);
 });
 
+it('gives one error for a transaction that a procedure left open', async () => {
+  const { call, browse } = await setUp();
+  await rowsOf(browse, 'CREATE PROCEDURE dbo.Unfinished AS BEGIN BEGIN TRANSACTION; END');
+  expect((await call('Unfinished')).run.messages).toMatchObject([{ number: 266 }]);
+});
+
 it('reports a transaction that a procedure left open, and keeps it from the grid’s session', async () => {
   const { call, browse } = await setUp();
   await rowsOf(browse, 'CREATE PROCEDURE dbo.Careless AS BEGIN BEGIN TRANSACTION; END');

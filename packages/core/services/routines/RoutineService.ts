@@ -2,7 +2,7 @@ import { atStage, CulvertError, hasCode, type StagedError } from '@core/ports/er
 import type { Ports } from '@core/ports/ports';
 import type { SqlCall, SqlClient, SqlColumn, SqlEvent, SqlValue } from '@core/ports/sqlClient';
 import { RunRecorder } from '@core/results/RunRecorder';
-import type { Run } from '@core/results/run';
+import type { Run, RunMessage } from '@core/results/run';
 import { quoteName } from '@core/tsql/quoteName';
 import type { ObjectName } from '../catalog/databaseObject';
 import { fetchUnlessLocked } from '../catalog/lockTimeout';
@@ -14,6 +14,8 @@ import type { SettingsService } from '../settings/SettingsService';
 import { type Argument, callOf } from './callOf';
 import { DESCRIBE_ROUTINE, readRoutine } from './describeRoutine';
 import { type Routine, statusVariable } from './routine';
+
+const UNBALANCED_TRANSACTION = 266;
 
 export interface CallResult {
   /** A function's value is its one result set. */
@@ -79,8 +81,15 @@ export class RoutineService {
     const result: Omit<CallResult, 'run'> = readOutputs(routine, outputs);
     if (session.inTransaction) result.changes = 'rolledBack';
     if (isProcedure && failure && !session.isOpen) result.changes = 'unknown';
-    return { ...result, run: recorder.toRun({ durationMs: now().getTime() - startedAt, failure }) };
+    const run = recorder.toRun({ durationMs: now().getTime() - startedAt, failure });
+    return { ...result, run: { ...run, messages: withoutEcho(run.messages) } };
   }
+}
+
+/** A transaction that a procedure leaves open is reported for it, and again for the batch that called it. */
+function withoutEcho(messages: RunMessage[]): RunMessage[] {
+  const reports = messages.filter((each) => each.kind === 'error' && each.number === UNBALANCED_TRANSACTION);
+  return reports.length > 1 ? messages.filter((each) => each !== reports.at(-1)) : messages;
 }
 
 /** A procedure that never returned has set no output, and the server sends back the values that went in. */
