@@ -20,9 +20,9 @@ const MAX_SUMMARY_CHARACTERS = 300;
 /** A column that the server alone writes. */
 export function GeneratedField({ hint, ...props }: FieldProps & { hint: string }) {
   const { t } = useTranslation();
-  const { name, type } = props.form.columns[props.index];
+  const { name, declaredType } = props.form.columns[props.index];
   return (
-    <FieldFrame name={name} type={type} hint={hint}>
+    <FieldFrame name={name} typeName={declaredType} hint={hint}>
       <Summary text={props.form.row ? summaryOf(props) : t('table.record.setOnSave')} />
     </FieldFrame>
   );
@@ -32,13 +32,13 @@ export function GeneratedField({ hint, ...props }: FieldProps & { hint: string }
 export function UntypedField({ hint, ...props }: FieldProps & { hint: string }) {
   const { t } = useTranslation();
   const column = props.form.columns[props.index];
-  const { name, type } = column;
+  const { name, declaredType } = column;
   const { entry, onChange } = useEntry(props, { choice: 'text', text: summaryOf(props) });
   const offers = offersOf(props.form.table, column);
   const chosen = offers.find((choice) => choice === entry.choice);
   const choices = <Choices name={name} choices={offers} entry={entry} onChange={onChange} />;
   return (
-    <FieldFrame name={name} type={type} hint={hint} choices={choices}>
+    <FieldFrame name={name} typeName={declaredType} hint={hint} choices={choices}>
       <Summary text={chosen ? t(`valueField.choice.${chosen}`) : entry.text} />
     </FieldFrame>
   );
@@ -46,9 +46,14 @@ export function UntypedField({ hint, ...props }: FieldProps & { hint: string }) 
 
 export function LoadingField({ error, onRetry, ...props }: FieldProps & { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
-  const { name, type } = props.form.columns[props.index];
+  const { name, declaredType } = props.form.columns[props.index];
   return (
-    <FieldFrame name={name} type={type} hint={t('common.loading')} error={error ? messageOf(error) : undefined}>
+    <FieldFrame
+      name={name}
+      typeName={declaredType}
+      hint={t('common.loading')}
+      error={error ? messageOf(error) : undefined}
+    >
       <Summary text={summaryOf(props)} />
       {error ? <IconButton outlined icon={RefreshCw} label={t('common.tryAgain')} onPress={onRetry} /> : null}
     </FieldFrame>

@@ -1,4 +1,3 @@
-import { formatSqlType, type SqlType } from '@core/ports/sqlType';
 import { Text } from '@ui/components/Text';
 import { space, TOUCH_TARGET } from '@ui/theme/metrics';
 import type { ReactNode } from 'react';
@@ -8,7 +7,7 @@ const MIN_NAME_WIDTH = 120;
 
 interface Props {
   name: string;
-  type: SqlType;
+  typeName: string;
   /** At the right of the name, or below it when they would leave it too little room. */
   choices?: ReactNode;
   hint?: string;
@@ -17,7 +16,7 @@ interface Props {
 }
 
 /** A value's controls in a row, with its name and type above, and its error or hint below. */
-export function FieldFrame({ name, type, choices, hint, error, children }: Props) {
+export function FieldFrame({ name, typeName, choices, hint, error, children }: Props) {
   const note = error ?? hint;
   return (
     <View>
@@ -25,7 +24,7 @@ export function FieldFrame({ name, type, choices, hint, error, children }: Props
         <View style={styles.names}>
           <Text variant="label">{name}</Text>
           <Text variant="mono" color="textMuted" style={styles.type}>
-            {formatSqlType(type)}
+            {typeName}
           </Text>
         </View>
         {choices}

@@ -1,3 +1,4 @@
+import { formatSqlType } from '@core/ports/sqlType';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choices } from './Choices';
@@ -28,7 +29,7 @@ export function ValueField({ offers, hint, error, accessory, ...control }: Props
   return (
     <FieldFrame
       name={name}
-      type={type}
+      typeName={formatSqlType(type)}
       choices={<Choices name={name} choices={choices} entry={entry} onChange={onChange} />}
       hint={isClipped ? [text, hint].filter(Boolean).join('\n') : (hint ?? PATTERNS[type.name])}
       error={error}
