@@ -1,7 +1,7 @@
 import { fetchReply } from '@core/results/fetchReply';
 import { setUpDemoServer } from '@test/support/demoServer';
 import { renderApp } from '@test/support/renderApp';
-import { choose, fill, press } from '@test/support/user';
+import { choose, expectToGo, fill, press } from '@test/support/user';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
@@ -61,7 +61,7 @@ it('check 6: choosing a searched row in the foreign-key picker fills in its key'
   await tap('Choose CategoryId from Categories');
   await screen.findByText('CategoryId = 1');
   await fill('Search Categories', 'lantern');
-  await waitFor(() => expect(screen.queryAllByText('CategoryId = 1').length).toBe(0));
+  await expectToGo('CategoryId = 1');
   await press(/^Lanterns/);
 
   await waitFor(() => expect(screen.getByLabelText('CategoryId')).toHaveDisplayValue('7'));
