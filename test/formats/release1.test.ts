@@ -86,6 +86,14 @@ it('finds the assistant’s key', async () => {
   expect(aiClient.requests).toMatchObject([{ endpoint: { key } }]);
 });
 
+it('finds the secrets of keys whose records are destroyed', async () => {
+  for (const key of phone.stored.keys()) if (key.startsWith('sshKey:')) phone.stored.set(key, '{');
+
+  await phone.unreadable.remove('sshKeys');
+
+  expect([...phone.keychain.keys()].filter((name) => name.includes('.sshKey.'))).toEqual([]);
+});
+
 it('knows that the user has seen a query', async () => {
   expect(await phone.queries.get('stock')).toMatchObject({ isSeen: true });
 });

@@ -8,6 +8,7 @@ import { createAgreeablePrompts } from '@test/support/agreeablePrompts';
 import { setUpDemoBastion } from '@test/support/demoBastion';
 import { setUpDemoServer } from '@test/support/demoServer';
 import records from './release1/records.json';
+import secretNames from './release1/secretNames.json';
 import syncFile from './release1/syncFile.json';
 
 /** Both of a phone's keychains, by item name. */
@@ -42,7 +43,8 @@ export function setUpSamplePhone() {
     const keychain = new Map<string, string>(Object.entries(keychainSample));
     const secrets = new DeviceSecretStore(keychainOf(keychain), keychainOf(keychain));
     const ports = demo.createPorts({ secrets, ...overrides }, { ...loopback, connect });
-    for (const [key, value] of Object.entries(records)) ports.storage.items.set(key, JSON.stringify(value));
+    const stored = { ...records, ...secretNames };
+    for (const [key, value] of Object.entries(stored)) ports.storage.items.set(key, JSON.stringify(value));
     ports.cloudFile.text ??= JSON.stringify(syncFile);
 
     const services = createServices(ports);
