@@ -33,6 +33,13 @@ it('opens a saved query from a cold start, and does not even connect', async () 
   expect(dial).not.toHaveBeenCalled();
 });
 
+it('offers no second try for a link to a query that is gone', async () => {
+  const { startFrom } = await setUp();
+  await startFrom('culvert://query/gone');
+  await screen.findByText('Not found');
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 it('ignores a link that carries more than an id', async () => {
   const { ports, query, startFrom } = await setUp();
   await startFrom('culvert://new-query?sql=SELECT%201');
