@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import { launchOptions } from '@test/e2e/support/chromium';
+import { findChromium } from '@test/e2e/support/chromium';
 
 const SIDE = 1024;
 
@@ -16,7 +16,7 @@ const PICTURES = [
 
 async function render(): Promise<void> {
   const mark = readFileSync(path.join(__dirname, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch(launchOptions);
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: SIDE, height: SIDE } });
   for (const { file, color, background, scale } of PICTURES) {
     const margin = Math.round((SIDE * (1 - scale)) / 2);

@@ -2,7 +2,6 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { PREVIEW_ORIGIN } from '../../dev/addresses';
 import { METRO_ARGUMENTS, METRO_ENV } from '../../dev/preview/startMetro';
-import { launchOptions } from './support/chromium';
 
 const root = path.join(__dirname, '../..');
 
@@ -14,7 +13,7 @@ export default defineConfig({
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { viewport: { width: 390, height: 844 }, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { viewport: { width: 390, height: 844 }, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   webServer: {
     command: `npx expo ${METRO_ARGUMENTS.join(' ')}`,
     cwd: root,
