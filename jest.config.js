@@ -11,7 +11,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(phone|e2e|interop|corpus|server)/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(stress|phone|e2e|interop|corpus|server)/'],
     },
     { ...screenProject, displayName: 'screens', testMatch: ['**/*.test.tsx'] },
   ],

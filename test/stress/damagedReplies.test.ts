@@ -1,10 +1,10 @@
+import { MAX_ROW_BYTES } from '@modules/sql-driver/bytes/streamReader';
 import { bytes, integer, slices, utf16, withLength } from '@test/support/tds/bytes';
 import { eventsOf } from '@test/support/tds/events';
 import { connectInMemory } from '@test/support/tds/memoryServer';
 import { packets } from '@test/support/tds/packets';
 import * as token from '@test/support/tds/tokens';
 import fc from 'fast-check';
-import { MAX_ROW_BYTES } from '../bytes/streamReader';
 
 const { colMetadata, Done, done, LATIN1, plpValue, row, VARBINARY_MAX_TYPE } = token;
 

@@ -1,6 +1,6 @@
+import { findPrivateKeyBlock, writePem } from '@modules/ssh-tunnel/keys/formats/pem';
 import { keyFiles, passphrase, publicKeyOf, sample, sampleNames } from '@test/support/sampleKeys';
 import fc from 'fast-check';
-import { findPrivateKeyBlock, writePem } from './formats/pem';
 
 fc.configureGlobal({ seed: 22, numRuns: 60 });
 

@@ -1,0 +1,3 @@
+const { suite } = require('../support/nodeProject');
+
+module.exports = suite('stress', 120_000);
